@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    setupFiles: ['tests/support/seed.ts'],
+    // Worker threads inherit this, and so can load TypeScript.
+    execArgv: ['--require', 'tsx/cjs'],
+    testTimeout: 120_000,
+    hookTimeout: 240_000,
+    expect: { poll: { timeout: 60_000, interval: 100 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'node',
+          include: ['tests/**/*.test.ts'],
+          exclude: ['tests/{browser,samples,native}/**'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['tests/browser/**/*.test.ts'],
+          globalSetup: ['tests/support/browserSetup.ts'],
+        },
+      },
+      { extends: true, test: { name: 'samples', include: ['tests/samples/**/*.test.ts'] } },
+    ],
+  },
+});
