@@ -1,0 +1,14 @@
+import { createOps } from './platform/commands';
+import { features } from './features';
+import { exitWithCause } from './platform/process';
+import { openReleaseContext } from './release';
+
+createOps(features, {
+  async withContext(work) {
+    const ctx = await openReleaseContext(process.stderr);
+    return work(ctx).finally(() => ctx.close());
+  },
+  printJson: (value) => console.log(JSON.stringify(value, null, 2)),
+})
+  .parseAsync()
+  .catch(exitWithCause);

@@ -1,0 +1,19 @@
+import { systemClock } from '../core/clock';
+import { features } from './features';
+import { openContext, type Context } from './platform/context';
+import { createLog } from './platform/log';
+import { createSmtpMailer } from './platform/mailer';
+import { readSettings } from './platform/settings';
+
+/** The server on the real clock, network and mail server. */
+export function openReleaseContext(logTo?: NodeJS.WriteStream): Promise<Context> {
+  const settings = readSettings(process.env);
+  return openContext({
+    settings,
+    features,
+    clock: systemClock,
+    fetch,
+    mailer: createSmtpMailer(settings),
+    log: createLog(settings.LOG_LEVEL, logTo),
+  });
+}
