@@ -1,4 +1,6 @@
-export type Field = 'temp' | 'precip' | 'wind' | 'gust' | 'cloud' | 'humidity';
+import type { Band, Field } from '../../../core/weather';
+
+export type { Field };
 
 /** One value an hour, in °C, mm, m/s or %. NaN is missing. */
 export type Values = ArrayLike<number>;
@@ -28,11 +30,32 @@ export interface History {
   observed: Hourly;
 }
 
+/** A line through `[lead in hours, value]` points, level beyond its ends. */
+export type ByLead = [number, number][];
+
 export interface ModelTuning {
-  /** By UTC hour of day. */
-  bias: number[];
-  /** Of the corrected values, by lead bucket. */
-  mae: (number | null)[];
+  model: string;
+  /** By UTC hour of day. The bias is this plus `excess` times the model's value. */
+  offset: number[];
+  excess: number;
+  /** Of the corrected values. */
+  mae: ByLead;
+}
+
+export interface Calibration {
+  /** What the station has usually reported, by UTC hour of day. */
+  usual: number[];
+  coefficients: number[];
+}
+
+export interface BandTuning {
+  /** The blend's error over the field's typical one. */
+  error: ByLead;
+  spread: ByLead;
+  /** Factors on the error: by UTC hour of day, and from it to p10 and p90. */
+  byHour: number[];
+  below: number;
+  above: number;
 }
 
 /** Plain JSON. Only `version` and `days` mean anything outside the engine. */
@@ -40,8 +63,13 @@ export interface Tuning {
   version: 1;
   /** How many of the last 14 days had a verified forecast. */
   days: number;
-  models: Record<string, ModelTuning>;
-  bands: ({ mae: number; factor: number } | null)[];
+  models: ModelTuning[];
+  calibration: Calibration | null;
+  band: BandTuning | null;
+  /** Offset and slope that fit the log-odds of precipitation to this station. */
+  odds: number[] | null;
+  /** The blend of the freshest runs around the time of tuning, to compare new reports with. */
+  expected: { start: number; values: (number | null)[] } | null;
 }
 
 export interface StationLink {
@@ -96,10 +124,7 @@ export interface HourSum {
 
 export type DayStatistic = 'max' | 'min' | 'mean' | 'total';
 
-export interface DayBand {
-  value: number;
-  p10: number;
-  p90: number;
+export interface DayBand extends Band {
   /** Of measurable precipitation in the day; null for other fields. */
   chance: number | null;
 }

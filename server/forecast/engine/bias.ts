@@ -1,0 +1,145 @@
+import { clamp } from '../../../core/numbers';
+import { BIAS, RAIN, TYPICAL_ERROR, WINDOW_DAYS } from './constants';
+import { Bins } from './maths';
+import { leadWeight, recency, type Cases, type Rows } from './rows';
+import type { ModelTuning } from './types';
+
+type Bias = Pick<ModelTuning, 'offset' | 'excess'>;
+
+/** One observed hour, with the mean of a model's forecasts for it. */
+interface Sample {
+  hour: number;
+  age: number;
+  weight: number;
+  forecast: number;
+  observed: number;
+}
+
+/** The verified rows of the last 14 days, grouped by the hour that they forecast. */
+export function rowsByHour({ verified, hour, nowHour }: Cases): number[][] {
+  const groups = new Map<number, number[]>();
+  for (const row of verified) {
+    const age = nowHour - hour[row]!;
+    if (age >= WINDOW_DAYS * 24) continue;
+    const group = groups.get(age);
+    if (group) group.push(row);
+    else groups.set(age, [row]);
+  }
+  return [...groups.values()];
+}
+
+function samplesOf(cases: Cases, groups: number[][], raw: Float64Array): Sample[] {
+  const { halfLeadHours } = cases.field === 'precip' ? RAIN : BIAS;
+  const samples = [];
+  for (const rows of groups) {
+    let total = 0;
+    let weights = 0;
+    for (const row of rows) {
+      if (Number.isNaN(raw[row])) continue;
+      const weight = leadWeight(cases.lead[row]!, halfLeadHours);
+      total += weight * raw[row]!;
+      weights += weight;
+    }
+    if (!weights) continue;
+    const hour = cases.hour[rows[0]!]!;
+    const age = cases.nowHour - hour;
+    samples.push({
+      hour,
+      age,
+      weight: recency(age, BIAS.memoryDays),
+      forecast: total / weights,
+      observed: cases.observed[rows[0]!]!,
+    });
+  }
+  return samples;
+}
+
+/** The share of what the model forecast that never came; `prior` is added to both totals. */
+function excessOf(samples: Sample[], prior: number): number {
+  let forecast = prior;
+  let observed = prior;
+  for (const sample of samples) {
+    forecast += sample.forecast;
+    observed += sample.observed;
+  }
+  return 1 - observed / forecast;
+}
+
+/** How much of a mean to believe: more when it stands far out of its own noise. */
+const belief = (signal: number, noise: number) => signal / (signal + noise);
+
+/** The mean error, as a level and a daily cycle, each shrunk by how well the record shows it. */
+function offsetOf(samples: Sample[], excess: number, scale: number): number[] {
+  const errorOf = (sample: Sample) => sample.forecast * (1 - excess) - sample.observed;
+  const average = (of: (sample: Sample) => number) => {
+    let total = 0;
+    let weights = 0;
+    for (const sample of samples) {
+      total += sample.weight * of(sample);
+      weights += sample.weight;
+    }
+    return total / weights;
+  };
+  const centre = average(errorOf);
+  const reach = BIAS.outlier * average((sample) => Math.abs(errorOf(sample) - centre));
+  const tamed = (sample: Sample) => clamp(errorOf(sample), centre - reach, centre + reach);
+  const level = average(tamed);
+
+  const byDay = new Bins(WINDOW_DAYS);
+  const byHour = new Bins(24);
+  for (const sample of samples) {
+    const departure = tamed(sample) - level;
+    byDay.add(Math.floor(sample.age / 24), departure);
+    byHour.add(sample.hour % 24, departure, sample.weight);
+  }
+  let days = 0;
+  for (let day = 0; day < WINDOW_DAYS; day++) if (byDay.weights[day]) days++;
+  const noise = (variance: number) =>
+    (variance * days + BIAS.noiseDays * (BIAS.noisePrior * scale) ** 2) /
+    (days - 1 + BIAS.noiseDays) /
+    days;
+
+  const cycle = byHour.smoothed(BIAS.hourWidth).means(0, 0.1);
+  const dayMean = (sample: Sample) => byDay.mean(Math.floor(sample.age / 24));
+  const levelBelief = belief(
+    (BIAS.levelPrior * scale) ** 2 + BIAS.levelSignal * level ** 2,
+    noise(average((sample) => dayMean(sample) ** 2)),
+  );
+  const cycleBelief = belief(
+    (BIAS.cyclePrior * scale) ** 2 +
+      BIAS.cycleSignal * average(({ hour }) => cycle[hour % 24]! ** 2),
+    noise(
+      average(
+        (sample) => (tamed(sample) - level - dayMean(sample) - cycle[sample.hour % 24]!) ** 2,
+      ),
+    ),
+  );
+  return cycle.map((departure) => level * levelBelief + departure * cycleBelief);
+}
+
+/** Null for a model with no verified forecast in the last 14 days. */
+export function learnBias(cases: Cases, groups: number[][], raw: Float64Array): Bias | null {
+  const samples = samplesOf(cases, groups, raw);
+  if (!samples.length) return null;
+  // A share of the amount, so that a model's dry hours stay dry.
+  if (cases.field === 'precip')
+    return { offset: [], excess: clamp(excessOf(samples, RAIN.priorMm), -0.5, 0.5) };
+  const scale = TYPICAL_ERROR[cases.field];
+  // Shelter takes a share of the wind, not a fixed speed.
+  const isWind = cases.field === 'wind' || cases.field === 'gust';
+  const excess = isWind ? BIAS.proportional * Math.max(0, excessOf(samples, 10 * scale)) : 0;
+  return { offset: offsetOf(samples, excess, scale), excess };
+}
+
+export function applyBias(rows: Rows, models: readonly ModelTuning[], trust: number): void {
+  for (const { model, raw, bias } of rows.members) {
+    const learned = models.find((tuned) => tuned.model === model);
+    if (!learned) continue;
+    const { offset, excess } = learned;
+    for (let row = 0; row < rows.count; row++) {
+      if (Number.isNaN(raw[row])) continue;
+      bias[row] =
+        trust * ((offset.length ? offset[rows.hour[row]! % 24]! : 0) + excess * raw[row]!);
+    }
+  }
+}

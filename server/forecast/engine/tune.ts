@@ -1,0 +1,94 @@
+import { HOUR } from '../../../core/clock';
+import { roundTo } from '../../../core/numbers';
+import { learnBand } from './band';
+import { applyBias, learnBias, rowsByHour } from './bias';
+import { applyCalibration, learnCalibration } from './calibration';
+import { HISTORY_DAYS, WINDOW_DAYS } from './constants';
+import { floats } from './maths';
+import { learnOdds } from './rain';
+import { coverage, freshest, historyRows, type Cases, type Rows } from './rows';
+import { screened } from './screening';
+import type { History, Hourly, ModelTuning, Tuning } from './types';
+import { applyWeights, learnErrors } from './weights';
+
+const EXPECTED_HOURS = { before: 24, after: 30 };
+
+function plainMean({ count, members }: Rows): Float64Array {
+  const totals = floats(count);
+  const present = floats(count);
+  for (const { raw } of members) {
+    for (let row = 0; row < count; row++) {
+      if (Number.isNaN(raw[row])) continue;
+      totals[row]! += raw[row]!;
+      present[row]!++;
+    }
+  }
+  for (let row = 0; row < count; row++) totals[row]! /= present[row]!;
+  return totals;
+}
+
+function verify(rows: Rows, reports: Hourly, firstHour: number, nowHour: number): Cases {
+  const length = nowHour - firstHour + 1;
+  const aligned = floats(length, NaN);
+  const shift = firstHour - Math.round(reports.start / HOUR);
+  for (let i = Math.max(0, -shift); i < Math.min(length, reports.values.length - shift); i++)
+    aligned[i] = reports.values[i + shift]!;
+  const mean = plainMean(rows);
+  const sound = screened(rows.field, aligned, freshest(rows, mean, firstHour, length));
+  const observed = floats(rows.count, NaN);
+  const verified = [];
+  for (let row = 0; row < rows.count; row++) {
+    if (rows.lead[row]! <= 0 || rows.hour[row]! > nowHour) continue;
+    observed[row] = sound[rows.hour[row]! - firstHour]!;
+    if (!Number.isNaN(observed[row]! + mean[row]!)) verified.push(row);
+  }
+  return { ...rows, nowHour, verified, observed };
+}
+
+/** Learns from a station's record up to `now`; anything later in it is ignored. */
+export function tune({ field, issues, observed }: History, now: number): Tuning {
+  const nowHour = Math.floor(now / HOUR);
+  const firstHour = nowHour - HISTORY_DAYS * 24 + 1;
+  const past = issues.filter(({ issuedAt }) => issuedAt <= now);
+  const { rows, issued } = historyRows(field, past, firstHour, nowHour + EXPECTED_HOURS.after);
+  const cases = verify(rows, observed, firstHour, nowHour);
+  const { days } = coverage(cases, WINDOW_DAYS);
+  const blank: Tuning = {
+    version: 1,
+    days,
+    models: [],
+    calibration: null,
+    band: null,
+    odds: null,
+    expected: null,
+  };
+  if (!days) return blank;
+
+  const groups = rowsByHour(cases);
+  const models = cases.members.map(({ model, raw }): ModelTuning => ({
+    model,
+    offset: [],
+    excess: 0,
+    mae: [],
+    ...learnBias(cases, groups, raw),
+  }));
+  applyBias(cases, models, 1);
+  learnErrors(cases).forEach((mae, m) => (models[m]!.mae = mae));
+  if (field === 'precip') return { ...blank, models, odds: learnOdds(cases) };
+
+  applyWeights(cases, models);
+  const calibration = learnCalibration(cases);
+  applyCalibration(cases, calibration, 1);
+  const from = nowHour - EXPECTED_HOURS.before;
+  const values = freshest(
+    cases,
+    cases.value,
+    from,
+    EXPECTED_HOURS.before + EXPECTED_HOURS.after + 1,
+  );
+  const expected = {
+    start: from * HOUR,
+    values: values.map((value) => (Number.isNaN(value) ? null : roundTo(value, 2))),
+  };
+  return { ...blank, models, calibration, band: learnBand(cases, issued), expected };
+}

@@ -1,0 +1,123 @@
+import { lerp } from '../../../core/numbers';
+import { WEIGHT_FLOOR, WEIGHTS, WINDOW_DAYS } from './constants';
+import { atLead, Bins, floats } from './maths';
+import { LEAD_BUCKETS, leadBucket, type Cases, type Rows } from './rows';
+import type { ByLead, ModelTuning } from './types';
+
+const LEAST_MAE = 0.001;
+const FADE_HOURS = 6;
+
+/** Scales shares in place to sum to 1 with none under the floor. A share of 0 stays 0. */
+export function normaliseWithFloor(shares: Float64Array): void {
+  const floor = Math.min(WEIGHT_FLOOR, 1 / shares.length);
+  let scale = Infinity;
+  // Raising one share to the floor takes from the rest, which may push another under it.
+  for (let floored = -1; ;) {
+    let free = 0;
+    let under = 0;
+    for (let m = 0; m < shares.length; m++) {
+      if (!shares[m]) continue;
+      if (shares[m]! * scale < floor) under++;
+      else free += shares[m]!;
+    }
+    if (under <= floored || !free) break;
+    floored = under;
+    scale = (1 - under * floor) / free;
+  }
+  for (let m = 0; m < shares.length; m++)
+    if (shares[m]) shares[m] = Math.max(floor, shares[m]! * scale);
+}
+
+/** Each member's 14-day MAE by lead, after its bias. A short record leans on the others' mean. */
+export function learnErrors(cases: Cases): ByLead[] {
+  const { hour, lead, observed, nowHour } = cases;
+  const recent = cases.verified.filter((row) => nowHour - hour[row]! < WINDOW_DAYS * 24);
+  const leads = new Bins(LEAD_BUCKETS);
+  for (const row of recent) leads.add(leadBucket(lead[row]!), lead[row]!);
+
+  const overall = new Bins(LEAD_BUCKETS);
+  const records = cases.members.map(({ raw, bias }) => {
+    const errors = new Bins(LEAD_BUCKETS);
+    const seen = floats(LEAD_BUCKETS * WINDOW_DAYS);
+    const days = floats(LEAD_BUCKETS);
+    for (const row of recent) {
+      if (Number.isNaN(raw[row])) continue;
+      const bucket = leadBucket(lead[row]!);
+      errors.add(bucket, Math.abs(raw[row]! - bias[row]! - observed[row]!));
+      if (!seen[bucket * WINDOW_DAYS + Math.floor((nowHour - hour[row]!) / 24)]!++) days[bucket]!++;
+    }
+    for (let bucket = 0; bucket < LEAD_BUCKETS; bucket++) {
+      if (days[bucket]) overall.add(bucket, errors.mean(bucket), days[bucket]);
+    }
+    return { errors, days };
+  });
+
+  return records.map(({ errors, days }) => {
+    const line: ByLead = [];
+    for (let bucket = 0; bucket < LEAD_BUCKETS; bucket++) {
+      if (!overall.weights[bucket]) continue;
+      const settled = Math.min(1, days[bucket]! / WEIGHTS.settledDays);
+      line.push([
+        leads.mean(bucket),
+        lerp(overall.mean(bucket), errors.mean(bucket) || 0, settled),
+      ]);
+    }
+    return line;
+  });
+}
+
+/** For one issue: the row at which each member ends while others go on, or Infinity. */
+export function earlyEnds({ members }: Rows): number[] {
+  const lastRows = members.map(({ raw }) => raw.findLastIndex((value) => !Number.isNaN(value)));
+  const end = Math.max(...lastRows);
+  // A lone value is no line, and has no step to hide.
+  const isLine = (m: number, last: number) => !Number.isNaN(members[m]!.raw[last - 1] ?? NaN);
+  return lastRows.map((last, m) => (last < end && isLine(m, last) ? last + 1 : Infinity));
+}
+
+/** Sets each member's weight, 1 / MAE², and the rows' weighted mean and spread. */
+export function applyWeights(rows: Rows, models: readonly ModelTuning[], ends?: number[]): void {
+  const { members, count } = rows;
+  const size = members.length;
+  const lines = members.map(
+    ({ model }) => models.find((tuned) => tuned.model === model)?.mae ?? [],
+  );
+  const shares = floats(size);
+  for (let row = 0; row < count; row++) {
+    let present = 0;
+    let known = 0;
+    let knownTotal = 0;
+    for (let m = 0; m < size; m++) {
+      shares[m] = 0;
+      if (Number.isNaN(members[m]!.raw[row])) continue;
+      present++;
+      const mae = (shares[m] = Math.max(LEAST_MAE, atLead(lines[m]!, rows.lead[row]!)));
+      if (Number.isNaN(mae)) continue;
+      known++;
+      knownTotal += mae;
+    }
+    if (!present) {
+      rows.value[row] = rows.spread[row] = NaN;
+      continue;
+    }
+    for (let m = 0; m < size; m++) {
+      if (shares[m] === 0) continue;
+      const mae = shares[m] || knownTotal / known || 1;
+      shares[m] = (ends ? Math.min(1, (ends[m]! - row) / (FADE_HOURS + 1)) : 1) / (mae * mae);
+    }
+    normaliseWithFloor(shares);
+
+    let mean = 0;
+    let squares = 0;
+    for (let m = 0; m < size; m++) {
+      if (!shares[m]) continue;
+      const { raw, bias, weight } = members[m]!;
+      const corrected = raw[row]! - bias[row]!;
+      weight[row] = shares[m]!;
+      mean += shares[m]! * corrected;
+      squares += shares[m]! * corrected * corrected;
+    }
+    rows.value[row] = mean;
+    rows.spread[row] = Math.sqrt(Math.max(0, squares - mean * mean));
+  }
+}
