@@ -3,6 +3,6 @@ export { HISTORY_DAYS } from './constants';
 export { dayBand } from './day';
 export { explainHour } from './explain';
 export { isWet } from './rain';
-export { tune } from './tune';
+export { soundObservations, tune } from './tune';
 export * from './types';
-export { screened, screenObserved, withoutFaults } from './screening';
+export { screenObserved } from './screening';

@@ -92,3 +92,12 @@ export function tune({ field, issues, observed }: History, now: number): Tuning 
   };
   return { ...blank, models, calibration, band: learnBand(cases, issued), expected };
 }
+
+/** The record's observations without those that tuning would refuse. */
+export function soundObservations({ field, issues, observed }: History): Hourly {
+  const { start, values } = observed;
+  const firstHour = start / HOUR;
+  const { rows } = historyRows(field, issues, firstHour, firstHour + values.length - 1);
+  const forecast = freshest(rows, plainMean(rows), firstHour, values.length);
+  return { start, values: screened(field, values, forecast) };
+}
