@@ -1,0 +1,84 @@
+import { toDegrees, wrapLongitude, type LatLon } from '../../../core/geo';
+import { modulo } from '../../../core/numbers';
+import type { ModelId } from '../../../core/weather';
+import {
+  SCAN,
+  type GribGrid,
+  type LambertGribGrid,
+  type LatLonGribGrid,
+} from '../../../server/formats/grib2/gridSection';
+import type { Cell, Grid } from '../../../server/models/grid';
+import { rectangularSource } from '../../../server/models/layout';
+import { WEATHER_MODELS } from '../../../server/providers/models/registry';
+
+/** A coarse grid with the real model's shape and order. `points` are in the file's order. */
+export interface SampleGrid {
+  grid: GribGrid;
+  points: LatLon[];
+}
+
+export function centreOf({ x0, y0, dx, dy, lambert }: Grid, { column, row }: Cell): LatLon {
+  const [x, y] = [x0 + column * dx, y0 + row * dy];
+  if (!lambert) return { lat: y, lon: wrapLongitude(x) };
+  const { cone, equatorM, centralLon } = lambert;
+  return {
+    lat: toDegrees(2 * Math.atan((equatorM / Math.hypot(x, y)) ** (1 / cone))) - 90,
+    lon: wrapLongitude(centralLon + toDegrees(Math.atan2(x, -y) / cone)),
+  };
+}
+
+function rectangular(grid: LatLonGribGrid | LambertGribGrid): SampleGrid {
+  const source = rectangularSource(grid);
+  const points = new Array<LatLon>(grid.columns * grid.rows);
+  for (let row = 0; row < grid.rows; row++) {
+    for (let column = 0; column < grid.columns; column++) {
+      points[source.indexOf(column, row)] = centreOf(source.grid, { column, row });
+    }
+  }
+  return { grid, points };
+}
+
+const world = (spacing: number, firstLon: number, firstLat = 90) =>
+  rectangular({
+    kind: 'latLon',
+    columns: 360 / spacing,
+    rows: 180 / spacing + 1,
+    firstLat,
+    firstLon,
+    lastLat: -firstLat,
+    lastLon: modulo(firstLon - spacing, 360),
+    scan: firstLat < 0 ? SCAN.northward : 0,
+  });
+
+function regional(model: ModelId, coarser: number): SampleGrid {
+  const real = WEATHER_MODELS[model].region!;
+  return rectangular({
+    ...real,
+    columns: Math.ceil(real.columns / coarser + 0.5),
+    rows: Math.ceil(real.rows / coarser + 0.5),
+    stepXM: real.stepXM * coarser,
+    stepYM: real.stepYM * coarser,
+  });
+}
+
+/** Cells spread evenly over the globe, along a golden-angle spiral. */
+export function scattered(count: number): SampleGrid {
+  const points = Array.from({ length: count }, (_, i) => ({
+    lat: toDegrees(Math.asin(1 - (2 * i + 1) / count)),
+    lon: wrapLongitude(i * 180 * (3 - Math.sqrt(5))),
+  }));
+  return { grid: { kind: 'unstructured', uuid: count.toString(16).padStart(32, '0') }, points };
+}
+
+const MAKERS: Record<ModelId, () => SampleGrid> = {
+  GFS: () => world(4, 0),
+  HRRR: () => regional('HRRR', 24),
+  ECMWF: () => world(5, 180),
+  ICON: () => scattered(1800),
+  NBM: () => regional('NBM', 60),
+  AIFS: () => world(5, 180),
+  GDPS: () => world(6, 0, -90),
+};
+const made: Partial<Record<ModelId, SampleGrid>> = {};
+
+export const sampleGrid = (model: ModelId): SampleGrid => (made[model] ??= MAKERS[model]());
