@@ -1,0 +1,1 @@
+export { SheetStack as default } from '../../ui/root/stacks';

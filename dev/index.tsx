@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import type { Services } from '../state/services';
+import { createSessionApi } from '../state/sessionApi';
+import { localBilling } from './phone/localBilling';
+import { serverAddress } from './phone/serverAddress';
+import { followServer, serverClock, useServerInfo } from './phone/serverInfo';
+import { WeatherLabel } from './phone/WeatherLabel';
+
+const address = serverAddress();
+const api = createSessionApi(address);
+const services: Services = { api, clock: serverClock, billing: localBilling(api, address) };
+
+void followServer(address);
+
+function DevApp() {
+  const known = useServerInfo((info) => info.known);
+  const label = useServerInfo((info) => info.label);
+  if (!known) return null;
+  return (
+    <>
+      <App services={services} />
+      {label !== null && <WeatherLabel label={label} />}
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

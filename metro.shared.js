@@ -1,0 +1,22 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const escapedRoot = __dirname.replace(/[^\w/]/g, '\\$&');
+const NOT_THE_APP = new RegExp(
+  `^${escapedRoot}[\\\\/](dist|\\.cache|server|tests|bench)([\\\\/]|$)`,
+);
+
+/** Metro's configuration for an Expo root anywhere in this repository. */
+exports.metroConfigFor = (expoRoot) => {
+  const config = getDefaultConfig(expoRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.blockList = [config.resolver.blockList, NOT_THE_APP].flat();
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'theme/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    // The browser's size, so that spacing is the same on every platform.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { addPlace, listPlaces } from '../core/api/places';
+import { MINUTE, SECOND } from '../core/clock';
+import { invalidate, queryClient } from './queryClient';
+import { useServices } from './services';
+import { useSignedIn } from './session';
+
+/** `blocked` can be changed only in the system's settings. */
+export type Permission = 'granted' | 'unasked' | 'denied' | 'blocked' | 'unsupported';
+
+export interface LocationAccess {
+  foreground: Permission;
+  background: Permission;
+}
+
+const ACCESS_KEY = ['device', 'locationAccess'];
+const FIX_TIME_LIMIT = 20 * SECOND;
+const FIX_MAX_AGE = 5 * MINUTE;
+
+// A browser reports background access as granted, yet never gives a position there.
+const HAS_BACKGROUND = Platform.OS !== 'web';
+
+async function permissionFrom(asked: Promise<Location.PermissionResponse>): Promise<Permission> {
+  // Expo Go rejects background location instead of denying it.
+  const response = await asked.catch(() => null);
+  if (!response) return 'unsupported';
+  if (response.granted) return 'granted';
+  if (response.status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+  return response.canAskAgain ? 'denied' : 'blocked';
+}
+
+async function readAccess(): Promise<LocationAccess> {
+  return {
+    foreground: await permissionFrom(Location.getForegroundPermissionsAsync()),
+    background: HAS_BACKGROUND
+      ? await permissionFrom(Location.getBackgroundPermissionsAsync())
+      : 'unsupported',
+  };
+}
+
+/** Read again each time the app comes to the front, as the user may have been in Settings. */
+export const useLocationAccess = (): LocationAccess | undefined =>
+  useQuery({ queryKey: ACCESS_KEY, queryFn: readAccess, staleTime: 0 }).data;
+
+/** Shows the system's prompt. Ask for the foreground first: both systems demand that order. */
+export async function askForLocation(scope: keyof LocationAccess): Promise<Permission> {
+  const answer = await permissionFrom(
+    scope === 'foreground'
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.requestBackgroundPermissionsAsync(),
+  );
+  await queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
+  return answer;
+}
+
+async function readPosition() {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: FIX_MAX_AGE })) ??
+      (await Promise.race([
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+        new Promise<never>((_, reject) => (timer = setTimeout(reject, FIX_TIME_LIMIT))),
+      ]));
+    return { lat: coords.latitude, lon: coords.longitude };
+  } catch (cause) {
+    throw new Error('Your position could not be found. Check that location is on.', { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Keeps the device's own place where the device is, while the app is open and may know. */
+export function useDevicePlace() {
+  const { api } = useServices();
+  const signedIn = useSignedIn();
+  return useQuery({
+    queryKey: ['device', 'place'],
+    async queryFn({ signal }) {
+      const body = { ...(await readPosition()), isCurrent: true };
+      const place = await api.call(addPlace, { body }, { signal });
+      await invalidate(listPlaces);
+      return place;
+    },
+    enabled: useLocationAccess()?.foreground === 'granted' && signedIn,
+    refetchInterval: FIX_MAX_AGE,
+  });
+}

@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+import type { Api } from '../core/api/client';
+import type { Clock } from '../core/clock';
+import type { BillingService } from '../core/services/billing';
+
+/** What an entry point hands to the app. */
+export interface Services {
+  api: Api;
+  clock: Clock;
+  billing?: BillingService;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app was started without its services.');
+  return services;
+}

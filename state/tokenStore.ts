@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'skyweft.token';
+
+// Background alerts need the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  read: () => SecureStore.getItemAsync(KEY, OPTIONS),
+  write: (token: string) => SecureStore.setItemAsync(KEY, token, OPTIONS),
+  erase: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};
