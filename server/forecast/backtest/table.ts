@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
+import { readInputFile } from '../../platform/commandInput';
+import { messageOf } from '../../platform/errors';
 
 const MAX_BYTES = 500_000_000;
 const HEADER_WITHIN_LINES = 30;
@@ -13,14 +14,14 @@ export type Columns = Record<(typeof COLUMNS)[number], number>;
 const letters = (name: string) => name.toLowerCase().replace(/[^a-z]/g, '');
 
 function readText(path: string): string {
-  const bytes = readFileSync(path);
+  const bytes = readInputFile(path);
   if (bytes.length > MAX_BYTES) throw new Error('The archive is over the limit of 500 MB.');
   if (!/\.gz$/i.test(path)) return new TextDecoder().decode(bytes);
   try {
     return new TextDecoder().decode(gunzipSync(bytes, { maxOutputLength: MAX_BYTES }));
   } catch (cause) {
     if (cause instanceof RangeError) throw new Error('The archive unpacks to over 500 MB.');
-    throw new Error(`The archive is not a whole gzip file: ${(cause as Error).message}.`);
+    throw new Error(`The archive is not a whole gzip file: ${messageOf(cause)}.`);
   }
 }
 
@@ -64,7 +65,7 @@ export function readTable(path: string, visit: (cells: string[], columns: Column
         visit(cells, columns);
         return null;
       } catch (cause) {
-        throw new Error(`Line ${lines}: ${(cause as Error).message}`);
+        throw new Error(`Line ${lines}: ${messageOf(cause)}`);
       }
     },
   });
