@@ -29,6 +29,7 @@ async function checkProvider(ctx: Context, model: WeatherModel): Promise<string>
 
 export const models: Feature = {
   jobs: [pollModelsJob, ingestModelJob, modelRetentionJob],
+  refetchableTables: ['model_blocks', 'model_tiles*'],
 
   commands({ program, inspect, printJson, withContext }) {
     inspect

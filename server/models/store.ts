@@ -41,7 +41,7 @@ export const listBlocks = (db: Queryable): Promise<Block[]> =>
 
 const partitionOf = (shelf: string) => pg.escapeIdentifier(`model_tiles_${shelf}`);
 
-async function ensureShelves(tx: Queryable, shelves: string[]): Promise<void> {
+export async function ensureShelves(tx: Queryable, shelves: string[]): Promise<void> {
   const absent = async () => {
     const present = await listShelves(tx);
     return [...new Set(shelves)].filter((shelf) => !present.includes(shelf));

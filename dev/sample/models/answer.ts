@@ -84,14 +84,23 @@ export function findModelFile({ href }: URL) {
 }
 
 const recentSteps = new LRUCache<string, ReturnType<typeof sampleMessages>>({ max: 40 });
+const recentFiles = new LRUCache<string, NonNullable<ReturnType<typeof findModelFile>>>({
+  max: 40,
+});
 
 export const answerForModels: Answer = ({ url, headers, now }) => {
-  const found = findModelFile(url);
-  if (!found || now < found.sample.runTime + found.sample.model.earliestHours * HOUR)
-    return undefined;
+  const found = recentFiles.get(url.href) ?? findModelFile(url);
+  if (!found) return undefined;
+  recentFiles.set(url.href, found);
   const { sample, files, file } = found;
-  const fields = files.flatMap(({ names }) => fieldsOf(names).map(([field]) => field));
-  const messages = recentSteps.get(keyOf(sample)) ?? sampleMessages(sample, fields);
+  if (now < sample.runTime + sample.model.earliestHours * HOUR) return undefined;
+
+  const messages =
+    recentSteps.get(keyOf(sample)) ??
+    sampleMessages(
+      sample,
+      files.flatMap(({ names }) => fieldsOf(names).map(([field]) => field)),
+    );
   recentSteps.set(keyOf(sample), messages);
   const named = fieldsOf(file.names).map(([field, name]) => ({
     name,

@@ -5,7 +5,7 @@ import { LAPSE_C_PER_M } from '../../../core/weather';
 import { windDirection } from '../../../core/weatherFormulas';
 import type { WeatherModel } from '../../../server/providers/models/model';
 import { conversionFor, type SourceField } from '../../../server/providers/models/sourceFields';
-import { atmosphereAt, type Air } from '../atmosphere';
+import { atmosphereAt } from '../atmosphere';
 import { writeGrib } from './gribWriter';
 import { sampleGrid } from './grids';
 
@@ -15,41 +15,40 @@ export interface SampleStep {
   step: number;
 }
 
-type Source = [
-  parameter: string,
-  valueOf: (air: Air, point: LatLon, precipTotal: number) => number,
-];
+type Sky = ReturnType<typeof skyAt> & { points: LatLon[]; totals: Float32Array };
+type Source = [parameter: string, valuesOf: (sky: Sky) => Float32Array];
 
-const heightOf = (metres: number): Source => ['0/3/5', () => metres];
-const tempAt = (metres: number): Source => [
-  '0/0/0',
-  (air) => (air.freezingLevelM - metres) * LAPSE_C_PER_M,
-];
+const everywhere = (value: number) => (sky: Sky) => new Float32Array(sky.points.length).fill(value);
+const tempAt = (metres: number) => (sky: Sky) =>
+  sky.freezing.map((level) => (level - metres) * LAPSE_C_PER_M);
 
 const SOURCES: Record<SourceField, Source> = {
-  temp: ['0/0/0', (air) => air.temp],
-  dewPoint: ['0/0/6', (air) => air.dewPoint],
-  windU: ['0/2/2', (air) => air.windU],
-  windV: ['0/2/3', (air) => air.windV],
-  windSpeed: ['0/2/1', (air) => air.wind],
-  windFrom: ['0/2/0', (air) => windDirection(air.windU, air.windV)],
-  gust: ['0/2/22', (air) => air.gust],
-  cloud: ['0/6/1', (air) => air.cloud],
-  precip: ['0/1/8', (_air, _point, total) => total],
+  temp: ['0/0/0', (sky) => sky.temp],
+  dewPoint: ['0/0/6', (sky) => sky.dewPoint],
+  windU: ['0/2/2', (sky) => sky.u],
+  windV: ['0/2/3', (sky) => sky.v],
+  windSpeed: ['0/2/1', (sky) => sky.u.map((u, i) => Math.hypot(u, sky.v[i]!))],
+  windFrom: ['0/2/0', (sky) => sky.u.map((u, i) => windDirection(u, sky.v[i]!))],
+  gust: ['0/2/22', (sky) => sky.gust],
+  cloud: ['0/6/1', (sky) => sky.cloud],
+  precip: ['0/1/8', (sky) => sky.totals],
   // Marshall and Palmer's Z = 200 R^1.6.
-  reflectivity: ['0/16/196', (air) => Math.max(-10, 23 + 16 * Math.log10(air.precip))],
-  freezingHeight: ['0/3/5', (air) => air.freezingLevelM],
-  minus20Height: ['0/3/5', (air) => air.freezingLevelM + 20 / LAPSE_C_PER_M],
-  temp700: tempAt(3000),
-  temp500: tempAt(5600),
-  temp350: tempAt(8100),
-  height700: heightOf(3000),
-  height500: heightOf(5600),
-  height350: heightOf(8100),
-  ground: heightOf(0),
-  land: ['2/0/0', () => 1],
-  cellLat: ['0/191/1', (_air, point) => point.lat],
-  cellLon: ['0/191/2', (_air, point) => point.lon],
+  reflectivity: [
+    '0/16/196',
+    (sky) => sky.rates.map((rate) => Math.max(-10, 23 + 16 * Math.log10(rate))),
+  ],
+  freezingHeight: ['0/3/5', (sky) => sky.freezing],
+  minus20Height: ['0/3/5', (sky) => sky.freezing.map((level) => level + 20 / LAPSE_C_PER_M)],
+  temp700: ['0/0/0', tempAt(3000)],
+  temp500: ['0/0/0', tempAt(5600)],
+  temp350: ['0/0/0', tempAt(8100)],
+  height700: ['0/3/5', everywhere(3000)],
+  height500: ['0/3/5', everywhere(5600)],
+  height350: ['0/3/5', everywhere(8100)],
+  ground: ['0/3/5', everywhere(0)],
+  land: ['2/0/0', everywhere(1)],
+  cellLat: ['0/191/1', (sky) => Float32Array.from(sky.points, ({ lat }) => lat)],
+  cellLon: ['0/191/2', (sky) => Float32Array.from(sky.points, ({ lon }) => lon)],
 };
 
 const IFS_PARAMETERS: Partial<Record<SourceField, string>> = {
@@ -67,16 +66,40 @@ interface Rain {
 export const keyOf = ({ model, runTime, step }: SampleStep) => `${model.id} ${runTime} ${step}`;
 const rains = new LRUCache<string, Rain>({ max: 200 });
 
-function airAt({ model, runTime, step }: SampleStep): Air[] {
+function skyAt({ model, runTime, step }: SampleStep) {
   const at = atmosphereAt(runTime + step * HOUR, { model: model.id, runTime });
-  return sampleGrid(model.id).points.map(({ lat, lon }) => at(lat, lon));
+  const { points, windTurns } = sampleGrid(model.id);
+  const plane = () => new Float32Array(points.length);
+  const sky = {
+    temp: plane(),
+    dewPoint: plane(),
+    u: plane(),
+    v: plane(),
+    gust: plane(),
+    cloud: plane(),
+    rates: plane(),
+    freezing: plane(),
+  };
+  points.forEach(({ lat, lon }, i) => {
+    const air = at(lat, lon);
+    const turn = windTurns?.[i];
+    sky.temp[i] = air.temp;
+    sky.dewPoint[i] = air.dewPoint;
+    sky.u[i] = turn ? air.windU * Math.cos(turn) - air.windV * Math.sin(turn) : air.windU;
+    sky.v[i] = turn ? air.windV * Math.cos(turn) + air.windU * Math.sin(turn) : air.windV;
+    sky.gust[i] = air.gust;
+    sky.cloud[i] = air.cloud;
+    sky.rates[i] = air.precip;
+    sky.freezing[i] = air.freezingLevelM;
+  });
+  return sky;
 }
 
-function rainAt(sample: SampleStep, air?: Air[]): Rain {
+function rainAt(sample: SampleStep, knownRates?: Float32Array): Rain {
   const known = rains.get(keyOf(sample));
   if (known) return known;
   const { model, runTime, step } = sample;
-  const rates = new Float32Array((air ?? airAt(sample)).map(({ precip }) => precip));
+  const rates = knownRates ?? skyAt(sample).rates;
   const totals = new Float32Array(rates.length);
   const previous = model.steps(runTime).findLast((other) => other < step) ?? 0;
   if (step > 0) {
@@ -95,17 +118,16 @@ function rainAt(sample: SampleStep, air?: Air[]): Rain {
 export function sampleMessages(sample: SampleStep, fields: SourceField[]) {
   const { model, runTime, step } = sample;
   const { grid, points } = sampleGrid(model.id);
-  const air = airAt(sample);
-  const { totals } = rainAt(sample, air);
+  const sky = skyAt(sample);
+  const { totals } = rainAt(sample, sky.rates);
   const values = new Float32Array(points.length);
   return new Map(
     fields.map((field) => {
-      const [usual, valueOf] = SOURCES[field];
+      const [usual, valuesOf] = SOURCES[field];
       const parameter = (model.id === 'ECMWF' && IFS_PARAMETERS[field]) || usual;
       const { factor, offset } = conversionFor(field, parameter);
-      for (let i = 0; i < values.length; i++) {
-        values[i] = (valueOf(air[i]!, points[i]!, totals[i]!) - offset) / factor;
-      }
+      const ours = valuesOf({ ...sky, points, totals });
+      for (let i = 0; i < values.length; i++) values[i] = (ours[i]! - offset) / factor;
       const since = field === 'precip' ? model.precipSince(step) : undefined;
       return [field, writeGrib({ parameter, runTime, step, since, grid, values })];
     }),

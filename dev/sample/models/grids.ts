@@ -7,7 +7,7 @@ import {
   type LambertGribGrid,
   type LatLonGribGrid,
 } from '../../../server/formats/grib2/gridSection';
-import type { Cell, Grid } from '../../../server/models/grid';
+import { meridianAngle, type Cell, type Grid } from '../../../server/models/grid';
 import { rectangularSource } from '../../../server/models/layout';
 import { WEATHER_MODELS } from '../../../server/providers/models/registry';
 
@@ -15,6 +15,8 @@ import { WEATHER_MODELS } from '../../../server/providers/models/registry';
 export interface SampleGrid {
   grid: GribGrid;
   points: LatLon[];
+  /** How far the grid's axes are turned from east and north, where its winds follow them. */
+  windTurns?: number[];
 }
 
 export function centreOf({ x0, y0, dx, dy, lambert }: Grid, { column, row }: Cell): LatLon {
@@ -35,7 +37,13 @@ function rectangular(grid: LatLonGribGrid | LambertGribGrid): SampleGrid {
       points[source.indexOf(column, row)] = centreOf(source.grid, { column, row });
     }
   }
-  return { grid, points };
+  const { lambert } = source.grid;
+  const isTurned = lambert && grid.kind === 'lambert' && grid.windsFollowGrid;
+  return {
+    grid,
+    points,
+    windTurns: isTurned ? points.map(({ lon }) => meridianAngle(lambert, lon)) : undefined,
+  };
 }
 
 const world = (spacing: number, firstLon: number, firstLat = 90) =>
@@ -71,13 +79,13 @@ export function scattered(count: number): SampleGrid {
 }
 
 const MAKERS: Record<ModelId, () => SampleGrid> = {
-  GFS: () => world(4, 0),
+  GFS: () => world(5, 0),
   HRRR: () => regional('HRRR', 24),
-  ECMWF: () => world(5, 180),
-  ICON: () => scattered(1800),
-  NBM: () => regional('NBM', 60),
-  AIFS: () => world(5, 180),
-  GDPS: () => world(6, 0, -90),
+  ECMWF: () => world(6, 180),
+  ICON: () => scattered(1150),
+  NBM: () => regional('NBM', 80),
+  AIFS: () => world(6, 180),
+  GDPS: () => world(7.5, 0, -90),
 };
 const made: Partial<Record<ModelId, SampleGrid>> = {};
 
