@@ -3,6 +3,7 @@ import type { RequestOf } from '../../core/api/endpoint';
 import * as api from '../../core/api/places';
 import type { Context } from '../platform/context';
 import { route } from '../platform/route';
+import { searchPlaces } from './search';
 import { siteAt } from './site';
 import {
   placesOf,
@@ -37,6 +38,8 @@ export const placeRoutes = [
   route(api.listPlaces, async (ctx, { user }) =>
     (await placesOf(ctx, user)).map((place) => describe(ctx, place)),
   ),
+
+  route(api.searchPlaces, async (_ctx, { query }) => searchPlaces(query.q)),
 
   route(api.addPlace, (ctx, { user, body, res }) => {
     res.status(201);
