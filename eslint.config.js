@@ -2,6 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 const APP_LAYERS = ['theme', 'state', 'ui', 'app'];
+const APP_ROOTS = ['index.tsx', 'App.tsx'];
 const TOOLING = ['dev', 'tests', 'bench', 'scripts'];
 
 // A folder may import only those before it, so the server's features cannot form a cycle.
@@ -24,6 +25,7 @@ const SERVER_LAYERS = [
   'query',
   'translate',
   'outdoors',
+  'operations',
 ].map((folder) => `server/${folder}`);
 
 const forbid = (target, from) => ({
@@ -51,9 +53,9 @@ module.exports = defineConfig([
           zones: [
             forbid(['core'], [...APP_LAYERS, 'server']),
             forbid(['theme'], ['core']),
-            forbid([...APP_LAYERS, 'index.tsx'], ['server']),
+            forbid([...APP_LAYERS, ...APP_ROOTS], ['server']),
             forbid(['server'], APP_LAYERS),
-            forbid([...APP_LAYERS, 'index.tsx', 'core', 'server'], TOOLING),
+            forbid([...APP_LAYERS, ...APP_ROOTS, 'core', 'server'], TOOLING),
             forbid(['scripts'], ['dev']),
             ...oneWay(APP_LAYERS),
             ...oneWay(SERVER_LAYERS),

@@ -5,6 +5,7 @@ import { forecast } from './forecast';
 import { history } from './history';
 import { maps } from './maps';
 import { models } from './models';
+import { operations } from './operations';
 import { outdoors } from './outdoors';
 import { places } from './places';
 import { query } from './query';
@@ -29,4 +30,5 @@ export const features: readonly Feature[] = [
   query,
   translate,
   outdoors,
+  operations,
 ];

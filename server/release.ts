@@ -3,11 +3,13 @@ import { features } from './features';
 import { openContext, type Context } from './platform/context';
 import { createLog } from './platform/log';
 import { createSmtpMailer } from './platform/mailer';
-import { readSettings } from './platform/settings';
+import type { Settings } from './platform/settings';
 
 /** The server on the real clock, network and mail server. */
-export function openReleaseContext(logTo?: NodeJS.WriteStream): Promise<Context> {
-  const settings = readSettings(process.env);
+export function openReleaseContext(
+  settings: Settings,
+  logTo?: NodeJS.WriteStream,
+): Promise<Context> {
   return openContext({
     settings,
     features,

@@ -1,14 +1,6 @@
+import { runWorker } from './operations/service';
 import { runUntilStopped } from './platform/process';
-import { startWorker } from './platform/worker';
+import { readServiceSettings } from './platform/serviceSettings';
 import { openReleaseContext } from './release';
 
-runUntilStopped(async () => {
-  const ctx = await openReleaseContext();
-  const worker = await startWorker(ctx);
-  ctx.log.info('The worker is running');
-
-  return async () => {
-    await worker.stop();
-    await ctx.close();
-  };
-});
+runUntilStopped(async () => runWorker(await openReleaseContext(readServiceSettings(process.env))));

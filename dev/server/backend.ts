@@ -47,7 +47,6 @@ export async function openBackend({ clock, log, label, providers, ...options }: 
   const mailbox = await openMailbox(options.onMail);
   const environment: Environment = {
     MAIL_FROM: 'hello@skyweft.test',
-    OPERATOR_CONTACT: 'operator@skyweft.test',
     SMTP_URL: mailbox.url,
     ...options.environment,
     DATABASE_URL: databaseUrl,
@@ -64,7 +63,7 @@ export async function openBackend({ clock, log, label, providers, ...options }: 
   });
   await createPromo(ctx.db, TEST_PROMO, clock.now());
 
-  const app = await createApi(ctx, findCaller, {
+  const app = createApi(ctx, findCaller, {
     '/dev': [
       openRoute('/info', () => ({ now: toIso(clock.now()), running: clock.isRunning(), label })),
       ...Object.values(devFeatures).flatMap((feature) => feature.routes ?? []),

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Place } from '../../core/api/places';
+import { describeDailyTraffic } from '../../server/models/schedule';
 import type { Context } from '../../server/platform/context';
 import { devFeatures } from '../features';
 import { TEST_PLACES } from '../testLogin';
@@ -30,7 +31,8 @@ export const liveMode = (): WeatherMode => ({
   label: null,
   providers: fetch,
   places: TEST_PLACES,
-  async prepare() {
+  async prepare({ settings }) {
+    console.log(describeDailyTraffic(settings));
     console.log('Set MODELS, MODEL_RUN_HOURS and MODEL_AREA to download and keep less.');
   },
 });

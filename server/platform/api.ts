@@ -53,11 +53,11 @@ function handlerFor(ctx: Context, findCaller: FindCaller, route: Route): Request
 }
 
 /** `moreRoutes` maps a path prefix to routes that an entry point adds beside /v1. */
-export async function createApi(
+export function createApi(
   ctx: Context,
   findCaller: FindCaller,
   moreRoutes: Record<string, Route[]> = {},
-): Promise<Express> {
+): Express {
   const app = express();
   app.set('trust proxy', ctx.settings.TRUSTED_PROXIES);
   app.set('etag', false);
@@ -81,7 +81,5 @@ export async function createApi(
   }
   app.use((_req, _res, next) => next(notFound('route')));
   app.use(answerWithProblem(ctx.log));
-
-  await Promise.all(ctx.features.map((feature) => feature.warmUp?.(ctx)));
   return app;
 }

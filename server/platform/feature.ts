@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import type { Context } from './context';
+import type { Queryable } from './database';
 import type { AnyJob } from './job';
 import type { Route } from './route';
 
@@ -39,8 +40,16 @@ export interface Feature {
   /** Runs inside the request that adds or moves a place, so it should only queue work. */
   onPlaceSaved?(
     ctx: Context,
-    place: { lat: number; lon: number; elevationM: number },
+    place: { userId: string; lat: number; lon: number; elevationM: number },
   ): Promise<void>;
+  /** Runs inside the transaction that stores a radar's new sweeps, so it should only queue work. */
+  onSweepsStored?(
+    ctx: Context,
+    sweeps: { siteId: string; time: number },
+    tx: Queryable,
+  ): Promise<void>;
+  /** Tables (`*` for partitions) whose rows backups leave out, as the jobs fetch them again. */
+  refetchableTables?: string[];
   /** The feature's part of a user's export, under keys of its own. */
   exportUser?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
 }

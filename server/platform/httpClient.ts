@@ -129,7 +129,7 @@ export function createHttpClient(
         method: isPost ? 'POST' : 'GET',
         body: isPost ? JSON.stringify(options.body) : undefined,
         headers: {
-          'User-Agent': `(Skyweft, ${settings.OPERATOR_CONTACT})`,
+          'User-Agent': `(Skyweft, ${settings.OPERATOR_CONTACT ?? 'development'})`,
           ...(isPost && { 'Content-Type': 'application/json' }),
           ...options.headers,
         },

@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import { SECOND } from '../../core/clock';
+import { isOnThisMachine } from './serviceSettings';
 import type { Settings } from './settings';
 
 export interface Mail {
@@ -12,25 +13,25 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export const isLoopback = (url: string): boolean =>
-  /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
-
-export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const url = new URL(SMTP_URL);
-  const options = {
+function withDefaults(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const defaults = {
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 20 * SECOND,
-    // Mail carries reset codes, so it never crosses a network unencrypted.
-    requireTLS: !isLoopback(SMTP_URL),
+    // Mail carries reset codes, so it does not cross a network unencrypted.
+    requireTLS: !isOnThisMachine(url),
   };
-  for (const [name, value] of Object.entries(options)) {
+  for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
-  const transport = createTransport(url.href, { from: { name: 'Skyweft', address: MAIL_FROM } });
-  return {
-    async send(mail) {
-      await transport.sendMail(mail);
-    },
-  };
+  return url.href;
 }
+
+export const createSmtpMailer = ({ SMTP_URL, MAIL_FROM }: Settings): Mailer => ({
+  async send(mail) {
+    if (!SMTP_URL || !MAIL_FROM) throw new Error('Set SMTP_URL and MAIL_FROM to send mail.');
+    const from = { name: 'Skyweft', address: MAIL_FROM };
+    await createTransport(withDefaults(SMTP_URL)).sendMail({ ...mail, from });
+  },
+});

@@ -37,14 +37,21 @@ const settingsSchema = z.object({
     .string(
       'is missing: give PostgreSQL’s address, such as postgresql://user:password@host/skyweft',
     )
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
+    .refine(
+      (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url),
+      'must look like postgresql://user:password@host/skyweft',
+    ),
   DATABASE_POOL_SIZE: count(2, 200).default(10),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be the mail server’s address, such as smtps://user:password@host',
-  }),
-  MAIL_FROM: z.email('must be the e-mail address that mail is sent from'),
-  OPERATOR_CONTACT: z.email('must be an e-mail address at which data providers can reach you'),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'must be the mail server’s address, such as smtps://user:password@host',
+    })
+    .optional(),
+  MAIL_FROM: z.email('must be the e-mail address that mail is sent from').optional(),
+  OPERATOR_CONTACT: z
+    .email('must be an e-mail address at which data providers can reach you')
+    .optional(),
 
   HOST: z.string().optional(),
   PORT: count(0, 65535).default(4000),
@@ -106,12 +113,15 @@ const settingsSchema = z.object({
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
-export const SETTING_NAMES = Object.keys(settingsSchema.shape);
+const SETTING_NAMES = Object.keys(settingsSchema.shape);
+
+export const settingsError = (causes: string[]) =>
+  new Error(`Fix these settings: ${[...new Set(causes)].join('; ')}.`);
 
 export function readSettings(environment: Environment): Settings {
   const given = SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]);
   const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const causes = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
-  throw new Error(`Fix these settings: ${[...new Set(causes)].join('; ')}.`);
+  throw settingsError(causes);
 }

@@ -1,0 +1,94 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { nodeFileTrace } from '@vercel/nft';
+import { Command } from 'commander';
+import { build } from 'esbuild';
+
+const ROOT = join(__dirname, '..');
+const ENTRY_POINTS = ['main', 'worker', 'ops'];
+const APP_ONLY_ASSETS = /assets[\\/](fonts|icon)/;
+
+const filesUnder = (folder: string) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+
+function refuseDevCode(bundle: string, sources: string[]): void {
+  const strays = sources.filter((source) => /^\/?(dev|tests|bench)\//.test(source));
+  if (strays.length) throw new Error(`${bundle} holds development code: ${strays.join(', ')}`);
+}
+
+/** File for file rather than as one bundle, so that worker threads and data are found as in source. */
+async function buildBackend(): Promise<void> {
+  const out = join(ROOT, 'dist', 'backend');
+  rmSync(out, { recursive: true, force: true });
+  const common = {
+    absWorkingDir: ROOT,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+  } as const;
+
+  const { metafile } = await build({
+    ...common,
+    entryPoints: ENTRY_POINTS.map((name) => `server/${name}.ts`),
+    outdir: out,
+    bundle: true,
+    packages: 'external',
+    write: false,
+    metafile: true,
+  });
+  const sources = Object.keys(metafile.inputs);
+  refuseDevCode('The server', sources);
+  await build({
+    ...common,
+    entryPoints: sources,
+    outdir: out,
+    outbase: ROOT,
+    loader: { '.json': 'copy' },
+  });
+
+  const entries = ENTRY_POINTS.map((name) => join(out, 'server', `${name}.js`));
+  const { fileList } = await nodeFileTrace(entries, { base: ROOT });
+  const libraries = [...fileList].filter((file) => file.startsWith('node_modules'));
+  for (const path of [...libraries, 'assets', 'server/platform/migrations']) {
+    cpSync(join(ROOT, path), join(out, path), {
+      recursive: true,
+      filter: (source) => !APP_ONLY_ASSETS.test(source),
+    });
+  }
+  const scripts = {
+    start: 'node server/main.js',
+    worker: 'node server/worker.js',
+    ops: 'node server/ops.js',
+  };
+  writeFileSync(join(out, 'package.json'), JSON.stringify({ private: true, scripts }, null, 2));
+  console.log(`Built dist/backend from ${sources.length} source files.`);
+}
+
+function buildApp(): void {
+  const out = join(ROOT, 'dist', 'app');
+  // The Hermes compiler ships no Linux build for Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const args = ['export', '--platform', 'all', '--source-maps', '--output-dir', out, ...bytecode];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+  // The maps list every module of a bundle; they are made only for this check.
+  for (const map of filesUnder(out).filter((file) => file.endsWith('.map'))) {
+    refuseDevCode(map, JSON.parse(readFileSync(map, 'utf8')).sources ?? []);
+    rmSync(map);
+  }
+}
+
+void new Command('npm run build --')
+  .option('--no-app', 'build the backend only')
+  .action(async ({ app }: { app: boolean }) => {
+    await buildBackend();
+    if (app) buildApp();
+  })
+  .parseAsync();
