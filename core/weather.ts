@@ -1,4 +1,5 @@
 import { clamp } from './numbers';
+import type { Quantity } from './units';
 
 export const FIELDS = ['temp', 'precip', 'wind', 'gust', 'cloud', 'humidity'] as const;
 export type Field = (typeof FIELDS)[number];
@@ -23,6 +24,15 @@ export const FIELD_FACTS: Record<Field, FieldFacts> = {
   humidity: { label: 'Humidity', unit: '%', min: 0, max: 100, decimals: 0 },
 };
 
+export const FIELD_QUANTITIES = {
+  temp: 'temperature',
+  precip: 'rain',
+  wind: 'wind',
+  gust: 'wind',
+  cloud: 'percent',
+  humidity: 'percent',
+} as const satisfies Record<Field, Quantity>;
+
 export const isPossible = (field: Field, value: number): boolean =>
   value >= FIELD_FACTS[field].min && value <= FIELD_FACTS[field].max;
 
@@ -42,15 +52,18 @@ export interface Band {
 export const MODELS = ['GFS', 'HRRR', 'ECMWF', 'ICON', 'NBM', 'AIFS', 'GDPS'] as const;
 export type ModelId = (typeof MODELS)[number];
 
-export const MODEL_FACTS: Record<ModelId, { label: string; maker: string }> = {
-  GFS: { label: 'GFS', maker: 'NOAA, global' },
-  HRRR: { label: 'HRRR', maker: 'NOAA, 3 km' },
-  ECMWF: { label: 'ECMWF', maker: 'European centre' },
-  ICON: { label: 'ICON', maker: 'German weather service' },
-  NBM: { label: 'NBM', maker: 'NOAA, national blend' },
-  AIFS: { label: 'AIFS', maker: 'European centre, machine-learned' },
-  GDPS: { label: 'GDPS', maker: 'Canadian weather service' },
+export const MODEL_MAKERS: Record<ModelId, string> = {
+  GFS: 'NOAA, global',
+  HRRR: 'NOAA, 3 km',
+  ECMWF: 'European centre',
+  ICON: 'German weather service',
+  NBM: 'NOAA, national blend',
+  AIFS: 'European centre, AI',
+  GDPS: 'Canadian weather service',
 };
+
+/** Models in a replayed archive keep the archive's names. */
+export const modelLabel = (model: string): string => model.toUpperCase().replaceAll('_', '/');
 
 /** How much colder the air is per metre of height, in the standard atmosphere. */
 export const LAPSE_C_PER_M = 0.0065;

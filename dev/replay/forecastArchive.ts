@@ -1,0 +1,85 @@
+import { basename } from 'node:path';
+import { HOUR } from '../../core/clock';
+import { scoreStation } from '../../server/accuracy/scoreStation';
+import { saveOfficial } from '../../server/accuracy/store';
+import { readArchive, type ArchiveSeries } from '../../server/forecast/backtest/archive';
+import { replaySeries } from '../../server/forecast/backtest/replay';
+import { tuneStation } from '../../server/forecast/learning';
+import { ISSUE_RETENTION, saveIssues } from '../../server/forecast/store';
+import { siteAt } from '../../server/places/site';
+import type { Queryable } from '../../server/platform/database';
+import { saveObservations } from '../../server/stations/observations';
+import {
+  followStations,
+  markFetched,
+  saveRollCall,
+  saveStations,
+} from '../../server/stations/store';
+import type { Recording } from '../server/devFeature';
+
+const MOST_STATIONS = 5;
+
+async function storeSeries(db: Queryable, series: ArchiveSeries, now: number): Promise<void> {
+  const { station: stationId, field, observed } = series;
+  const isKept = (time: number) => time > now - ISSUE_RETENTION && time <= now;
+  const observations = Array.from(observed.values, (value, hour) => ({
+    stationId,
+    field,
+    value,
+    time: observed.start + hour * HOUR,
+  }));
+  await saveObservations(
+    db,
+    observations.filter(({ time, value }) => isKept(time) && !Number.isNaN(value)),
+  );
+  const issues = replaySeries(series).filter(({ issuedAt }) => isKept(issuedAt));
+  await saveIssues(
+    db,
+    stationId,
+    issues.map((issue) => [field, issue]),
+  );
+  for (const [issuedAt, temp] of field === 'temp' ? series.official : []) {
+    if (isKept(issuedAt)) await saveOfficial(db, { stationId, issuedAt, temp, precip: [] });
+  }
+}
+
+/** An archive as the server would have stored it, with a place at each of its first stations. */
+export function openForecastArchive(path: string): Recording {
+  // Totals over several hours, such as precip24, have no place among hourly values.
+  const hourly = readArchive(path).filter(({ name, field }) => name === field);
+  const temperatures = hourly.filter(({ field, issues }) => field === 'temp' && issues.length);
+  const lastIssue = ({ issues }: ArchiveSeries) => issues.at(-1)?.issuedAt ?? 0;
+  const endsAt = Math.max(...temperatures.map(lastIssue));
+  const stations = temperatures
+    .sort((a, b) => lastIssue(b) - lastIssue(a))
+    .flatMap(({ station: id, lat, lon, official }) =>
+      lat === null || lon === null
+        ? []
+        : { id, name: id, lat, lon, country: official.size ? 'US' : null },
+    )
+    .slice(0, MOST_STATIONS);
+  if (!stations.length)
+    throw new Error('No station in the archive has a position and temperatures.');
+  const ids = stations.map(({ id }) => id);
+
+  return {
+    endsAt,
+    label: `Replay: ${basename(path).replace(/\..*/, '')}`,
+    places: stations.map(({ lat, lon }) => ({ lat, lon })),
+    async load({ db }) {
+      await saveStations(
+        db,
+        stations.map((s) => ({ ...s, elevationM: siteAt(s).elevationM })),
+      );
+      await saveRollCall(db, new Map(ids.map((id) => [id, endsAt])), endsAt);
+      await markFetched(db, ids, endsAt);
+      for (const series of hourly) {
+        if (ids.includes(series.station)) await storeSeries(db, series, endsAt);
+      }
+      for (const station of await followStations(db, ids, endsAt)) {
+        await tuneStation(db, station.id, endsAt);
+        await scoreStation(db, station, endsAt);
+      }
+    },
+  };
+}
