@@ -1,0 +1,59 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { getConfidence, getForecast, type Forecast } from '../../core/api/forecast';
+import { HOUR, MINUTE, SECOND } from '../../core/clock';
+import { outlookAt } from '../../core/forecast/outlook';
+import { distanceKm } from '../../core/geo';
+import type { Field } from '../../core/weather';
+import { useActivePlace } from '../places';
+import { keyOf, PERSISTED } from '../queryClient';
+import { useServices } from '../services';
+import { useEndpoint } from '../useEndpoint';
+import { useNow } from '../useNow';
+
+export interface SavedForecast extends Forecast {
+  updatedAt: number;
+}
+
+const REFRESH_EVERY = 5 * MINUTE;
+const RETRY_EVERY = 20 * SECOND;
+/** When the device's place has moved farther, the saved forecast is another place's. */
+const SAME_WEATHER_KM = 25;
+
+/** The active place's forecast, kept on the device, and what it says of the current hour onwards. */
+export function useForecast() {
+  const { api, clock } = useServices();
+  const place = useActivePlace();
+  const request = { params: { id: place?.id ?? '' } };
+  const {
+    data: saved,
+    error,
+    refetch,
+  } = useQuery<SavedForecast>({
+    queryKey: keyOf(getForecast, request),
+    queryFn: async ({ signal }) => ({
+      ...(await api.call(getForecast, request, { signal })),
+      updatedAt: clock.now(),
+    }),
+    enabled: place !== null,
+    refetchInterval: ({ state }) => (state.error ? RETRY_EVERY : REFRESH_EVERY),
+    ...PERSISTED,
+  });
+
+  const movedKm = saved && place ? distanceKm(saved, place) : 0;
+  useEffect(() => {
+    if (movedKm) void refetch();
+  }, [movedKm, refetch]);
+
+  const data = movedKm > SAME_WEATHER_KM ? undefined : saved;
+  const hour = useNow(HOUR);
+  const outlook = useMemo(() => (data ? outlookAt(data, hour) : null), [data, hour]);
+  return { data, error, refetch, outlook };
+}
+
+export function useConfidence(field: Field, date: string | undefined) {
+  const place = useActivePlace();
+  return useEndpoint(getConfidence, place && { params: { id: place.id }, query: { field, date } }, {
+    placeholderData: keepPreviousData,
+  });
+}

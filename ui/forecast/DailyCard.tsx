@@ -1,0 +1,95 @@
+import { Fragment } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Day } from '../../core/forecast/outlook';
+import { daySummary } from '../../core/forecast/sentences';
+import type { Field } from '../../core/weather';
+import { setListField, useListField } from '../../state/forecast/listField';
+import { useFormat } from '../../state/preferences';
+import { Card, CardTitle, RowLine } from '../Card';
+import { Chips } from '../Chips';
+import { Text } from '../Text';
+import { BandBar, BandValue, ChanceTag } from './BandParts';
+import { ConditionIcon } from './ConditionIcon';
+import { DaySpan } from './DaySpan';
+import { FIELD_OPTIONS, scaleOf, useFieldText, type Scale } from './fields';
+import type { ForecastCardProps } from './forecastCard';
+import { openDay } from './links';
+
+const DAY_MEASURES: Record<Field, string> = {
+  temp: 'Low and high',
+  precip: 'Day’s total',
+  wind: 'Day’s average',
+  gust: 'Day’s strongest',
+  cloud: 'Day’s average',
+  humidity: 'Day’s average',
+};
+
+interface RowProps {
+  day: Day;
+  name: string;
+  field: Field;
+  scale: Scale;
+}
+
+function DayRow({ day, name, field, scale }: RowProps) {
+  const format = useFormat();
+  const { spoken } = useFieldText(field);
+  const date = format.times.date(day.date);
+  const measure = field === 'temp' ? '' : ` ${DAY_MEASURES[field]} ${spoken(day[field])}.`;
+  return (
+    <Pressable
+      role="button"
+      testID="day-row"
+      aria-label={`${name}, ${date}. ${daySummary(day, format)}${measure}`}
+      onPress={() => openDay(day.date)}
+      className="min-h-14 flex-row items-center gap-2 py-1 active:bg-line"
+    >
+      <View className="min-w-[46px]">
+        <Text variant="label">{name}</Text>
+        <Text variant="tiny">{date}</Text>
+      </View>
+      <View className="min-w-9 items-center">
+        <ConditionIcon condition={day.condition} size={28} />
+        <ChanceTag percent={day.precipChance} />
+      </View>
+      {field === 'temp' ? (
+        <DaySpan low={day.low} high={day.high} scale={scale} />
+      ) : (
+        <>
+          <BandValue field={field} band={day[field]} className="min-w-[68px] pl-1" />
+          <BandBar field={field} band={day[field]} scale={scale} className="flex-1 pt-2" />
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+export function DailyCard({ outlook: { days, current } }: ForecastCardProps) {
+  const { times } = useFormat();
+  const field = useListField();
+  const scale = scaleOf(
+    field,
+    days.flatMap((day) => (field === 'temp' ? [day.low, day.high] : [day[field]])),
+  );
+  return (
+    <Card testID="daily-card" className="gap-2 pb-2">
+      <CardTitle icon="calendar" title={days.length > 1 ? `Next ${days.length} days` : 'Today'}>
+        <Text variant="note">{DAY_MEASURES[field]}</Text>
+      </CardTitle>
+      <Chips label="Field" options={FIELD_OPTIONS} value={field} onChange={setListField} />
+      <View>
+        {days.map((day, i) => (
+          <Fragment key={day.date}>
+            {i > 0 && <RowLine />}
+            <DayRow
+              day={day}
+              name={times.day(day.date, current.validTime)}
+              field={field}
+              scale={scale}
+            />
+          </Fragment>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { setListField, useListField } from '../../state/forecast/listField';
+import { Button } from '../Button';
+import { Card, CardTitle } from '../Card';
+import { Chips } from '../Chips';
+import { BandChart } from './BandChart';
+import { FIELD_OPTIONS, scaleOf } from './fields';
+import type { ForecastCardProps } from './forecastCard';
+import { HourRows } from './HourRows';
+import { openConfidence } from './links';
+
+/** All 48 rows would push the days four screens down, so the chart stands in for the later ones. */
+const FOLDED_ROWS = 6;
+
+export function HourlyCard({ outlook: { hours, current } }: ForecastCardProps) {
+  const field = useListField();
+  const [unfolded, setUnfolded] = useState(false);
+  const bands = hours.map((hour) => hour[field]);
+  return (
+    <Card testID="hourly-card" className="gap-2 pb-1">
+      <CardTitle
+        icon="time"
+        title={`Next ${hours.length} hours`}
+        link={{ label: 'Models', onPress: () => openConfidence({ field }) }}
+      />
+      <Chips label="Field" options={FIELD_OPTIONS} value={field} onChange={setListField} />
+      <BandChart field={field} bands={bands} validTimes={hours.map((hour) => hour.validTime)} />
+      <HourRows
+        hours={unfolded ? hours : hours.slice(0, FOLDED_ROWS)}
+        field={field}
+        scale={scaleOf(field, bands)}
+        current={current}
+        onOpen={({ instant }) => openConfidence({ field, at: instant })}
+      />
+      {hours.length > FOLDED_ROWS && (
+        <Button
+          kind="link"
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={unfolded ? 'Show fewer hours' : `Show all ${hours.length} hours`}
+          onPress={() => setUnfolded(!unfolded)}
+          className="-mt-2"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,153 @@
+import { Pressable, View } from 'react-native';
+import { conditionLabel, precipitationKind } from '../../core/forecast/conditions';
+import type { Outlook } from '../../core/forecast/outlook';
+import { headline } from '../../core/forecast/sentences';
+import { compassPoint } from '../../core/geo';
+import type { Field } from '../../core/weather';
+import { useFormat } from '../../state/preferences';
+import { Card, CardTitle, Divider } from '../Card';
+import { Icon } from '../Icon';
+import { RangeBar } from '../RangeBar';
+import { Text } from '../Text';
+import { BandCell } from './BandCell';
+import { ConditionIcon } from './ConditionIcon';
+import { scaleOf, useFieldText } from './fields';
+import type { ForecastCardProps } from './forecastCard';
+import { openConfidence } from './links';
+import { SkyWash } from './SkyWash';
+
+function Extreme({ kind, value }: { kind: 'high' | 'low'; value: number | undefined }) {
+  const { figure } = useFieldText('temp');
+  return (
+    <View className="flex-row items-center gap-0.5">
+      <Icon name={kind === 'high' ? 'caret-up' : 'caret-down'} size={14} tone={kind} filled />
+      <Text variant="value" tone={kind} className="text-[19px] leading-6">
+        {figure(value)}
+      </Text>
+    </View>
+  );
+}
+
+function Temperature({ current, hours, days: [today] }: Outlook) {
+  const { figure, range, spoken } = useFieldText('temp');
+  const { temp, condition, isNight } = current;
+  const [high, low] = [today?.high?.value, today?.low?.value];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Temperature now ${spoken(temp)}. High ${figure(high)}, low ${figure(low)}`}
+      onPress={() => openConfidence({ field: 'temp' })}
+      className="active:opacity-60"
+    >
+      <View className="flex-row items-center gap-3">
+        <Text variant="hero">{figure(temp?.value)}</Text>
+        <View className="flex-1">
+          <Extreme kind="high" value={high} />
+          <Extreme kind="low" value={low} />
+        </View>
+        <ConditionIcon condition={condition} isNight={isNight} size={68} />
+      </View>
+      {temp && (
+        <View className="mt-1 flex-row items-center gap-3">
+          <RangeBar
+            {...scaleOf(
+              'temp',
+              hours.map((hour) => hour.temp),
+            )}
+            low={temp.p10}
+            high={temp.p90}
+            value={temp.value}
+            tone="temp"
+            className="flex-1"
+          />
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="control" tone="temp">
+              Likely {range(temp)}
+            </Text>
+            <Icon name="chevron-forward" size={14} tone="temp" />
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+function Cells({ current, hours, days }: Outlook) {
+  const [today] = days;
+  const falling = ({ snowShare }: { snowShare: number }) =>
+    precipitationKind(snowShare) === 'rain' ? 'Rain' : 'Precip';
+  const from =
+    current.windDirectionDeg === null ? '' : ` ${compassPoint(current.windDirectionDeg)}`;
+  const cell = (label: string, field: Field) => (
+    <BandCell
+      label={label}
+      field={field}
+      band={current[field]}
+      scale={scaleOf(
+        field,
+        hours.map((hour) => hour[field]),
+      )}
+      onPress={() => openConfidence({ field })}
+    />
+  );
+  return (
+    <View className="-m-2">
+      <View className="flex-row">
+        {cell(`Wind${from}`, 'wind')}
+        {cell('Gusts', 'gust')}
+        {cell('Humidity', 'humidity')}
+      </View>
+      <View className="flex-row">
+        {cell(`${falling(current)} now`, 'precip')}
+        {today && (
+          <BandCell
+            label={`${falling(today)} today`}
+            field="precip"
+            band={today.precip}
+            scale={scaleOf(
+              'precip',
+              days.map((day) => day.precip),
+            )}
+            onPress={() => openConfidence({ field: 'precip', date: today.date })}
+          />
+        )}
+        {cell('Cloud', 'cloud')}
+      </View>
+    </View>
+  );
+}
+
+export function NowCard({ forecast, outlook }: ForecastCardProps) {
+  const format = useFormat();
+  const { figure } = useFieldText('temp');
+  const { current } = outlook;
+  const modelCount = forecast.models.length;
+  const ahead = headline(outlook.hours, format);
+  return (
+    <Card testID="now-card" className="gap-3">
+      <SkyWash hour={current} />
+      <View className="gap-1">
+        <CardTitle title="Now">
+          <Text variant="note">
+            {format.times.hour(current.validTime)} ·{' '}
+            {modelCount > 1 ? `blend of ${modelCount} models` : 'one model'}
+          </Text>
+        </CardTitle>
+        <Temperature {...outlook} />
+      </View>
+      <View className="gap-0.5">
+        <Text variant="label">
+          {current.condition && `${conditionLabel(current.condition, current.isNight)}. `}
+          <Text variant="label" tone="ink" className="font-normal">
+            {ahead}
+          </Text>
+        </Text>
+        <Text variant="note">
+          Feels like {figure(current.feelsLike)} · Dew point {figure(current.dewPoint)}
+        </Text>
+      </View>
+      <Divider />
+      <Cells {...outlook} />
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '../Icon';
+import { DailyCard } from './DailyCard';
+import { forecastCard } from './forecastCard';
+import { HourlyCard } from './HourlyCard';
+import { NowCard } from './NowCard';
+
+export interface HomeCard {
+  /** Stored in users' preferences, so it never changes. */
+  id: string;
+  label: string;
+  icon: IconName;
+  Card: ComponentType;
+}
+
+/** In the order that a new user sees. */
+export const HOME_CARDS: readonly HomeCard[] = [
+  { id: 'now', label: 'Now', icon: 'partly-sunny', Card: forecastCard(NowCard) },
+  { id: 'hourly', label: 'Next 48 hours', icon: 'time', Card: forecastCard(HourlyCard) },
+  { id: 'daily', label: 'Next 10 days', icon: 'calendar', Card: forecastCard(DailyCard) },
+];
