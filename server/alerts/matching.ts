@@ -1,0 +1,71 @@
+import { GROUPING_WINDOW, RADIUS_KM } from '../../core/alerts/rules';
+import { EARTH_RADIUS_KM, KM_PER_DEGREE } from '../../core/geo';
+import type { Queryable } from '../platform/database';
+import { boundsAround } from '../storms/bounds';
+import type { Cell } from '../storms/detection';
+
+/** Cells and places meet only within bands of latitude, which makes the join a hash join. */
+const bandOf = (lat: string) => `floor((${lat}) * 8)::int`;
+const REACH_DEG = RADIUS_KM.max / KM_PER_DEGREE;
+
+/** The dot product of two such vectors is the cosine of the arc between them. */
+const UNIT_VECTOR = `cos(radians(lat)) * cos(radians(lon)) as x,
+  cos(radians(lat)) * sin(radians(lon)) as y, sin(radians(lat)) as z`;
+
+const MATCH = `
+  with cells as materialized (
+    select *, ${UNIT_VECTOR}
+    from jsonb_to_recordset($1) as given(id bigint, type threat_type, lat float8, lon float8,
+      severity severity, "maxHailMm" real, "speedMs" real, "headingDeg" real, "seenAt" timestamptz)
+  ), watchers as materialized (
+    select w.id, user_id, lat, lon, hail, rotation, ${UNIT_VECTOR}, ${bandOf('lat')} as band,
+      cos(coalesce(radius_km, ${RADIUS_KM.usual})::float8 / ${EARTH_RADIUS_KM}) as least_closeness,
+      $7 or w.email is true as has_channel
+    from watched_places w join users u on u.id = w.user_id
+    where lat between $2 and $3 and lon between $4 and $5 and u.entitled_until > $6
+      and ($8::uuid is null or user_id = $8)
+  ), nearest as (
+    select distinct on (w.user_id, c.id) w.user_id, w.id as place_id, w.lat as place_lat,
+      w.lon as place_lon, w.has_channel, c.id as cell_id
+    from cells c
+    cross join generate_series(${bandOf(`c.lat - ${REACH_DEG}`)}, ${bandOf(`c.lat + ${REACH_DEG}`)}) band
+    join watchers w using (band)
+    where w.x * c.x + w.y * c.y + w.z * c.z >= w.least_closeness
+      and case c.type when 'hail' then w.hail else w.rotation end is not false
+    order by w.user_id, c.id, w.x * c.x + w.y * c.y + w.z * c.z desc
+  )
+  insert into alerts as a (user_id, cell_id, detected_at, seen_at, lat, lon, place_lat, place_lon,
+    place_id, type, severity, max_hail_mm, speed_ms, heading_deg, awaits_delivery)
+  select n.user_id, c.id,
+    coalesce((
+      select detected_at from alerts open
+      where open.user_id = n.user_id and open.cell_id = c.id
+        and open.seen_at >= c."seenAt" - interval '${GROUPING_WINDOW} ms'
+      order by detected_at desc limit 1
+    ), c."seenAt"),
+    c."seenAt", c.lat, c.lon, place_lat, place_lon, place_id, c.type, c.severity, c."maxHailMm",
+    c."speedMs", c."headingDeg", has_channel
+  from nearest n join cells c on c.id = n.cell_id
+  on conflict (user_id, cell_id, detected_at) do update set
+    seen_at = excluded.seen_at, lat = excluded.lat, lon = excluded.lon,
+    place_id = excluded.place_id, place_lat = excluded.place_lat, place_lon = excluded.place_lon,
+    speed_ms = excluded.speed_ms, heading_deg = excluded.heading_deg,
+    severity = greatest(a.severity, excluded.severity),
+    max_hail_mm = greatest(a.max_hail_mm, excluded.max_hail_mm),
+    awaits_delivery = excluded.awaits_delivery
+      and a.pushed is distinct from greatest(a.severity, excluded.severity)
+  where excluded.seen_at >= a.seen_at`;
+
+/**
+ * Starts or continues an alert for each user who has a cell within their radius, measured from
+ * the nearest of their watched places. Running it again changes nothing. Gives the alerts written.
+ */
+export function matchCellsToUsers(
+  tx: Queryable,
+  cells: readonly Cell[],
+  { now, hasPush, onlyUserId }: { now: number; hasPush: boolean; onlyUserId?: string },
+): Promise<number> {
+  const rows = cells.map((cell) => ({ ...cell, ...cell.motion, seenAt: new Date(cell.seenAt) }));
+  const bounds = boundsAround(cells, RADIUS_KM.max);
+  return tx.run(MATCH, [JSON.stringify(rows), ...bounds, new Date(now), hasPush, onlyUserId]);
+}

@@ -1,0 +1,41 @@
+import { GROUPING_WINDOW, RADIUS_KM } from '../../core/alerts/rules';
+import type { Context } from '../platform/context';
+import type { Queryable } from '../platform/database';
+import { boundsAround } from '../storms/bounds';
+import { cellsWithin, trackDetections } from '../storms/cellStore';
+import type { Cell, Detection } from '../storms/detection';
+import { deliverAlerts } from './delivery';
+import { matchCellsToUsers } from './matching';
+import { watchedPlacesOf } from './settingsStore';
+import { inTurn } from './store';
+
+async function alertUsers(ctx: Context, tx: Queryable, cells: Cell[], onlyUserId?: string) {
+  if (!cells.length) return 0;
+  const options = { now: ctx.clock.now(), hasPush: ctx.pushSender !== undefined, onlyUserId };
+  const written = await matchCellsToUsers(tx, cells, options);
+  if (written) await ctx.queue.send(deliverAlerts, undefined, { tx });
+  return written;
+}
+
+/**
+ * Turns detections into cells, alerts and deliveries, all or nothing. Old ones, such as those found
+ * while a timelapse is filled, are dropped. Gives the number of alerts started or continued.
+ */
+export async function raiseAlerts(ctx: Context, detections: Detection[]): Promise<number> {
+  const fresh = detections.filter(({ seenAt }) => ctx.clock.now() - seenAt <= GROUPING_WINDOW);
+  if (!fresh.length) return 0;
+  return inTurn(ctx.db, 'alone', async (tx) =>
+    alertUsers(ctx, tx, await trackDetections(tx, fresh)),
+  );
+}
+
+/** Someone who has moved or widened their radius hears of known cells before the next scan. */
+export async function raiseAlertsFor(ctx: Context, userId: string): Promise<void> {
+  const places = await watchedPlacesOf(ctx.db, userId);
+  if (!places.length) return;
+  const nearbyCells = (db: Queryable) =>
+    cellsWithin(db, boundsAround(places, RADIUS_KM.max), ctx.clock.now() - GROUPING_WINDOW);
+  // In calm weather nobody waits for a turn.
+  if (!(await nearbyCells(ctx.db)).length) return;
+  await inTurn(ctx.db, 'shared', async (tx) => alertUsers(ctx, tx, await nearbyCells(tx), userId));
+}

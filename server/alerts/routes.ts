@@ -1,0 +1,55 @@
+import { GROUPING_WINDOW } from '../../core/alerts/rules';
+import * as api from '../../core/api/alerts';
+import { toIso } from '../../core/clock';
+import { requireUser } from '../accounts/users';
+import type { Context } from '../platform/context';
+import { fieldProblem, notFound } from '../platform/errors';
+import { route } from '../platform/route';
+import { boundsAround } from '../storms/bounds';
+import { cellsWithin } from '../storms/cellStore';
+import { describeAlerts } from './describe';
+import { raiseAlertsFor } from './raise';
+import { changeAlertSettings, readAlertSettings } from './settingsStore';
+import { alertsOf, markDismissed, MOST_ALERTS_LISTED } from './store';
+import { warningsWithin } from './warnings';
+
+const MAP_REACH_KM = 500;
+
+export const listAlertsOf = async ({ db, clock }: Context, userId: string) =>
+  describeAlerts(await alertsOf(db, userId, MOST_ALERTS_LISTED), clock.now());
+
+export const alertRoutes = [
+  route(api.listAlerts, (ctx, { user }) => listAlertsOf(ctx, user.id)),
+
+  route(api.dismissAlert, async ({ db }, { user, params, query }) => {
+    if (!(await markDismissed(db, user.id, params.id, query.severity))) throw notFound('alert');
+  }),
+
+  route(api.getAlertSettings, ({ db }, { user }) => readAlertSettings(db, user.id)),
+
+  route(api.updateAlertSettings, async (ctx, { user, body }) => {
+    if (body.email && !(await requireUser(ctx.db, user.id)).emailConfirmed) {
+      throw fieldProblem(409, 'email', 'Confirm your e-mail address in Account first.');
+    }
+    const settings = await changeAlertSettings(ctx.db, user.id, body);
+    await raiseAlertsFor(ctx, user.id);
+    return settings;
+  }),
+
+  route(api.getStorms, async (ctx, { query }) => {
+    const bounds = boundsAround([query], MAP_REACH_KM);
+    const [cells, warnings] = await Promise.all([
+      cellsWithin(ctx.db, bounds, ctx.clock.now() - GROUPING_WINDOW),
+      warningsWithin(ctx, bounds),
+    ]);
+    return {
+      cells: cells.map(({ id, seenAt, ...cell }) => ({
+        ...cell,
+        id: String(id),
+        lastSeenAt: toIso(seenAt),
+        track: cell.track.map(({ lat, lon }) => ({ lat, lon })),
+      })),
+      warnings,
+    };
+  }),
+];

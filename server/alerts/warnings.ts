@@ -1,0 +1,87 @@
+import type { NearbyWarning, OfficialWarning } from '../../core/api/alerts';
+import { roundTo } from '../../core/numbers';
+import type { Context } from '../platform/context';
+import type { Queryable } from '../platform/database';
+import { defineJob } from '../platform/job';
+import { fetchWarnings, WARNING_EVENTS } from '../providers/nws/warnings';
+import { boundsAround, type Bounds } from '../storms/bounds';
+import { timeIn } from './describe';
+import { kmToOutline } from './outline';
+import type { WatchedPlace } from './settingsStore';
+
+/** A position is rounded by up to this much, so one this near an outline may be inside it. */
+const POSITION_ERROR_KM = 0.8;
+
+const boxOf = ([south, north, west, east]: Bounds) => `(${west},${south}),(${east},${north})`;
+
+export const refreshWarnings = defineJob({
+  name: 'refresh-warnings',
+  timeLimitSeconds: 60,
+  // The service caches its answer for this long.
+  everySeconds: 30,
+  async run(ctx, _, signal) {
+    const { warnings, unreadable } = await fetchWarnings(ctx, signal);
+    const rows = warnings.map((warning) => ({
+      id: warning.id,
+      bounds: boxOf(boundsAround(warning.outlines.flat(), 0)),
+      ends_at: warning.endsAt,
+      warning,
+    }));
+    await ctx.db.transaction(async (tx) => {
+      await tx.run('delete from official_warnings');
+      await tx.run(
+        'insert into official_warnings select * from jsonb_populate_recordset(null::official_warnings, $1)',
+        [JSON.stringify(rows)],
+      );
+      // A list with a hole is shown, but does not count as a check: nobody is told "no warnings".
+      if (unreadable) return ctx.log.warn({ unreadable }, 'Some official warnings are unreadable');
+      await tx.run(
+        `insert into official_warnings_check (checked_at) values ($1)
+         on conflict (only_row) do update set checked_at = $1`,
+        [new Date(ctx.clock.now())],
+      );
+    });
+  },
+});
+
+export const warningsCheckedAt = async (db: Queryable): Promise<number | null> =>
+  (await db.one<{ at: number }>('select checked_at as at from official_warnings_check'))?.at ??
+  null;
+
+export async function warningsWithin({ db, clock }: Context, bounds: Bounds) {
+  const rows = await db.rows<{ warning: OfficialWarning }>(
+    'select warning from official_warnings where bounds && $1 and ends_at > $2 order by id',
+    [boxOf(bounds), new Date(clock.now())],
+  );
+  return rows.map(({ warning }) => warning);
+}
+
+function seenFrom(place: WatchedPlace, warning: OfficialWarning): NearbyWarning {
+  const km = Math.min(...warning.outlines.map((ring) => kmToOutline(place, ring)));
+  return {
+    ...warning,
+    endsAt: timeIn(place.timeZone, Date.parse(warning.endsAt)),
+    placeName: place.reason === 'device' ? null : place.name,
+    distanceKm: km <= POSITION_ERROR_KM ? 0 : roundTo(km, 1),
+  };
+}
+
+/** Each warning once, from its nearest place: those that cover one first, then the gravest. */
+export async function warningsNear(ctx: Context, places: WatchedPlace[], radiusKm: number) {
+  if (!places.length) return [];
+  const byDistance = (a: NearbyWarning, b: NearbyWarning) => a.distanceKm - b.distanceKm;
+  return (await warningsWithin(ctx, boundsAround(places, radiusKm)))
+    .flatMap((warning) =>
+      places
+        .map((place) => seenFrom(place, warning))
+        .sort(byDistance)
+        .slice(0, 1),
+    )
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .sort(
+      (a, b) =>
+        Math.sign(a.distanceKm) - Math.sign(b.distanceKm) ||
+        WARNING_EVENTS.indexOf(a.event) - WARNING_EVENTS.indexOf(b.event) ||
+        byDistance(a, b),
+    );
+}

@@ -1,0 +1,150 @@
+import { hailSeverity } from '../../core/alerts/rules';
+import { modulo } from '../../core/numbers';
+import { BEAM_WIDTH_DEG, beamHeightKm, slantOverKm, type Offset } from '../../core/radar/beam';
+import { codeOfValue, valueOfCode } from '../../core/radar/codes';
+import { GATE_KM, isSameTilt, type Sweep } from '../radar/sweep';
+import type { Isotherms } from './isotherms';
+import { hailEnergy, layerWeight, meshMm } from './mesh';
+import { DETECTION_RANGE_KM, kmBetween, offsetAlong, strongestApart } from './offsets';
+
+// Columns stand on a polar grid of the ground.
+const RAYS = 720;
+const RING_KM = 0.5;
+const RINGS = DETECTION_RANGE_KM / RING_KM;
+const groundKmOf = (ring: number) => (ring + 0.5) * RING_KM;
+
+/** Heavy rain alone gives a MESH of up to 12 mm. */
+const LEAST_PEAK_MM = 15;
+const LEAST_MEAN_MM = 11;
+const MEAN_WIDTH_KM = 2.5;
+const PEAK_WIDTH_KM = 6;
+const CORE_SPACING_KM = 7;
+/** Small hail this near a stronger core is its fringe. */
+const FRINGE_KM = 12;
+/** Hail falls only if 45 dBZ stands this far above freezing (Waldvogel et al. 1979). */
+const LEAST_RISE_KM = 1.4;
+/** Clutter that passed the filter stays below this height over the radar. */
+const LEAST_TOP_KM = 3;
+
+const codeOf = (dbz: number) => codeOfValue('reflectivity', dbz);
+const [STORM_CODE, RAIN_CODE, HAIL_CODE] = [codeOf(30), codeOf(40), codeOf(45)];
+const ENERGY = Float32Array.from({ length: 256 }, (_, code) =>
+  hailEnergy(valueOfCode('reflectivity', code) ?? 0),
+);
+
+export interface HailCore extends Offset {
+  sizeMm: number;
+  /** When the newest sweep through the core ended. */
+  time: number;
+}
+
+/** Repeats of a low tilt are left out: by then the storm has moved from under its top. */
+const firstOfEachTilt = (sweeps: readonly Sweep[]) =>
+  sweeps
+    .filter((sweep) => {
+      const turns = sweeps.filter((other) => isSameTilt(sweep, other));
+      return sweep === turns.sort((a, b) => a.missingRays - b.missingRays)[0];
+    })
+    .sort((a, b) => a.tiltDeg - b.tiltDeg);
+
+/** No scan pattern leaves a wider gap, so a wider one is a lost sweep and is not filled. */
+const WIDEST_GAP_DEG = 5;
+
+/** A tilt stands for the air up to halfway to its neighbour, or to its own edge if it has none. */
+const reachDeg = (sweep: Sweep, neighbour?: Sweep) =>
+  Math.min(
+    neighbour ? Math.abs(neighbour.tiltDeg - sweep.tiltDeg) : BEAM_WIDTH_DEG,
+    WIDEST_GAP_DEG,
+  ) / 2;
+
+const gateOver = ({ tiltDeg }: Sweep, ring: number) =>
+  Math.floor(slantOverKm(groundKmOf(ring), tiltDeg) / GATE_KM);
+
+const rayStart = ({ rays, gates }: Sweep, ray: number) => Math.floor((ray * rays) / RAYS) * gates;
+
+function severeHailIndex(tilts: Sweep[], antennaKm: number, isotherms: Isotherms): Float32Array {
+  const index = new Float32Array(RAYS * RINGS);
+  const gates = new Int32Array(RINGS);
+  const weights = new Float32Array(RINGS);
+  tilts.forEach((sweep, level) => {
+    const { tiltDeg, reflectivity } = sweep;
+    const lowerDeg = tiltDeg - reachDeg(sweep, tilts[level - 1]);
+    const upperDeg = tiltDeg + reachDeg(sweep, tilts[level + 1]);
+    let endRing = 0;
+    for (; endRing < RINGS && gateOver(sweep, endRing) < sweep.gates; endRing++) {
+      const km = groundKmOf(endRing);
+      const depthKm = beamHeightKm(km, upperDeg) - beamHeightKm(km, lowerDeg);
+      gates[endRing] = gateOver(sweep, endRing);
+      weights[endRing] = layerWeight(antennaKm + beamHeightKm(km, tiltDeg), depthKm, isotherms);
+    }
+    for (let ray = 0; ray < RAYS; ray++) {
+      const start = rayStart(sweep, ray);
+      for (let ring = 0; ring < endRing; ring++) {
+        const code = reflectivity[start + gates[ring]!]!;
+        if (code > RAIN_CODE) index[ray * RINGS + ring]! += ENERGY[code]! * weights[ring]!;
+      }
+    }
+  });
+  return index;
+}
+
+/** MESH over a square of the ground. */
+function sizesAround(index: Float32Array, ray: number, ring: number, widthKm: number) {
+  const rayKm = (2 * Math.PI * groundKmOf(ring)) / RAYS;
+  const across = Math.min(RAYS / 8, Math.max(1, Math.floor(widthKm / 2 / rayKm)));
+  const along = Math.floor(widthKm / 2 / RING_KM);
+  let [total, count, peakMm] = [0, 0, 0];
+  for (let turn = -across; turn <= across; turn++) {
+    const start = modulo(ray + turn, RAYS) * RINGS;
+    // Far out a ray is almost as wide as the square, and its neighbours count only in part.
+    const share = Math.min(1, widthKm / 2 / rayKm + 0.5 - Math.abs(turn));
+    for (let at = Math.max(0, ring - along); at <= Math.min(RINGS - 1, ring + along); at++) {
+      const sizeMm = meshMm(index[start + at]!);
+      total += share * sizeMm;
+      count += share;
+      peakMm = Math.max(peakMm, sizeMm);
+    }
+  }
+  return { meanMm: total / count, peakMm };
+}
+
+/** The hail cores in the sweeps of one volume, whole or not. */
+export function findHail(
+  sweeps: readonly Sweep[],
+  antennaKm: number,
+  isotherms: Isotherms,
+): HailCore[] {
+  const tilts = firstOfEachTilt(sweeps);
+  const index = severeHailIndex(tilts, antennaKm, isotherms);
+  const leastTopKm = Math.max(LEAST_TOP_KM, isotherms.freezingKm + LEAST_RISE_KM - antennaKm);
+
+  function coreAt(ray: number, ring: number) {
+    const { meanMm } = sizesAround(index, ray, ring, MEAN_WIDTH_KM);
+    if (meanMm < LEAST_MEAN_MM) return [];
+    const reaching = (code: number) =>
+      tilts.filter((sweep) => {
+        const gate = gateOver(sweep, ring);
+        return gate < sweep.gates && sweep.reflectivity[rayStart(sweep, ray) + gate]! >= code;
+      });
+    const top = reaching(HAIL_CODE).at(-1);
+    const km = groundKmOf(ring);
+    if (!top || beamHeightKm(km, top.tiltDeg + BEAM_WIDTH_DEG / 2) < leastTopKm) return [];
+    if (reaching(STORM_CODE).length < 2) return [];
+    const sizeMm = Math.round(sizesAround(index, ray, ring, PEAK_WIDTH_KM).peakMm);
+    return [{ meanMm, core: { ...offsetAlong(ray, RAYS, km), sizeMm, time: top.time } }];
+  }
+
+  const candidates = [];
+  for (let column = 0; column < index.length; column++) {
+    if (index[column]! > 0 && meshMm(index[column]!) >= LEAST_PEAK_MM) {
+      candidates.push(...coreAt(Math.floor(column / RINGS), column % RINGS));
+    }
+  }
+  return strongestApart(
+    candidates,
+    ({ meanMm }) => meanMm,
+    (stronger, { core }) =>
+      kmBetween(stronger.core, core) <
+      (hailSeverity(core.sizeMm) === 'low' ? FRINGE_KM : CORE_SPACING_KM),
+  ).map(({ core }) => core);
+}
