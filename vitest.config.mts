@@ -5,6 +5,7 @@ export default defineConfig({
     setupFiles: ['tests/support/seed.ts'],
     // Worker threads inherit this, and so can load TypeScript.
     execArgv: ['--require', 'tsx/cjs'],
+    experimental: { fsModuleCache: true },
     testTimeout: 120_000,
     hookTimeout: 240_000,
     expect: { poll: { timeout: 60_000, interval: 100 } },

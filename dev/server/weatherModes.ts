@@ -33,7 +33,6 @@ export const liveMode = (): WeatherMode => ({
   places: TEST_PLACES,
   async prepare({ settings }) {
     console.log(describeDailyTraffic(settings));
-    console.log('Set MODELS, MODEL_RUN_HOURS and MODEL_AREA to download and keep less.');
   },
 });
 

@@ -1,6 +1,7 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { bisectLeft, least } from 'd3-array';
 import { distanceKm, KM_PER_DEGREE, roundCoordinate, type LatLon } from '../../core/geo';
+import { groundHeightM } from '../terrain/elevation';
 import { gazetteer } from './gazetteer';
 import type { Site } from './store';
 
@@ -50,6 +51,6 @@ export function siteAt({ lat, lon }: LatLon): Site {
     ...point,
     name: townName ?? describePosition(point),
     timeZone: centre?.timeZone ?? zoneAt(point.lat, point.lon),
-    elevationM: Math.round(centre?.elevationM ?? 0),
+    elevationM: centre?.elevationM ?? groundHeightM(point),
   };
 }

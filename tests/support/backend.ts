@@ -14,6 +14,7 @@ import { jobsOf } from '../../server/platform/feature';
 import type { Job } from '../../server/platform/job';
 import { createLog } from '../../server/platform/log';
 import { startWorker, type Worker } from '../../server/platform/worker';
+import { copySampleModels } from './modelSnapshot';
 import { runOps } from './ops';
 
 export const TEST_NOW = '2026-05-20T15:10:00Z';
@@ -129,7 +130,11 @@ export async function startBackend(options: TestBackendOptions = {}) {
     },
 
     /** Stores these features' sample weather, for the places of every user signed up so far. */
-    seed: (...names: DevFeatureName[]) => backend.seed(names, places),
+    async seed(...names: DevFeatureName[]) {
+      const isPlainSample = !options.fetch && !options.answer;
+      if (names.includes('models') && isPlainSample) await copySampleModels(ctx);
+      await backend.seed(names, places);
+    },
 
     /** Runs the queued jobs (or only these kinds), and those that they queue. A failure is thrown. */
     async drain(...only: Job<any>[]) {
