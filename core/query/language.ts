@@ -204,7 +204,7 @@ export const CLAUSES = {
   bottom: { takes: '<count> by <field>', help: 'The lowest rows', example: 'bottom 5 by temp.min' },
   first: { takes: '<count>', help: 'The earliest rows', example: 'first 1' },
   last: { takes: '<count>', help: 'The latest rows', example: 'last 3' },
-  as: { takes: '<format>', help: 'What Copy gives: csv or json', example: 'as csv' },
+  as: { takes: '<format>', help: 'The format to copy or share', example: 'as csv' },
 } as const;
 export type Keyword = keyof typeof CLAUSES;
 

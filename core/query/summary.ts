@@ -1,6 +1,6 @@
 import type { Fact, QueryResult } from '../api/query';
 import { formatNumber } from '../units';
-import { isAmount, STEPS, type Measure } from './language';
+import { isAmount, STEPS, type Measure, type Step } from './language';
 import {
   decimalsOf,
   isForecastRow,
@@ -21,8 +21,8 @@ const nounOf = (measure: Measure) =>
   measureLabel(measure).replace(/^./, (first) => first.toLowerCase());
 
 /** In "the highest temperature", the suffix goes without saying. */
-const rankedNoun = (measure: Measure, implied: 'max' | 'min') =>
-  measure.stat === implied || measure.field === 'gust' || isAmount(measure.field)
+const rankedNoun = (measure: Measure, implied: 'max' | 'min', every: Step) =>
+  every === '1h' || measure.stat === implied || measure.field === 'gust' || isAmount(measure.field)
     ? nounOf({ ...measure, stat: measure.stat === implied ? null : measure.stat })
     : `${measure.stat && measure.stat !== 'mean' ? '' : 'mean '}${nounOf(measure)}`;
 
@@ -45,7 +45,7 @@ export function factSentences(
       const all = `${formatNumber(fact.of)} ${STEPS[every].noun}${fact.of === 1 ? '' : 's'}`;
       return `${fact.count ? formatNumber(fact.count) : 'None'} of ${all} ${fact.count === 1 ? 'matches' : 'match'}.`;
     }
-    const { measure } = fact;
+    const measure = every === '1h' ? { ...fact.measure, stat: null } : fact.measure;
     const label = measureLabel(measure);
     switch (fact.kind) {
       case 'row': {
@@ -59,8 +59,8 @@ export function factSentences(
         }
         const subject =
           fact.rank === 'top'
-            ? `highest ${rankedNoun(measure, 'max')}`
-            : `lowest ${rankedNoun(measure, 'min')}`;
+            ? `highest ${rankedNoun(measure, 'max', every)}`
+            : `lowest ${rankedNoun(measure, 'min', every)}`;
         return `The ${subject.replace('gusts', 'gust')} ${verb} ${value}, ${when(fact.time)}.`;
       }
       case 'extremes': {
