@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Page, Request } from 'playwright-core';
 import { afterAll, afterEach, beforeEach, expect } from 'vitest';
 import { serveSite } from './browserSite';
-import { launchChromium } from './chromium';
+import { launchChromium } from '../../scripts/chromium';
 
 export interface AppOptions extends BrowserContextOptions {
   /** Signed in from the start, past the welcome. Without one it is a fresh install. */
