@@ -7,7 +7,7 @@ import { chosenModels } from './coverage';
 import { OPENING_PART, SURFACE_PART, type Block } from './blocks';
 
 /** A block is held in memory until it is written. */
-const BLOCK_MEGABYTES = 100;
+const BLOCK_MEGABYTES = 80;
 const LOOK_BACK = DAY;
 const MOST_RUNS_PROBED = 7;
 /** These also fetch the day before a first start, for the hours of today that have passed. */

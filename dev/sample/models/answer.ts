@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../../core/clock';
+import { sum } from '../../../core/numbers';
 import { MODELS, type ModelId } from '../../../core/weather';
 import { fieldsOf, runStamp, type ModelFile } from '../../../server/providers/models/model';
 import { noaaIndex } from '../../../server/providers/models/noaaIndex';
@@ -20,7 +21,7 @@ const PATHS: Record<ModelId, RegExp> = {
 
 export interface NamedMessage {
   name: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  parts: Uint8Array[];
 }
 
 /** Answers for a model file or its index, given the file's messages. */
@@ -32,19 +33,19 @@ export function serveFile(
   range: string | null,
 ) {
   let end = 0;
-  const placed = messages.map(({ name, bytes }) => ({
-    name,
-    bytes,
-    start: (end += bytes.length) - bytes.length,
-  }));
+  const placed = messages.map((message) => {
+    const start = end;
+    end += sum(message.parts.map(({ length }) => length));
+    return { ...message, start, length: end - start };
+  });
   if (url.href.endsWith(file.path)) {
     const asked = placed.find(({ start }) => range?.startsWith(`bytes=${start}-`) && file.index);
     return asked
-      ? new Response(asked.bytes, { status: 206 })
-      : new Response(Buffer.concat(messages.map(({ bytes }) => bytes)));
+      ? new Response(Buffer.concat(asked.parts), { status: 206 })
+      : new Response(Buffer.concat(messages.flatMap(({ parts }) => parts)));
   }
   const { date, hour } = runStamp(runTime);
-  const lines = placed.map(({ name, start, bytes }, i) =>
+  const lines = placed.map(({ name, start, length }, i) =>
     file.index === noaaIndex
       ? `${i + 1}:${start}:d=${date}${hour}:${name}:`
       : JSON.stringify({
@@ -52,7 +53,7 @@ export function serveFile(
           levtype: 'sfc',
           param: name,
           _offset: start,
-          _length: bytes.length,
+          _length: length,
         }),
   );
   return new Response(`${lines.join('\n')}\n`);
@@ -104,7 +105,7 @@ export const answerForModels: Answer = ({ url, headers, now }) => {
   recentSteps.set(keyOf(sample), messages);
   const named = fieldsOf(file.names).map(([field, name]) => ({
     name,
-    bytes: messages.get(field)!,
+    parts: messages.get(field)!,
   }));
   return serveFile(file, sample.runTime, named, url, headers.get('Range'));
 };

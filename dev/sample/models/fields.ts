@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../../core/clock';
 import type { LatLon } from '../../../core/geo';
-import { LAPSE_C_PER_M } from '../../../core/weather';
+import { LAPSE_C_PER_M, type ModelId } from '../../../core/weather';
 import { windDirection } from '../../../core/weatherFormulas';
 import type { WeatherModel } from '../../../server/providers/models/model';
 import { conversionFor, type SourceField } from '../../../server/providers/models/sourceFields';
 import { atmosphereAt } from '../atmosphere';
-import { writeGrib } from './gribWriter';
+import { gribParts, packSimply } from './gribWriter';
 import { sampleGrid } from './grids';
 
 export interface SampleStep {
@@ -56,6 +56,9 @@ const IFS_PARAMETERS: Partial<Record<SourceField, string>> = {
   cloud: '0/6/192',
   ground: '0/3/4',
 };
+
+export const parameterOf = (model: ModelId, field: SourceField): string =>
+  (model === 'ECMWF' && IFS_PARAMETERS[field]) || SOURCES[field][0];
 
 interface Rain {
   rates: Float32Array;
@@ -123,13 +126,13 @@ export function sampleMessages(sample: SampleStep, fields: SourceField[]) {
   const values = new Float32Array(points.length);
   return new Map(
     fields.map((field) => {
-      const [usual, valuesOf] = SOURCES[field];
-      const parameter = (model.id === 'ECMWF' && IFS_PARAMETERS[field]) || usual;
+      const [, valuesOf] = SOURCES[field];
+      const parameter = parameterOf(model.id, field);
       const { factor, offset } = conversionFor(field, parameter);
       const ours = valuesOf({ ...sky, points, totals });
       for (let i = 0; i < values.length; i++) values[i] = (ours[i]! - offset) / factor;
       const since = field === 'precip' ? model.precipSince(step) : undefined;
-      return [field, writeGrib({ parameter, runTime, step, since, grid, values })];
+      return [field, gribParts({ parameter, runTime, step, since, grid }, packSimply(values))];
     }),
   );
 }

@@ -1,4 +1,5 @@
 import { HOUR } from '../../../core/clock';
+import { sum } from '../../../core/numbers';
 import type { GribGrid } from '../../../server/formats/grib2/gridSection';
 
 export interface GribField {
@@ -9,7 +10,12 @@ export interface GribField {
   /** Makes the field a total from this step on. */
   since?: number;
   grid: GribGrid;
-  values: Float32Array;
+}
+
+/** Sections 5 to 7, for a grid of `count` points. */
+export interface PackedValues {
+  count: number;
+  sections: Uint8Array[];
 }
 
 type Entry = [octet: number, size: number, value: number];
@@ -101,8 +107,7 @@ function productSection({ parameter, runTime, step, since }: GribField): Buffer 
   return section(4, 58, [...common, [8, 2, 8], ...timeAt(35, runTime + step * HOUR), ...window]);
 }
 
-/** Sections 5 to 7, as 16-bit simple packing. */
-function packSimply(values: Float32Array): Buffer[] {
+export function packSimply(values: Float32Array): PackedValues {
   let min = Infinity;
   let max = -Infinity;
   for (let i = 0; i < values.length; i++) {
@@ -123,20 +128,22 @@ function packSimply(values: Float32Array): Buffer[] {
     data[5 + 2 * i] = stored >> 8;
     data[6 + 2 * i] = stored;
   }
-  return [packing, section(6, 6, [[6, 1, 255]]), data];
+  return { count: values.length, sections: [packing, section(6, 6, [[6, 1, 255]]), data] };
 }
 
-export function writeGrib(field: GribField, packed = packSimply(field.values)) {
-  const message = Buffer.concat([
-    Buffer.from('GRIB'.padEnd(16, '\0')),
+/** A message in pieces, so that large data is not copied until it is asked for. */
+export function gribParts(field: GribField, { count, sections }: PackedValues): Uint8Array[] {
+  const indicator = Buffer.from('GRIB'.padEnd(16, '\0'));
+  const parts = [
+    indicator,
     section(1, 21, [[10, 1, 2], [12, 1, 1], ...timeAt(13, field.runTime)]),
-    gridSection(field.grid, field.values.length),
+    gridSection(field.grid, count),
     productSection(field),
-    ...packed,
+    ...sections,
     Buffer.from('7777'),
-  ]);
-  message[6] = parseInt(field.parameter, 10);
-  message[7] = 2;
-  message.writeUInt32BE(message.length, 12);
-  return message;
+  ];
+  indicator[6] = parseInt(field.parameter, 10);
+  indicator[7] = 2;
+  indicator.writeUInt32BE(sum(parts.map(({ length }) => length)), 12);
+  return parts;
 }

@@ -5,7 +5,6 @@ interface Groups {
   references: Int32Array;
   widths: Int32Array;
   lengths: Int32Array;
-  widest: number;
   firstValueBit: number;
 }
 
@@ -31,11 +30,7 @@ export function unpackComplex(packed: Packed, out: Float32Array): void {
     leastDifference: size ? data.signed(6 + order * size, size) : 0,
   };
   const groups = readGroups(packed, (order + 1) * size * 8, out.length);
-  if (order === 2 && groups.widest <= ONE_READ_BITS && !missingCodes && out.length > 2) {
-    unpackSecondOrder(packed, groups, differencing, out);
-  } else {
-    unpackAnyScheme(packed, groups, differencing, missingCodes, out);
-  }
+  unpackGroups(packed, groups, differencing, missingCodes, out);
 }
 
 function readGroups(packed: Packed, firstBit: number, valueCount: number): Groups {
@@ -60,7 +55,7 @@ function readGroups(packed: Packed, firstBit: number, valueCount: number): Group
     throw new GribError(`GRIB group table is corrupt: it holds ${values} of ${valueCount} values`);
   }
   requireBits(packed, bit + bits);
-  return { references, widths, lengths, widest, firstValueBit: bit };
+  return { references, widths, lengths, firstValueBit: bit };
 }
 
 function readList(
@@ -88,51 +83,15 @@ function measure(widths: Int32Array, lengths: Int32Array) {
   return totals;
 }
 
-/** What nearly every NOAA field uses, in a loop that has no branch for a value. */
-function unpackSecondOrder(
-  { view, base, step }: Packed,
-  { references, widths, lengths, firstValueBit }: Groups,
-  { firstValues: [first = 0, second = 0], leastDifference }: Differencing,
-  out: Float32Array,
-): void {
-  out[0] = base + first * step;
-  out[1] = base + second * step;
-  let value = second | 0;
-  let slope = (second - first) | 0;
-  let bit = firstValueBit | 0;
-  for (let group = 0, i = 0; group < widths.length; group++) {
-    const width = widths[group]!;
-    const reference = (references[group]! + leastDifference) | 0;
-    const end = (i + lengths[group]!) | 0;
-    // The first two packed values only hold the places of those given above.
-    for (; i < 2 && i < end; i++) bit += width;
-    if (width === 0) {
-      for (; i < end; i++) {
-        slope = (slope + reference) | 0;
-        value = (value + slope) | 0;
-        out[i] = base + value * step;
-      }
-    } else {
-      const shift = 32 - width;
-      for (; i < end; i++, bit = (bit + width) | 0) {
-        slope = (slope + reference + ((view.getInt32(bit >>> 3) << (bit & 7)) >>> shift)) | 0;
-        value = (value + slope) | 0;
-        out[i] = base + value * step;
-      }
-    }
-  }
-}
-
 /** The highest `missingCodes` numbers of a width mean "missing", and differencing skips them. */
-function unpackAnyScheme(
+function unpackGroups(
   { view, base, step, width: referenceWidth }: Packed,
   { references, widths, lengths, firstValueBit }: Groups,
   { order, firstValues, leastDifference }: Differencing,
   missingCodes: number,
   out: Float32Array,
 ): void {
-  const keepSlope = order === 2 ? -1 : 0;
-  const keepValue = order ? -1 : 0;
+  const widestQuickRead = ONE_READ_BITS;
   let value = 0;
   let slope = 0;
   let seen = 0;
@@ -140,20 +99,30 @@ function unpackAnyScheme(
   for (let group = 0, i = 0; group < widths.length; group++) {
     const width = widths[group]!;
     const end = (i + lengths[group]!) | 0;
-    const highestReal = (~(-1 << (width || referenceWidth)) - missingCodes) | 0;
-    if (width === 0 && references[group]! > highestReal) {
-      for (; i < end; i++) out[i] = NaN;
-    }
     const reference = (references[group]! + leastDifference) | 0;
-    for (; i < end; i++, bit = (bit + width) | 0) {
+    const highestReal = (~(-1 << (width || referenceWidth)) - missingCodes) | 0;
+    if (width === 0 && references[group]! > highestReal) for (; i < end; i++) out[i] = NaN;
+
+    // This loop reads any scheme. Second-order differences leave it after their first two values.
+    for (; i < end && (seen < 2 || width > widestQuickRead); i++, bit += width) {
       const stored = readBits(view, bit, width) | 0;
+      if (stored <= highestReal) {
+        if (seen < order) slope = (firstValues[seen++]! - value) | 0;
+        else slope = ((order === 2 ? slope : 0) + reference + stored) | 0;
+        value = ((order ? value : 0) + slope) | 0;
+      }
+      out[i] = stored > highestReal ? NaN : base + value * step;
+    }
+
+    const shift = 31 - width;
+    for (; i < end; i++, bit = (bit + width) | 0) {
+      const stored = ((view.getInt32(bit >>> 3) << (bit & 7)) >>> 1) >> shift;
       if (stored > highestReal) {
         out[i] = NaN;
         continue;
       }
-      if (seen < order) slope = (firstValues[seen++]! - value) | 0;
-      else slope = ((slope & keepSlope) + reference + stored) | 0;
-      value = ((value & keepValue) + slope) | 0;
+      slope = (slope + reference + stored) | 0;
+      value = (value + slope) | 0;
       out[i] = base + value * step;
     }
   }

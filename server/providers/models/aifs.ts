@@ -18,5 +18,5 @@ export const aifs: WeatherModel = {
   // It shares IFS's ground, and comes out before the IFS run of the same hour.
   surface: (runTime) => ifs.surface(runTime - 12 * HOUR),
   precipSince: () => 0,
-  megabytesPerStep: { download: 4.3, stored: 3 },
+  megabytesPerStep: { download: 4.3, stored: 3.5 },
 };

@@ -36,5 +36,5 @@ export const gdps: WeatherModel = {
   surface: (runTime) =>
     files(runTime, 0, { ground: 'GeopotentialHeight_Sfc', land: 'LandWaterProportion_Sfc' }),
   precipSince: () => 0,
-  megabytesPerStep: { download: 9, stored: 9 },
+  megabytesPerStep: { download: 9, stored: 9.5 },
 };

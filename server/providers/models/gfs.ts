@@ -41,5 +41,5 @@ export const gfs: WeatherModel = {
   // Its other total, since the run's start, is known to fall at times.
   precipSince: sixHourStart,
   mapHours: 384,
-  megabytesPerStep: { download: 4.9, stored: 7 },
+  megabytesPerStep: { download: 4.9, stored: 7.6 },
 };

@@ -44,5 +44,5 @@ export const hrrr: WeatherModel = {
   surface: (runTime) => [file(runTime, 0, NOAA_SURFACE)],
   precipSince: (step) => step - 1,
   mapHours: SHORT_RUN_HOURS,
-  megabytesPerStep: { download: 10.5, stored: 10 },
+  megabytesPerStep: { download: 10.5, stored: 11 },
 };

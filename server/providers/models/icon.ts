@@ -19,5 +19,5 @@ export const icon: WeatherModel = {
   surface: (runTime) => files(runTime, 0, { ground: 'HSURF', land: 'FR_LAND' }),
   cells: (runTime) => files(runTime, 0, { cellLat: 'CLAT', cellLon: 'CLON' }),
   precipSince: () => 0,
-  megabytesPerStep: { download: 23, stored: 12 },
+  megabytesPerStep: { download: 23, stored: 14 },
 };

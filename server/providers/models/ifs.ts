@@ -16,5 +16,5 @@ export const ifs: WeatherModel = {
   ],
   surface: (runTime) => [ecmwfFile('ifs', runTime, 0, { ground: 'z', land: 'lsm' })],
   precipSince: () => 0,
-  megabytesPerStep: { download: 5.5, stored: 3.5 },
+  megabytesPerStep: { download: 5.5, stored: 4 },
 };

@@ -43,5 +43,5 @@ export const nbm: WeatherModel = {
   },
   surface: () => [],
   precipSince,
-  megabytesPerStep: { download: 10.5, stored: 11 },
+  megabytesPerStep: { download: 10.5, stored: 12 },
 };
