@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from './App';
 import { systemClock } from './core/clock';
+import { backgroundChecks } from './state/alerts/background';
 import type { Services } from './state/services';
 import { createSessionApi } from './state/sessionApi';
 
@@ -14,4 +15,5 @@ if (!apiUrl && Platform.OS !== 'web') {
 
 const services: Services = { api: createSessionApi(apiUrl), clock: systemClock };
 
+backgroundChecks.define(services.api);
 registerRootComponent(() => <App services={services} />);

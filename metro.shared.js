@@ -11,6 +11,8 @@ const NOT_THE_APP = new RegExp(
 exports.metroConfigFor = (expoRoot) => {
   const config = getDefaultConfig(expoRoot);
   config.watchFolders = [__dirname];
+  // The base map's packs.
+  config.resolver.assetExts.push('bin');
   config.resolver.blockList = [config.resolver.blockList, NOT_THE_APP].flat();
   return withNativeWind(config, {
     input: path.join(__dirname, 'theme/global.css'),

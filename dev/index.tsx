@@ -1,17 +1,22 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
+import { backgroundChecks } from '../state/alerts/background';
 import type { Services } from '../state/services';
 import { createSessionApi } from '../state/sessionApi';
+import { showError } from '../state/toast';
 import { localBilling } from './phone/localBilling';
+import { localPush } from './phone/localPush';
 import { serverAddress } from './phone/serverAddress';
 import { followServer, serverClock, useServerInfo } from './phone/serverInfo';
 import { WeatherLabel } from './phone/WeatherLabel';
 
 const address = serverAddress();
 const api = createSessionApi(address);
-const services: Services = { api, clock: serverClock, billing: localBilling(api, address) };
+const push = localPush(address);
+const services: Services = { api, clock: serverClock, billing: localBilling(api, address), push };
 
+backgroundChecks.define(api);
 void followServer(address);
 
 function DevApp() {
@@ -21,7 +26,9 @@ function DevApp() {
   return (
     <>
       <App services={services} />
-      {label !== null && <WeatherLabel label={label} />}
+      {label !== null && (
+        <WeatherLabel label={label} onLongPress={() => push.fire().catch(showError)} />
+      )}
     </>
   );
 }

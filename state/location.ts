@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { addPlace, listPlaces } from '../core/api/places';
 import { MINUTE, SECOND } from '../core/clock';
+import { createDeviceStore } from './deviceStore';
 import { invalidate, queryClient } from './queryClient';
 import { useServices } from './services';
 import { useSignedIn } from './session';
@@ -22,6 +23,9 @@ const FIX_MAX_AGE = 5 * MINUTE;
 // A browser reports background access as granted, yet never gives a position there.
 const HAS_BACKGROUND = Platform.OS !== 'web';
 
+/** The system's permission outlasts an account, so the user's own choice is kept beside it. */
+const useLocationChoice = createDeviceStore('location', { declined: false });
+
 async function permissionFrom(asked: Promise<Location.PermissionResponse>): Promise<Permission> {
   // Expo Go rejects background location instead of denying it.
   const response = await asked.catch(() => null);
@@ -32,6 +36,10 @@ async function permissionFrom(asked: Promise<Location.PermissionResponse>): Prom
 }
 
 async function readAccess(): Promise<LocationAccess> {
+  if (!useLocationChoice.persist.hasHydrated()) await useLocationChoice.persist.rehydrate();
+  if (useLocationChoice.getState().declined) {
+    return { foreground: 'unasked', background: HAS_BACKGROUND ? 'unasked' : 'unsupported' };
+  }
   return {
     foreground: await permissionFrom(Location.getForegroundPermissionsAsync()),
     background: HAS_BACKGROUND
@@ -44,6 +52,11 @@ async function readAccess(): Promise<LocationAccess> {
 export const useLocationAccess = (): LocationAccess | undefined =>
   useQuery({ queryKey: ACCESS_KEY, queryFn: readAccess, staleTime: 0 }).data;
 
+function setDeclined(declined: boolean) {
+  useLocationChoice.setState({ declined });
+  return queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
+}
+
 /** Shows the system's prompt. Ask for the foreground first: both systems demand that order. */
 export async function askForLocation(scope: keyof LocationAccess): Promise<Permission> {
   const answer = await permissionFrom(
@@ -51,9 +64,12 @@ export async function askForLocation(scope: keyof LocationAccess): Promise<Permi
       ? Location.requestForegroundPermissionsAsync()
       : Location.requestBackgroundPermissionsAsync(),
   );
-  await queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
+  await setDeclined(false);
   return answer;
 }
+
+/** Stops using location, whatever the system allows, until it is asked for again. */
+export const declineLocation = (): Promise<void> => setDeclined(true);
 
 async function readPosition() {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -85,6 +101,9 @@ export function useDevicePlace() {
       return place;
     },
     enabled: useLocationAccess()?.foreground === 'granted' && signedIn,
+    staleTime: 0,
+    refetchOnMount: false,
+    retryOnMount: false,
     refetchInterval: FIX_MAX_AGE,
   });
 }

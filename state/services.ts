@@ -2,12 +2,14 @@ import { createContext, use } from 'react';
 import type { Api } from '../core/api/client';
 import type { Clock } from '../core/clock';
 import type { BillingService } from '../core/services/billing';
+import type { PushService } from '../core/services/push';
 
 /** What an entry point hands to the app. */
 export interface Services {
   api: Api;
   clock: Clock;
   billing?: BillingService;
+  push?: PushService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../state/account/account';
 import { useDevicePlace } from '../state/location';
 import { useActivePlace, usePlaces } from '../state/places';
+import { useTheme } from '../state/theme';
 import { useFrameInsets } from './frameInsets';
 import { Header } from './Header';
 import { Heading, type HeadingProps } from './Heading';
@@ -52,6 +54,19 @@ function NoPlace() {
   );
 }
 
+/** Lets cards fade out behind the tab bar, instead of showing in scraps around it. */
+export function FootFade() {
+  const { page } = useTheme().colors;
+  const height = useFrameInsets().bottom;
+  return (
+    <LinearGradient
+      colors={[`${page}00`, `${page}F2`]}
+      locations={[0, 0.8]}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height, pointerEvents: 'none' }}
+    />
+  );
+}
+
 interface Props extends Partial<HeadingProps> {
   onRefresh?(): Promise<unknown>;
   /** Lets a sideways drag change the place. */
@@ -82,6 +97,7 @@ export function ScreenFrame(props: Props) {
     <View className="flex-1 bg-page">
       <Header />
       {swipe && place ? <PlaceSwipe>{content}</PlaceSwipe> : content}
+      {scroll && <FootFade />}
     </View>
   );
 }

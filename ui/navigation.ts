@@ -10,6 +10,9 @@ export function goBack(): void {
   else router.replace(useHome.getState().href);
 }
 
+/** The props of a row or button that opens a route. */
+export const opens = (path: string) => ({ onPress: () => router.push(path) });
+
 export const PAGE_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 
 /** Contained, so that toasts stay above the sheet on iOS. */

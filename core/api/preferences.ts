@@ -35,7 +35,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   unitOverrides: {},
   clock: '24h',
   cardOrder: [],
-  hiddenCards: [],
+  hiddenCards: ['astronomy', 'reservoirs', 'ocean', 'seasonal', 'history'],
   defaultLayers: ['radar'],
   theme: 'system',
 };

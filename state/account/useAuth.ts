@@ -3,6 +3,7 @@ import { resetPassword, signIn, signOut, signUp, type Session } from '../../core
 import type { RequestOf } from '../../core/api/endpoint';
 import { DEFAULT_PREFERENCES } from '../../core/api/preferences';
 import { regionalPreferences } from '../../core/regionalPreferences';
+import { declineLocation } from '../location';
 import { PREFERENCES_KEY, useUpdatePreferences } from '../preferences';
 import { storeQueryData } from '../queryClient';
 import { useServices } from '../services';
@@ -19,6 +20,7 @@ export function useAuth() {
     beginSession(token, () => {
       storeAccount({ user, receivedAt: clock.now() });
       useWelcome.setState({ pending: true, promoError });
+      void declineLocation();
     });
 
   return {

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { inject } from 'vitest';
 
 const proxyTo = (target: string) => (incoming, outgoing) => {
-  const { origin: _origin, ...headers } = incoming.headers;
+  const { origin: _origin, 'accept-encoding': _encodings, ...headers } = incoming.headers;
   const upstream = request(
     target + incoming.originalUrl,
     { method: incoming.method, headers, agent: false },

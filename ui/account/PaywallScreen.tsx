@@ -8,6 +8,7 @@ import { haptics } from '../../state/haptics';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { goBack } from '../navigation';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Doorway } from './Doorway';
@@ -20,7 +21,7 @@ const BENEFITS = [
   'No ads, and your data is never sold',
 ];
 
-function PlanCard({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoose(): void }) {
+function Offer({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoose(): void }) {
   const { name, price, period } = PLAN_OFFERS[plan];
   return (
     <Pressable
@@ -54,11 +55,18 @@ function PlanCard({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onC
 export function PaywallScreen() {
   const [plan, setPlan] = useState<Plan>('yearly');
   const billing = useBilling();
-  const hasPaid = Boolean(useAccount().data?.user.paidUntil);
+  const { data: account } = useAccount();
+  const expired = account?.entitlement === 'expired';
   return (
     <Doorway
-      title={hasPaid ? 'Your plan has ended' : 'Your trial has ended'}
-      lead="Forecasts and storm alerts are paused. Your places and presets are kept."
+      title={
+        expired ? `Your ${account.user.paidUntil ? 'plan' : 'trial'} has ended` : 'Choose a plan'
+      }
+      lead={
+        expired
+          ? 'Forecasts and storm alerts are paused. Your places and presets are kept.'
+          : 'Keep your forecasts and storm alerts when the trial ends.'
+      }
     >
       <Card className="gap-2.5">
         {BENEFITS.map((benefit) => (
@@ -70,7 +78,7 @@ export function PaywallScreen() {
       </Card>
       <View role="radiogroup" aria-label="Plan" className="flex-row flex-wrap gap-3">
         {PLANS.map((each) => (
-          <PlanCard key={each} plan={each} chosen={each === plan} onChoose={() => setPlan(each)} />
+          <Offer key={each} plan={each} chosen={each === plan} onChoose={() => setPlan(each)} />
         ))}
       </View>
       {!billing.available && <Notice>{NO_PURCHASES}</Notice>}
@@ -85,8 +93,14 @@ export function PaywallScreen() {
       </Text>
       <View className="-mt-2 flex-row flex-wrap justify-center gap-x-5">
         <Button kind="link" label="Restore purchases" onPress={billing.restore} />
-        <Button kind="link" label="Account" onPress={() => router.push('/account')} />
-        <Button kind="link" label="Settings" onPress={() => router.push('/settings')} />
+        {expired ? (
+          <>
+            <Button kind="link" label="Account" onPress={() => router.push('/account')} />
+            <Button kind="link" label="Settings" onPress={() => router.push('/settings')} />
+          </>
+        ) : (
+          <Button kind="link" label="Not now" onPress={goBack} />
+        )}
       </View>
     </Doorway>
   );

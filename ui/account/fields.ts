@@ -21,7 +21,7 @@ export const FIELDS = {
   mailCode: {
     ...AS_TYPED,
     label: 'Code from the e-mail',
-    autoCapitalize: 'characters',
+    inputMode: 'numeric',
     autoComplete: 'one-time-code',
     mono: true,
   },

@@ -5,7 +5,7 @@ import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
 import { extremesByBucket, type Values } from './geometry';
 import { marksOnly } from './marksOnly';
 
-const NARROWEST_SLOT = 3;
+const NARROWEST_SLOT = 4;
 const WIDEST_BAR = 28;
 
 interface Marks {
@@ -32,8 +32,13 @@ const Bars = memo(function Bars(props: Marks & { plot: Plot; side: 'highest' | '
   return (
     <View
       testID="chart-bars"
-      className="absolute inset-x-0 overflow-hidden"
-      style={{ top: direction > 0 ? 0 : zero, height, transform: [{ scaleY: direction }] }}
+      className="absolute right-0 overflow-hidden"
+      style={{
+        left: (slot - barWidth) / 2,
+        top: direction > 0 ? 0 : zero,
+        height,
+        transform: [{ scaleY: direction }],
+      }}
     >
       <GiftedBars
         {...marksOnly(plot.width, height)}
@@ -41,7 +46,6 @@ const Bars = memo(function Bars(props: Marks & { plot: Plot; side: 'highest' | '
         frontColor={color}
         barWidth={barWidth}
         spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
         barBorderTopLeftRadius={radius}
         barBorderTopRightRadius={radius}
         disablePress

@@ -8,6 +8,7 @@ import { ticksFor, type Values } from './geometry';
 
 const DIGIT_WIDTH = 7;
 const MOST_LABELS = 6;
+const MOST_CANDIDATES = 800;
 
 export interface Series {
   label: string;
@@ -21,6 +22,7 @@ export interface Series {
 export interface ChartProps {
   /** Describes the chart to a screen reader. */
   label: string;
+  /** An empty label is skipped. Of the rest, as many are shown as fit. */
   labelAt(index: number): string;
   /** Names a touched point, where the axis label alone would not. */
   describeAt?(index: number): string;
@@ -58,11 +60,16 @@ function AxisLabels({
   count,
   labelAt,
 }: Pick<Props, 'labelAt'> & { plot: Plot; count: number }) {
-  const longest = Math.max(labelAt(0).length, labelAt(count - 1).length);
-  const width = longest * DIGIT_WIDTH + 14;
-  const fitting = Math.max(1, Math.floor(plot.width / width));
-  const every = count <= fitting ? 1 : Math.ceil(count / Math.min(MOST_LABELS, fitting));
-  return Array.from({ length: Math.ceil(count / every) }, (_, i) => i * every)
+  const stride = Math.ceil(count / MOST_CANDIDATES);
+  const offered = Array.from({ length: Math.ceil(count / stride) }, (_, i) => i * stride).filter(
+    (index) => labelAt(index),
+  );
+  const width = Math.max(...offered.map((index) => labelAt(index).length)) * DIGIT_WIDTH + 10;
+  const pitch = plot.x(offered[1] ?? count) - plot.x(offered[0] ?? 0);
+  const every =
+    pitch >= width ? 1 : Math.ceil(Math.max(width / pitch, offered.length / MOST_LABELS));
+  return offered
+    .filter((_, i) => i % every === 0)
     .filter((index) => plot.x(index) + width / 2 <= plot.width + 20)
     .map((index) => (
       <Text

@@ -52,7 +52,7 @@ function dataSetOf(curve: Point[], { color, dash }: Series, plot: Plot): DataSet
   };
 }
 
-const Lines = memo(function Lines({ series, band, plot }: Marks & { plot: Plot }) {
+export const Lines = memo(function Lines({ series, band, plot }: Marks & { plot: Plot }) {
   const curves = series.flatMap((line) =>
     curvesOf(line.values, plot).map((curve) => ({ line, curve })),
   );

@@ -8,7 +8,7 @@ export interface Point {
 }
 
 const TICK_STEPS = [1, 2, 5, 10];
-const MOST_SECTIONS = 4;
+const MOST_SECTIONS = 5;
 /** Points further apart than this get a curve between them. */
 const SMOOTH_STEP = 6;
 

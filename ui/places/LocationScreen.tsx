@@ -4,6 +4,7 @@ import { askForLocation, useDevicePlace, useLocationAccess } from '../../state/l
 import { usePlaces } from '../../state/places';
 import { Doorway } from '../account/Doorway';
 import { Point } from '../account/Point';
+import { NotificationPrompt } from '../alerts/NotificationPrompt';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -21,7 +22,10 @@ const HEADINGS = {
     title: 'Choose your place',
     lead: 'Search by town or ZIP code. You can add more later.',
   },
-  notifications: { title: 'Almost there', lead: 'One last choice, and your forecast is ready.' },
+  notifications: {
+    title: 'Get storm alerts',
+    lead: 'One last choice, and your forecast is ready.',
+  },
 };
 
 function Explanation(props: { busy: boolean; skip: string; onAllow(): void; onSkip(): void }) {
@@ -108,7 +112,7 @@ export function LocationScreen() {
           <Button kind="link" label={hasPlaces ? 'Use my saved places' : 'Skip'} onPress={done} />
         </>
       )}
-      {shown === 'notifications' && <Button label="Continue" onPress={finishWelcome} />}
+      {shown === 'notifications' && <NotificationPrompt onDone={finishWelcome} />}
     </Doorway>
   );
 }

@@ -2,6 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../state/account/account';
+import { useStoreCheck } from '../../state/account/useBilling';
 import { useDevicePlace } from '../../state/location';
 import { usePlaces } from '../../state/places';
 import { PreferencesProvider, useSavedPreferences } from '../../state/preferences';
@@ -16,6 +17,7 @@ import { useAppFonts } from './useAppFonts';
 function Session({ signedIn }: { signedIn: boolean }) {
   const account = useAccount();
   const preferences = useSavedPreferences();
+  useStoreCheck(account.data);
   usePlaces();
   useDevicePlace();
 

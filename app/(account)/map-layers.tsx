@@ -1,0 +1,1 @@
+export { DefaultLayersScreen as default } from '../../ui/settings/DefaultLayersScreen';

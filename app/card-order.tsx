@@ -1,0 +1,1 @@
+export { CardOrderSheet as default } from '../ui/settings/CardOrderSheet';
