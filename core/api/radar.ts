@@ -10,14 +10,13 @@ import {
   WHOLE_RANGE,
 } from '../radar/tileWindow';
 import { bytesReply, endpoint } from './endpoint';
-import { latitude, longitude } from './fields';
+import { fromText, positionQuery } from './fields';
 
 export const LOOP_SLOTS = 24;
 export const SLOT_MS = 5 * MINUTE;
 /** A radar with nothing newer than this counts as silent. */
 export const SILENT_AFTER_MS = 15 * MINUTE;
 
-const numeric = z.coerce.number<number | string>();
 const siteId = z
   .string()
   .trim()
@@ -72,15 +71,13 @@ export const getRadarLoop = endpoint({
   method: 'GET',
   path: '/radar/frames',
   access: 'weather',
-  query: z
-    .object({
-      lat: numeric.pipe(latitude),
-      lon: numeric.pipe(longitude),
+  query: positionQuery
+    .extend({
       /** Preferred to the nearest radar while it is in range. */
       siteId: siteId.optional(),
       product: z.enum(PRODUCTS).default('filtered'),
-      heightKm: numeric.min(0.5).max(VOLUME_TOP_KM).optional(),
-      tiltDeg: numeric.min(-1).max(90).optional(),
+      heightKm: fromText(z.number().min(0.5).max(VOLUME_TOP_KM)).optional(),
+      tiltDeg: fromText(z.number().min(-1).max(90)).optional(),
       moment: z.enum(MOMENTS).optional(),
     })
     .refine(
@@ -94,7 +91,11 @@ export const getRadarLoop = endpoint({
   reply: radarLoopSchema,
 });
 
-const centreKm = numeric.min(-RADAR_RANGE_KM).max(RADAR_RANGE_KM).default(0);
+const oneOf = (allowed: readonly number[]) =>
+  fromText(
+    z.number().refine((value) => allowed.includes(value), `Give one of ${allowed.join(', ')}.`),
+  );
+const centreKm = fromText(z.number().min(-RADAR_RANGE_KM).max(RADAR_RANGE_KM)).default(0);
 
 /** Reached through a frame's `tileUrl`. */
 export const getRadarTile = endpoint({
@@ -110,8 +111,8 @@ export const getRadarTile = endpoint({
   }),
   query: z
     .object({
-      cellKm: numeric.pipe(z.literal(CELL_SIZES_KM)).prefault(WHOLE_RANGE.cellKm),
-      cells: numeric.pipe(z.literal(CELL_COUNTS)).prefault(WHOLE_RANGE.cells),
+      cellKm: oneOf(CELL_SIZES_KM).default(WHOLE_RANGE.cellKm),
+      cells: oneOf(CELL_COUNTS).default(WHOLE_RANGE.cells),
       eastKm: centreKm,
       northKm: centreKm,
     })

@@ -9,6 +9,8 @@ export const UNSEEN = 0;
 /** A beam looked and found nothing. */
 export const NO_ECHO = 1;
 export const FIRST_VALUE = 2;
+/** For loops over gates to copy: under CommonJS, each use of an imported name is a call. */
+export const MARKS = { UNSEEN, NO_ECHO, FIRST_VALUE };
 
 /** Reflectivity is in dBZ, velocity in m/s away from the radar, correlation a ratio. */
 export const SCALES: Record<Moment, { codesPerUnit: number; zeroCode: number }> = {

@@ -1,0 +1,94 @@
+import PQueue from 'p-queue';
+import { MAX_VOLUME_BYTES, type Level2Record } from '../formats/level2/container';
+import { readRecord, type RecordContent } from '../formats/level2/record';
+import type { Threads } from '../platform/threads';
+import { buildSweepTask } from './buildSweep';
+import { gatherCuts, type Cut } from './cuts';
+import type { PackedSweep } from './packedSweep';
+import { readRecordTask } from './recordTask';
+
+// A volume never queues more than this, so a live sweep does not wait behind all of an old one.
+const TASKS_AT_ONCE = 8;
+// Old radars give measured angles only, which differ this much between two turns at one tilt.
+const SECOND_TURN_DEG = 0.35;
+
+export async function readRecords(
+  threads: Threads,
+  records: readonly Level2Record[],
+): Promise<RecordContent[]> {
+  let inflatedBytes = 0;
+  return new PQueue({ concurrency: TASKS_AT_ONCE }).addAll(
+    records.map((record) => async () => {
+      if (inflatedBytes > MAX_VOLUME_BYTES) {
+        const limitMb = MAX_VOLUME_BYTES / 2 ** 20;
+        throw new Error(`The radar file is refused: it inflates past ${limitMb} MB.`);
+      }
+      // With nothing to inflate, reading costs less than the copy to a thread would.
+      const content = await (record.isCompressed
+        ? threads.run(readRecordTask, record)
+        : readRecord(record));
+      inflatedBytes += content.inflatedBytes;
+      return content;
+    }),
+  );
+}
+
+export const planAmong = (contents: readonly RecordContent[]): number[] | undefined =>
+  contents.find(({ plannedTiltsDeg }) => plannedTiltsDeg.length)?.plannedTiltsDeg;
+
+export interface ReadVolume {
+  cuts: Cut[];
+  plannedTiltsDeg: number[];
+  /** One sentence for each record that was left out. */
+  faults: string[];
+}
+
+export async function readCuts(
+  threads: Threads,
+  records: readonly Level2Record[],
+): Promise<ReadVolume> {
+  const contents = await readRecords(threads, records);
+  const plannedTiltsDeg = planAmong(contents) ?? [];
+  return {
+    cuts: gatherCuts(
+      contents.flatMap(({ runs }) => runs),
+      plannedTiltsDeg,
+    ),
+    plannedTiltsDeg,
+    faults: contents.flatMap(({ fault }, index) => (fault ? `Record ${index + 1} ${fault}.` : [])),
+  };
+}
+
+type Turn = { number: number; tiltDeg: number };
+
+/** Low tilts are scanned once for reflectivity and polarimetry, then again for velocity. */
+const isSecondTurn = (cut: Cut, before: Turn) =>
+  cut.number === before.number + 1 &&
+  Math.abs(cut.tiltDeg - before.tiltDeg) < SECOND_TURN_DEG &&
+  cut.runs.every(({ moments }) => moments.VEL && !moments.RHO);
+
+/** `stored` is the sweep just before these cuts, when they continue a volume. */
+export function buildSweeps(
+  threads: Threads,
+  volumeStart: number,
+  cuts: readonly Cut[],
+  stored?: PackedSweep,
+): Promise<PackedSweep[]> {
+  const queue = new PQueue({ concurrency: TASKS_AT_ONCE });
+  let before = stored && {
+    number: stored.cut,
+    tiltDeg: stored.tiltDeg,
+    sweep: Promise.resolve(stored),
+  };
+  return Promise.all(
+    cuts.map((cut) => {
+      const build = (firstTurn?: PackedSweep) =>
+        queue.add(() => threads.run(buildSweepTask, { volumeStart, cut, firstTurn }), {
+          priority: -cut.number,
+        });
+      const sweep = before && isSecondTurn(cut, before) ? before.sweep.then(build) : build();
+      before = { number: cut.number, tiltDeg: cut.tiltDeg, sweep };
+      return sweep;
+    }),
+  );
+}

@@ -1,0 +1,122 @@
+import { LRUCache } from 'lru-cache';
+import { SILENT_AFTER_MS } from '../../core/api/radar';
+import { MINUTE, SECOND } from '../../core/clock';
+import { sum } from '../../core/numbers';
+import type { RecordContent } from '../formats/level2/record';
+import { perContext, type Context } from '../platform/context';
+import {
+  fetchChunk,
+  findNewestVolume,
+  listChunks,
+  volumeAfter,
+  type Chunk,
+  type ChunkVolume,
+} from '../providers/nexrad';
+import { gatherCuts } from './cuts';
+import { planAmong, readRecords } from './decode';
+import { markChecked, readProgress, saveCursor, type ChunkCursor } from './feeds';
+import { LOOP_SPAN_MS } from './frames';
+import { ingestCuts, recordsOf } from './ingest';
+
+// Chunks have come up to 15 s late. Past this, one counts as lost and the archive mends it later.
+const LATE_CHUNK_MS = 20 * SECOND;
+// The slowest scan plan sends a chunk about this often.
+const STALLED_MS = 30 * SECOND;
+const SEARCH_EVERY_MS = MINUTE;
+
+/** Saves fetching an unfinished sweep's chunks at each poll. Another worker just fetches them again. */
+const readChunks = perContext(
+  (ctx) =>
+    new LRUCache<string, RecordContent[]>({
+      maxSize: 256 * 2 ** 20,
+      sizeCalculation: (contents) => 1000 + sum(contents.map(({ inflatedBytes }) => inflatedBytes)),
+      ignoreFetchAbort: true,
+      async fetchMethod(key) {
+        const records = recordsOf(ctx, key, await fetchChunk(ctx, key));
+        const contents = await readRecords(ctx.threads, records);
+        for (const { fault } of contents)
+          if (fault) ctx.log.warn({ key }, `A radar chunk ${fault}`);
+        return contents;
+      },
+    }),
+);
+
+/** The chunks still needed, up to the first hole that a late one may yet fill. */
+function usableChunks(listed: Chunk[], cursor: ChunkCursor, waitsFrom: number): Chunk[] {
+  const needed = listed.filter(({ number }) => number >= cursor.firstNeeded);
+  const end = needed.findIndex(({ number, modifiedAt }, index) => {
+    const expected = (needed[index - 1]?.number ?? cursor.firstNeeded - 1) + 1;
+    return number > expected && modifiedAt > waitsFrom;
+  });
+  return end < 0 ? needed : needed.slice(0, end);
+}
+
+/** Stores the sweeps that new chunks complete. With `isOver`, it stores whatever has come. */
+async function readOn(
+  ctx: Context,
+  siteId: string,
+  cursor: ChunkCursor,
+  isOver: boolean,
+): Promise<ChunkCursor> {
+  if (cursor.hasEnded) return cursor;
+  const now = ctx.clock.now();
+  const listed = await listChunks(ctx, siteId, cursor);
+  const chunks = usableChunks(listed, cursor, isOver ? Infinity : now - LATE_CHUNK_MS);
+  const last = chunks.at(-1);
+  if (!last || (last.number <= cursor.lastRead && !isOver)) return cursor;
+
+  const cache = readChunks(ctx);
+  const contents = await Promise.all(chunks.map(({ key }) => cache.forceFetch(key)));
+  const runsByChunk = contents.map((records) => records.flatMap(({ runs }) => runs));
+  const plannedTiltsDeg = planAmong(contents.flat()) ?? cursor.plannedTiltsDeg;
+  const cuts = gatherCuts(runsByChunk.flat(), plannedTiltsDeg);
+  const hasEnded = isOver || last.isLast || cuts.some(({ endsVolume }) => endsVolume);
+  const unfinished = hasEnded || cuts.at(-1)?.hasEnded ? undefined : cuts.pop();
+  const firstNeeded =
+    chunks.find((_, index) => runsByChunk[index]?.some(({ cut }) => cut === unfinished?.number))
+      ?.number ?? last.number + 1;
+
+  const progress = { firstNeeded, lastRead: last.number, hasEnded, advancedAt: now };
+  const advanced = { ...cursor, ...progress, plannedTiltsDeg };
+  await ingestCuts(ctx, { siteId, ...cursor }, cuts, (tx) => saveCursor(tx, siteId, advanced));
+  for (const { key, number } of chunks) if (number < firstNeeded) cache.delete(key);
+  return advanced;
+}
+
+async function beginVolume(ctx: Context, siteId: string, volume: ChunkVolume) {
+  const unread = { firstNeeded: 1, lastRead: 0, hasEnded: false, plannedTiltsDeg: [] };
+  const cursor = { ...volume, ...unread, advancedAt: ctx.clock.now() };
+  await saveCursor(ctx.db, siteId, cursor);
+  return readOn(ctx, siteId, cursor, false);
+}
+
+/** Reads to the end of what has arrived, going on to the next volume when one ends or stalls. */
+async function catchUp(ctx: Context, siteId: string, from: ChunkCursor): Promise<ChunkCursor> {
+  for (let cursor = from; ;) {
+    const isStalled = ctx.clock.now() - cursor.advancedAt > STALLED_MS;
+    const reach = isStalled ? 2 : Number(cursor.hasEnded);
+    const next = await volumeAfter(ctx, siteId, cursor, reach);
+    if (!next) return cursor;
+    await readOn(ctx, siteId, cursor, true);
+    cursor = await beginVolume(ctx, siteId, next);
+  }
+}
+
+/** One poll of a radar's live chunks. All progress is in the database, so any worker can make it. */
+export async function followChunks(ctx: Context, siteId: string): Promise<void> {
+  const now = ctx.clock.now();
+  const progress = await readProgress(ctx.db, siteId);
+  if (!progress) return;
+  let { cursor } = progress;
+  // After a long break the newest volume matters most, and the archive has those between.
+  if (cursor && now - cursor.advancedAt < SILENT_AFTER_MS) {
+    cursor = await catchUp(ctx, siteId, await readOn(ctx, siteId, cursor, false));
+  }
+  if (now - Math.max(cursor?.advancedAt ?? 0, progress.checkedAt ?? 0) < SEARCH_EVERY_MS) return;
+
+  const newest = await findNewestVolume(ctx, siteId);
+  if (newest && newest.volumeStart > Math.max(cursor?.volumeStart ?? 0, now - LOOP_SPAN_MS)) {
+    await catchUp(ctx, siteId, await beginVolume(ctx, siteId, newest));
+  }
+  await markChecked(ctx.db, siteId, now);
+}

@@ -1,0 +1,37 @@
+import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+import { MARKS } from '../../core/radar/codes';
+import type { PolarGrid, SweepFacts } from './sweep';
+
+const { FIRST_VALUE, NO_ECHO } = MARKS;
+
+/** A sweep as it is stored: each plane deflated. The raw product is the planes as they stand. */
+export interface PackedSweep extends SweepFacts {
+  reflectivity: Uint8Array;
+  velocity: Uint8Array | null;
+  correlation: Uint8Array | null;
+  /** 1 where the filtered product keeps the gate. */
+  weather: Uint8Array;
+}
+
+/** Radar data is runs of nothing and noise, so longer matches are not worth looking for. */
+export const RUN_LENGTH = { strategy: constants.Z_RLE, memLevel: 9, chunkSize: 2 ** 18 };
+
+// Copied, since a view of zlib's larger buffer would take all of it across threads.
+export const packPlane = (plane: Uint8Array): Uint8Array =>
+  new Uint8Array(deflateRawSync(plane, RUN_LENGTH));
+
+/** With the weather plane, gives the filtered product. */
+export function unpackPlane(
+  { rays, gates }: PolarGrid,
+  packed: Uint8Array,
+  weather?: Uint8Array | null,
+): Uint8Array {
+  const inflated = inflateRawSync(packed, { chunkSize: rays * gates + 64 });
+  const plane = new Uint8Array(inflated.buffer, inflated.byteOffset, inflated.length);
+  if (!weather) return plane;
+  const isKept = unpackPlane({ rays, gates }, weather);
+  for (let at = 0; at < plane.length; at++) {
+    if (!isKept[at] && plane[at]! >= FIRST_VALUE) plane[at] = NO_ECHO;
+  }
+  return plane;
+}

@@ -1,0 +1,95 @@
+import { LRUCache } from 'lru-cache';
+import type { RequestOf } from '../../core/api/endpoint';
+import { getRadarLoop, getRadarTile } from '../../core/api/radar';
+import { HOUR, MINUTE, toIso } from '../../core/clock';
+import { sum } from '../../core/numbers';
+import { MAX_TILE_BYTES, tileBytes } from '../../core/radar/tileWindow';
+import { perContext, type Context } from '../platform/context';
+import { HttpProblem, notFound } from '../platform/errors';
+import { GzippedReply } from '../platform/gzippedReply';
+import { enforceLimit } from '../platform/rateLimit';
+import { route } from '../platform/route';
+import { cutTileTask } from './cutTile';
+import { readFeeds } from './feeds';
+import { frameAt, LOOP_SPAN_MS, scanAt, slotTimes } from './frames';
+import { watchFromMap } from './jobs';
+import { parseScanName } from './scanName';
+import { readSweepFacts, readTilts } from './store';
+import type { SweepFacts } from './sweep';
+
+// A loop that follows a moving view asks for about 24 every few seconds.
+const NEW_TILES = { name: 'radar-tiles', max: 1200, windowMs: MINUTE };
+const LONGEST_FILLING = 5 * MINUTE;
+
+const recentSweeps = perContext(
+  ({ db, clock }) =>
+    new LRUCache<string, SweepFacts[], string>({
+      max: 200,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context: siteId }) =>
+        readSweepFacts(db, siteId, clock.now() - LOOP_SPAN_MS, clock.now() + HOUR),
+    }),
+);
+
+const loopRoute = route(getRadarLoop, async (ctx, { query }) => {
+  const { state, site, silentSite, newestAt, feed } = await watchFromMap(ctx, query, query.siteId);
+  const now = ctx.clock.now();
+  const key = `${feed?.siteId} ${feed?.revision}`;
+  const sweeps = feed ? await recentSweeps(ctx).forceFetch(key, { context: feed.siteId }) : [];
+  const isUnfilled = feed !== undefined && (feed.filledAt ?? -Infinity) < feed.wantedSince;
+  return {
+    state,
+    site,
+    silentSite,
+    newestScanTime: newestAt === null ? null : toIso(newestAt),
+    isFilling: isUnfilled && now - feed.wantedSince < LONGEST_FILLING,
+    tiltsDeg:
+      scanAt(sweeps, newestAt ?? now, query.moment)?.sweeps.map(({ tiltDeg }) => tiltDeg) ?? [],
+    slots: slotTimes(now).map((time) => ({
+      time: toIso(time),
+      frame: site && frameAt(sweeps, time, { ...query, siteId: site.id }),
+    })),
+  };
+});
+
+type TileRequest = RequestOf<typeof getRadarTile>;
+
+async function cutAskedTile(ctx: Context, { params, query: window }: TileRequest) {
+  const { siteId, moment } = params;
+  const slice =
+    params.slice === 'volume' || params.slice === 'tilt' ? params.slice : parseFloat(params.slice);
+  if (tileBytes(window, slice === 'volume') > MAX_TILE_BYTES) {
+    throw new HttpProblem(400, 'That tile is too large. Ask for fewer cells.');
+  }
+  const scan = parseScanName(params.scan);
+  if (!scan || (slice !== 'tilt' && moment !== 'reflectivity')) throw notFound('radar tile');
+
+  const [[feed], tilts] = await Promise.all([
+    readFeeds(ctx.db, [siteId]),
+    readTilts(ctx.db, params, scan.sweeps),
+  ]);
+  const isAsNamed =
+    tilts.length === scan.sweeps.length &&
+    sum(tilts.map(({ missingRays }) => missingRays)) === scan.missingRays;
+  if (!feed?.site || !isAsNamed) throw notFound('radar scan');
+  const { altitudeM } = feed.site;
+  return ctx.threads.run(cutTileTask, { tilts, moment, slice, window, altitudeM });
+}
+
+const tiles = perContext(
+  (ctx) =>
+    new LRUCache<string, Uint8Array, TileRequest>({
+      maxSize: 128 * 2 ** 20,
+      sizeCalculation: ({ length }) => length + 500,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context }) => cutAskedTile(ctx, context),
+    }),
+);
+
+const tileRoute = route(getRadarTile, async (ctx, { params, query, user }) => {
+  const key = JSON.stringify([params, query]);
+  if (!tiles(ctx).has(key)) await enforceLimit(ctx, NEW_TILES, user.id);
+  return GzippedReply.immutable(await tiles(ctx).forceFetch(key, { context: { params, query } }));
+});
+
+export const radarRoutes = [loopRoute, tileRoute];

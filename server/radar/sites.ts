@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import type { RadarSite } from '../../core/api/radar';
+import { distanceKm, KM_PER_DEGREE, type LatLon } from '../../core/geo';
+import { roundTo } from '../../core/numbers';
+import type { Antenna } from '../formats/level2/radial';
+import { assetPath } from '../platform/assets';
+
+/** Beyond this the lowest beam is over 5 km up, and passes above most weather. */
+export const COVERAGE_KM = 230;
+// The list gives the ground's height; a radar's own data corrects this.
+const USUAL_TOWER_M = 25;
+
+type ListedSite = { site: RadarSite; isRetired: boolean };
+let listed: ListedSite[] | undefined;
+
+const listedSites = (): ListedSite[] =>
+  (listed ??= parse<Record<'id' | 'name' | 'lat' | 'lon' | 'groundM' | 'retired', string>>(
+    readFileSync(assetPath('radar', 'sites.csv')),
+    { columns: true },
+  ).map(({ id, name, lat, lon, groundM, retired }) => ({
+    site: { id, name, lat: +lat, lon: +lon, altitudeM: +groundM + USUAL_TOWER_M },
+    isRetired: retired !== '',
+  })));
+
+export const siteById = (id: string): RadarSite | undefined =>
+  listedSites().find(({ site }) => site.id === id)?.site;
+
+/** It sends no more, and is listed for its recordings. */
+export const isRetired = (id: string): boolean =>
+  listedSites().some((entry) => entry.isRetired && entry.site.id === id);
+
+/** Nearest first. */
+export const sitesInRange = (point: LatLon): RadarSite[] =>
+  listedSites()
+    .filter(({ site }) => Math.abs(site.lat - point.lat) * KM_PER_DEGREE <= COVERAGE_KM)
+    .map(({ site }) => ({ site, km: distanceKm(point, site) }))
+    .filter(({ km }) => km <= COVERAGE_KM)
+    .sort((a, b) => a.km - b.km)
+    .map(({ site }) => site);
+
+/** A radar where its own data puts it, unless that is plainly wrong. */
+export function locateSite(id: string, antenna: Antenna | null): RadarSite | undefined {
+  const site = siteById(id);
+  if (!antenna) return site;
+  const isOnEarth = Math.abs(antenna.lat) <= 90 && Math.abs(antenna.lon) <= 180;
+  if (!isOnEarth || (site && distanceKm(site, antenna) > 50)) return site;
+  return {
+    id,
+    name: site?.name ?? id,
+    lat: roundTo(antenna.lat, 5),
+    lon: roundTo(antenna.lon, 5),
+    altitudeM: antenna.groundM + antenna.towerM,
+  };
+}
