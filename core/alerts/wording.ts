@@ -3,7 +3,13 @@ import { MINUTE } from '../clock';
 import { compassPoint } from '../geo';
 import { formatAge, formatDuration } from '../localTime';
 import type { Units } from '../units';
-import { GROUPING_WINDOW, type Severity, type ThreatType } from './rules';
+import {
+  GROUPING_WINDOW,
+  STATIONARY_MS,
+  type Motion,
+  type Severity,
+  type ThreatType,
+} from './rules';
 
 type Alert = Omit<StormAlert, 'notification'>;
 type Kind = Pick<Alert, 'type' | 'severity'>;
@@ -61,6 +67,12 @@ export function hailSizeOf({ maxHailMm }: Pick<Alert, 'maxHailMm'>, units: Units
 /** "20 km SW of Home" */
 export const whereaboutsOf = (alert: Alert, units: Units): string =>
   `${units.text('distance', alert.distanceKm)} ${compassPoint(alert.bearingDeg)} of ${alert.placeName ?? 'you'}`;
+
+/** "Moving NE at 43 km/h" */
+export const courseOf = ({ speedMs, headingDeg }: Motion, units: Units): string =>
+  speedMs < STATIONARY_MS
+    ? 'Hardly moving'
+    : `Moving ${compassPoint(headingDeg)} at ${units.text('wind', speedMs)}`;
 
 /** Counts down from the scan, since the storm has moved on meanwhile. */
 export function arrivalOf(alert: Alert, now: number): string {

@@ -1,11 +1,15 @@
 import { hailSeverity } from '../../core/alerts/rules';
 import { destination } from '../../core/geo';
 import { modulo } from '../../core/numbers';
+import { alertOnRadar } from '../../server/alerts/jobs';
 import { raiseAlerts } from '../../server/alerts/raise';
 import { listAlertsOf } from '../../server/alerts/routes';
 import { watchedPlacesOf } from '../../server/alerts/settingsStore';
+import { refreshWarnings } from '../../server/alerts/warnings';
 import { notFound } from '../../server/platform/errors';
 import { route } from '../../server/platform/route';
+import { wantedFeeds } from '../../server/radar/feeds';
+import { answerWarnings } from '../sample/officialWarnings';
 import type { DevFeature } from '../server/devFeature';
 import { fireDetection } from '../stubbedDetection';
 
@@ -27,5 +31,14 @@ const fireDetectionRoute = route(fireDetection, async (ctx, { user, body }) => {
 });
 
 export const alerts: DevFeature = {
+  answer: answerWarnings,
   routes: [fireDetectionRoute],
+
+  /** Searches whatever radar has been seeded. */
+  async seed(ctx) {
+    const { signal } = new AbortController();
+    await refreshWarnings.run(ctx, undefined, signal);
+    for (const { siteId } of await wantedFeeds(ctx))
+      await alertOnRadar.run(ctx, { siteId }, signal);
+  },
 };

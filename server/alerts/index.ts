@@ -1,35 +1,43 @@
-import { ALERT_LIFETIME, HISTORY_DAYS, WARNINGS_SILENCE } from '../../core/alerts/rules';
-import { DAY } from '../../core/clock';
+import { GROUPING_WINDOW, WARNINGS_SILENCE } from '../../core/alerts/rules';
+import { SILENT_AFTER_MS } from '../../core/api/radar';
 import type { Feature } from '../platform/feature';
-import { defineJob } from '../platform/job';
 import { fetchWarnings } from '../providers/nws/warnings';
-import { deleteCellsBefore } from '../storms/cellStore';
+import { wantedFeeds } from '../radar/feeds';
+import { addInspectRadar } from '../storms/inspectCommand';
+import { newestScanAt } from '../storms/scanStore';
 import { deliverAlerts } from './delivery';
 import { describeAlerts } from './describe';
+import { alertOnRadar, pruneAlerts } from './jobs';
 import { raiseAlertsFor } from './raise';
 import { alertRoutes } from './routes';
 import { readAlertSettings } from './settingsStore';
-import { alertsOf, deleteAlertsBefore } from './store';
+import { alertsOf } from './store';
 import { refreshWarnings, warningsCheckedAt } from './warnings';
-
-export const pruneAlerts = defineJob({
-  name: 'prune-alerts',
-  timeLimitSeconds: 600,
-  everySeconds: 3600,
-  async run({ db, clock }) {
-    await deleteCellsBefore(db, clock.now() - 2 * ALERT_LIFETIME);
-    await deleteAlertsBefore(db, clock.now() - HISTORY_DAYS * DAY);
-  },
-});
 
 export const alerts: Feature = {
   routes: alertRoutes,
-  jobs: [deliverAlerts, refreshWarnings, pruneAlerts],
+  commands: addInspectRadar,
+  jobs: [alertOnRadar, deliverAlerts, refreshWarnings, pruneAlerts],
   onPlaceSaved: (ctx, { userId }) => raiseAlertsFor(ctx, userId),
 
-  status: async ({ db }) => [
-    { source: 'NWS warnings', newestAt: await warningsCheckedAt(db), maxAgeMs: WARNINGS_SILENCE },
-  ],
+  async onSweepsStored({ clock, queue }, { siteId, time }, tx) {
+    if (clock.now() - time <= GROUPING_WINDOW) await queue.send(alertOnRadar, { siteId }, { tx });
+  },
+
+  async status(ctx) {
+    const { db } = ctx;
+    const warnings = {
+      source: 'NWS warnings',
+      newestAt: await warningsCheckedAt(db),
+      maxAgeMs: WARNINGS_SILENCE,
+    };
+    const detection = {
+      source: 'Storm detection',
+      newestAt: await newestScanAt(db),
+      maxAgeMs: SILENT_AFTER_MS,
+    };
+    return (await wantedFeeds(ctx)).length ? [detection, warnings] : [warnings];
+  },
 
   providerChecks: [
     {

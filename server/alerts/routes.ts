@@ -12,6 +12,7 @@ import { raiseAlertsFor } from './raise';
 import { changeAlertSettings, readAlertSettings } from './settingsStore';
 import { alertsOf, markDismissed, MOST_ALERTS_LISTED } from './store';
 import { warningsWithin } from './warnings';
+import { describeWatch } from './watch';
 
 const MAP_REACH_KM = 500;
 
@@ -35,6 +36,8 @@ export const alertRoutes = [
     await raiseAlertsFor(ctx, user.id);
     return settings;
   }),
+
+  route(api.getWatch, (ctx, { user }) => describeWatch(ctx, user.id)),
 
   route(api.getStorms, async (ctx, { query }) => {
     const bounds = boundsAround([query], MAP_REACH_KM);

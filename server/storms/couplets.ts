@@ -1,6 +1,7 @@
 import { clamp } from '../../core/numbers';
 import { gateGroundKm, gateHeightKm, type Offset } from '../../core/radar/beam';
 import { FIRST_VALUE } from '../../core/radar/codes';
+import { threadTask } from '../platform/threads';
 import { GATE_KM, type Sweep } from '../radar/sweep';
 import { DETECTION_RANGE_KM, kmBetween, offsetAlong, strongestApart } from './offsets';
 import { azimuthalShear, medianVelocity, raysSpanning, type VelocityField } from './shear';
@@ -16,10 +17,14 @@ export interface Couplet extends Offset {
   time: number;
 }
 
+/** A sweep serves for minutes, so a caller may keep its couplets and hand them back. */
+export type SearchedSweep = Sweep & { couplets?: Couplet[] };
+
 const NEAREST_KM = 5;
 const HIGHEST_KM = 10;
 const LEAST_SHEAR = 6;
-const LEAST_DELTA_V = 20;
+/** The 30 m/s of a mesocyclone, less what the median takes off. */
+const LEAST_DELTA_V = 25;
 const REACH_ACROSS_KM = 3.5;
 const REACH_ALONG_GATES = 5;
 const COUPLET_SPACING_KM = 3;
@@ -44,17 +49,22 @@ interface Peak extends Offset {
 const slantKmOf = (gate: number) => (gate + 0.5) * GATE_KM;
 
 function shearPeaks(field: VelocityField, tiltDeg: number): Peak[] {
-  const { rays, gates, velocity } = field;
+  const { rays, gates } = field;
+  const firstGate = NEAREST_KM / GATE_KM;
   let endGate = Math.min(gates - REACH_ALONG_GATES, DETECTION_RANGE_KM / GATE_KM);
   while (gateHeightKm(slantKmOf(endGate), tiltDeg) > HIGHEST_KM) endGate--;
 
+  const leastShear = Float64Array.from(
+    { length: gates },
+    (_, gate) => LEAST_SHEAR * (1 - 0.5 * blurAt(slantKmOf(gate))),
+  );
+  const shearAt = azimuthalShear;
   const peaks: Peak[] = [];
   for (let ray = 0; ray < rays; ray++) {
     // The fit spans three gates, so every other one is enough.
-    for (let gate = NEAREST_KM / GATE_KM; gate < endGate; gate += 2) {
-      if (velocity[ray * gates + gate]! < FIRST_VALUE) continue;
-      const shear = azimuthalShear(field, ray, gate);
-      if (shear < LEAST_SHEAR * (1 - 0.5 * blurAt(slantKmOf(gate)))) continue;
+    for (let gate = firstGate; gate < endGate; gate += 2) {
+      const shear = shearAt(field, ray, gate);
+      if (shear < leastShear[gate]!) continue;
       const groundKm = gateGroundKm(slantKmOf(gate), tiltDeg);
       peaks.push({ ray, gate, shear, ...offsetAlong(ray, rays, groundKm) });
     }
@@ -140,3 +150,5 @@ export function findCouplets(sweep: Sweep): Couplet[] {
     })
     .filter((couplet) => strengthOf(couplet) >= LEAST_DELTA_V);
 }
+
+export const findCoupletsTask = threadTask(__filename, findCouplets);

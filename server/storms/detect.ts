@@ -13,7 +13,7 @@ import { findRotation } from './rotation';
 import { SAME_STORM_KM } from './tracking';
 
 /** The longest volume of a storm scan pattern. An older sweep no longer shows the present. */
-const VOLUME_SPAN = 7 * MINUTE;
+export const VOLUME_SPAN = 7 * MINUTE;
 
 export interface RadarDetection extends Detection {
   vortex?: { deltaVMs: number; baseKm: number; depthKm: number; tilts: number };

@@ -9,7 +9,7 @@ import { DETECTION_RANGE_KM, kmBetween, offsetAlong, strongestApart } from './of
 
 // Columns stand on a polar grid of the ground.
 const RAYS = 720;
-const RING_KM = 0.5;
+const RING_KM = GATE_KM;
 const RINGS = DETECTION_RANGE_KM / RING_KM;
 const groundKmOf = (ring: number) => (ring + 0.5) * RING_KM;
 
@@ -18,9 +18,9 @@ const LEAST_PEAK_MM = 15;
 const LEAST_MEAN_MM = 11;
 const MEAN_WIDTH_KM = 2.5;
 const PEAK_WIDTH_KM = 6;
-const CORE_SPACING_KM = 7;
+const CORE_SPACING_KM = 5;
 /** Small hail this near a stronger core is its fringe. */
-const FRINGE_KM = 12;
+const FRINGE_KM = 10;
 /** Hail falls only if 45 dBZ stands this far above freezing (Waldvogel et al. 1979). */
 const LEAST_RISE_KM = 1.4;
 /** Clutter that passed the filter stays below this height over the radar. */
@@ -77,9 +77,11 @@ function severeHailIndex(tilts: Sweep[], antennaKm: number, isotherms: Isotherms
       gates[endRing] = gateOver(sweep, endRing);
       weights[endRing] = layerWeight(antennaKm + beamHeightKm(km, tiltDeg), depthKm, isotherms);
     }
+    let firstRing = 0;
+    while (firstRing < endRing && !weights[firstRing]) firstRing++;
     for (let ray = 0; ray < RAYS; ray++) {
       const start = rayStart(sweep, ray);
-      for (let ring = 0; ring < endRing; ring++) {
+      for (let ring = firstRing; ring < endRing; ring++) {
         const code = reflectivity[start + gates[ring]!]!;
         if (code > RAIN_CODE) index[ray * RINGS + ring]! += ENERGY[code]! * weights[ring]!;
       }
@@ -108,6 +110,15 @@ function sizesAround(index: Float32Array, ray: number, ring: number, widthKm: nu
   return { meanMm: total / count, peakMm };
 }
 
+interface Candidate {
+  core: HailCore;
+  meanMm: number;
+}
+
+const isBeside = (stronger: Candidate, { core }: Candidate) =>
+  kmBetween(stronger.core, core) <
+  (hailSeverity(core.sizeMm) === 'low' ? FRINGE_KM : CORE_SPACING_KM);
+
 /** The hail cores in the sweeps of one volume, whole or not. */
 export function findHail(
   sweeps: readonly Sweep[],
@@ -118,7 +129,7 @@ export function findHail(
   const index = severeHailIndex(tilts, antennaKm, isotherms);
   const leastTopKm = Math.max(LEAST_TOP_KM, isotherms.freezingKm + LEAST_RISE_KM - antennaKm);
 
-  function coreAt(ray: number, ring: number) {
+  function coreAt(ray: number, ring: number): Candidate[] {
     const { meanMm } = sizesAround(index, ray, ring, MEAN_WIDTH_KM);
     if (meanMm < LEAST_MEAN_MM) return [];
     const reaching = (code: number) =>
@@ -134,17 +145,16 @@ export function findHail(
     return [{ meanMm, core: { ...offsetAlong(ray, RAYS, km), sizeMm, time: top.time } }];
   }
 
-  const candidates = [];
-  for (let column = 0; column < index.length; column++) {
-    if (index[column]! > 0 && meshMm(index[column]!) >= LEAST_PEAK_MM) {
+  const candidates: Candidate[] = [];
+  for (let column = 1; column < index.length - 1; column++) {
+    const here = index[column]!;
+    const isCrest = here > index[column - 1]! && here >= index[column + 1]!;
+    if (isCrest && meshMm(here) >= LEAST_PEAK_MM) {
       candidates.push(...coreAt(Math.floor(column / RINGS), column % RINGS));
     }
   }
-  return strongestApart(
-    candidates,
-    ({ meanMm }) => meanMm,
-    (stronger, { core }) =>
-      kmBetween(stronger.core, core) <
-      (hailSeverity(core.sizeMm) === 'low' ? FRINGE_KM : CORE_SPACING_KM),
-  ).map(({ core }) => core);
+  // The second pass drops the flanks of a core that is wider than the spacing.
+  return strongestApart(candidates, ({ meanMm }) => meanMm, isBeside)
+    .filter((one) => !candidates.some((other) => other.meanMm > one.meanMm && isBeside(other, one)))
+    .map(({ core }) => core);
 }

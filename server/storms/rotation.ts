@@ -4,7 +4,7 @@ import { modulo } from '../../core/numbers';
 import { BEAM_WIDTH_DEG, slantOverKm, type Offset } from '../../core/radar/beam';
 import { codeOfValue } from '../../core/radar/codes';
 import { GATE_KM, newestByTilt, type Sweep } from '../radar/sweep';
-import { findCouplets, strengthOf, type Couplet } from './couplets';
+import { findCouplets, strengthOf, type Couplet, type SearchedSweep } from './couplets';
 import { movedTo, type MotionField } from './motion';
 import { kmBetween, strongestApart } from './offsets';
 import { rayWidthKm } from './shear';
@@ -19,8 +19,8 @@ export interface Circulation extends Offset {
   time: number;
 }
 
-/** A mesocyclone, after Stumpf et al. (1998). The median takes about 5 m/s off their rank 5. */
-const MESOCYCLONE = { throughoutMs: 25, peakMs: 30, depthKm: 3, baseKm: 5 };
+/** A mesocyclone of rank 5 (Stumpf et al. 1998). */
+const MESOCYCLONE = { peakMs: 30, depthKm: 3, baseKm: 5 };
 /** Low-topped storms and squall lines make tornadoes from vortices too shallow for that. */
 const LOW_VORTEX = { peakMs: 36, shear: 10, depthKm: 1, baseKm: 1.5 };
 /** A rotational speed of about 40 knots. */
@@ -32,6 +32,8 @@ const LEAST_TILTS = 3;
 const TWO_TILT_RANGE_KM = 150;
 const LEAN_KM = { least: 2.5, most: 6 };
 const CIRCULATION_SPACING_KM = 8;
+/** Shear aloft that is this near a stronger circulation is the top of the same one. */
+const SAME_UPDRAFT_KM = 15;
 
 const PARENT = { code: codeOfValue('reflectivity', 40), withinKm: 7, areaKm2: 10 };
 
@@ -89,13 +91,17 @@ function severityOf(stack: Couplet[], baseKm: number, depthKm: number): Severity
 }
 
 /** Uses the newest sweep of each tilt, so a vortex that tightens shows on the first sweep to see it. */
-export function findRotation(sweeps: readonly Sweep[], motionAt: MotionField): Circulation[] {
+export function findRotation(
+  sweeps: readonly SearchedSweep[],
+  motionAt: MotionField,
+): Circulation[] {
   const tilts = newestByTilt(sweeps.filter(({ velocity }) => velocity));
-  const levels = tilts.map((sweep) =>
-    findCouplets(sweep).filter((couplet) => strengthOf(couplet) >= MESOCYCLONE.throughoutMs),
-  );
+  const levels = tilts.map((sweep) => sweep.couplets ?? findCouplets(sweep));
 
   function circulationOn(base: Couplet, level: number) {
+    // Most couplets stand alone, and are not worth the search for their motion.
+    const above = levels.slice(level + 1, level + 3).flat();
+    if (!above.some((other) => kmBetween(other, base) < SAME_UPDRAFT_KM)) return [];
     const motion = motionAt(base);
     const stack = stackOn(base, levels.slice(level + 1), (seen) =>
       movedTo(seen, motion, base.time),
@@ -119,6 +125,8 @@ export function findRotation(sweeps: readonly Sweep[], motionAt: MotionField): C
   return strongestApart(
     levels.flatMap((couplets, level) => couplets.flatMap((base) => circulationOn(base, level))),
     ({ weight }) => weight,
-    (a, b) => kmBetween(a.found, b.found) < CIRCULATION_SPACING_KM,
+    (a, b) =>
+      kmBetween(a.found, b.found) <
+      (b.found.baseKm > LOW_LEVEL_KM ? SAME_UPDRAFT_KM : CIRCULATION_SPACING_KM),
   ).map(({ found }) => found);
 }

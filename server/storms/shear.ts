@@ -1,4 +1,3 @@
-import { clamp } from '../../core/numbers';
 import { codeOfValue, FIRST_VALUE } from '../../core/radar/codes';
 import { GATE_KM, type PolarGrid } from '../radar/sweep';
 
@@ -9,15 +8,17 @@ export interface VelocityField extends PolarGrid {
 
 /** Velocity in weaker echo is too often noise or a side lobe's. */
 const LEAST_ECHO_CODE = codeOfValue('reflectivity', 15);
+const LAST_MISSING_CODE = FIRST_VALUE - 1;
+const KM_PER_TURN_AND_GATE = 2 * Math.PI * GATE_KM;
 const SHEAR_WIDTH_KM = 2.5;
 const LEAST_FILLED_SHARE = 0.7;
 
 export const rayWidthKm = ({ rays }: PolarGrid, gate: number): number =>
-  (2 * Math.PI * (gate + 0.5) * GATE_KM) / rays;
+  (KM_PER_TURN_AND_GATE * (gate + 0.5)) / rays;
 
 /** The rays that span `km`, but at most 15°: over a wider arc a steady wind looks like shear. */
 export const raysSpanning = (grid: PolarGrid, gate: number, km: number): number =>
-  clamp(Math.round(km / rayWidthKm(grid, gate)), 1, grid.rays / 24);
+  Math.min(grid.rays / 24, Math.round(km / rayWidthKm(grid, gate)) || 1);
 
 /** The 3 × 3 median of velocity inside echo. A gate with under five values around it is dropped. */
 export function medianVelocity(
@@ -35,7 +36,7 @@ export function medianVelocity(
         const middle = starts[side]! + gate;
         for (let at = middle - 1; at <= middle + 1; at++) {
           const code = velocity[at]!;
-          if (code < FIRST_VALUE) continue;
+          if (code <= LAST_MISSING_CODE) continue;
           let slot = count++;
           for (; slot > 0 && sorted[slot - 1]! > code; slot--) sorted[slot] = sorted[slot - 1]!;
           sorted[slot] = code;
@@ -53,6 +54,7 @@ export function medianVelocity(
  */
 export function azimuthalShear(field: VelocityField, ray: number, gate: number): number {
   const { rays, gates, velocity } = field;
+  if (velocity[ray * gates + gate]! <= LAST_MISSING_CODE) return 0;
   const reach = raysSpanning(field, gate, SHEAR_WIDTH_KM / 2);
   let count = 0;
   let sumX = 0;
@@ -63,7 +65,7 @@ export function azimuthalShear(field: VelocityField, ray: number, gate: number):
     const middle = ((ray + x + rays) % rays) * gates + gate;
     for (let at = middle - 1; at <= middle + 1; at++) {
       const code = velocity[at]!;
-      if (code < FIRST_VALUE) continue;
+      if (code <= LAST_MISSING_CODE) continue;
       count++;
       sumX += x;
       sumXX += x * x;

@@ -7,7 +7,6 @@ import { getAlertSettings, getWatch, listAlerts, type StormAlert } from '../../c
 import { useAlerts, useWarnings } from '../../state/alerts/alerts';
 import { useSettingsEditor } from '../../state/alerts/settings';
 import { invalidate } from '../../state/queryClient';
-import { GUTTER } from '../../theme/metrics';
 import { Button } from '../Button';
 import { RowLine } from '../Card';
 import { useFrameInsets } from '../frameInsets';
@@ -78,7 +77,7 @@ function AlertList() {
       keyExtractor={({ alert }) => alert.id}
       // A new alert must come into view, not be tucked above the rows that are shown.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }}
+      contentContainerStyle={{ paddingTop: top + 14, paddingBottom: bottom + 26 }}
       refreshing={refresh.isPending}
       onRefresh={refresh.mutate}
       progressViewOffset={top}

@@ -16,6 +16,12 @@ create table storm_cells (
 );
 create index on storm_cells (seen_at);
 
+create table storm_scans (
+  site_id text primary key,
+  scanned_at timestamptz not null,
+  stormy_at timestamptz
+);
+
 create table alert_settings (
   user_id uuid primary key references users on delete cascade,
   radius_km integer not null,

@@ -1,0 +1,45 @@
+import { coverageStateAt } from '../../core/alerts/coverage';
+import type { Coverage, Watch } from '../../core/api/alerts';
+import { toIso } from '../../core/clock';
+import { distanceKm } from '../../core/geo';
+import type { Context } from '../platform/context';
+import { radarWatching } from '../radar/coverage';
+import { readScanProgress } from '../storms/scanStore';
+import { timeIn } from './describe';
+import { readAlertSettings, watchedPlacesOf, type WatchedPlace } from './settingsStore';
+import { warningsCheckedAt, warningsNear } from './warnings';
+
+/** A radar watches only as far as its sweeps were searched, so stalled detection shows as silence. */
+async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> {
+  const about = { placeId: place.id, placeName: place.name, reason: place.reason };
+  const { site, state: feedState, newestAt } = await radarWatching(ctx, place);
+  if (!site) return { ...about, state: 'outOfRange', radar: null };
+
+  const isSilent = feedState === 'stale';
+  const progress = await readScanProgress(ctx.db, site.id);
+  const scannedAt = progress?.scannedAt ?? (isSilent ? newestAt : null);
+  const coverage: Coverage = {
+    ...about,
+    state: isSilent ? 'silent' : progress && feedState === 'live' ? 'watching' : 'starting',
+    radar: {
+      id: site.id,
+      name: site.name,
+      distanceKm: Math.round(distanceKm(place, site)),
+      scannedAt: scannedAt === null ? null : timeIn(place.timeZone, scannedAt),
+    },
+  };
+  return { ...coverage, state: coverageStateAt(coverage, ctx.clock.now()) };
+}
+
+export async function describeWatch(ctx: Context, userId: string): Promise<Watch> {
+  const [watched, { radiusKm }, checkedAt] = await Promise.all([
+    watchedPlacesOf(ctx.db, userId),
+    readAlertSettings(ctx.db, userId),
+    warningsCheckedAt(ctx.db),
+  ]);
+  const [places, warnings] = await Promise.all([
+    Promise.all(watched.map((place) => coverageOf(ctx, place))),
+    warningsNear(ctx, watched, radiusKm),
+  ]);
+  return { places, warnings, warningsCheckedAt: checkedAt === null ? null : toIso(checkedAt) };
+}
