@@ -67,7 +67,7 @@ export type StationUsed = z.infer<typeof stationSchema>;
 /** A row's time, then a value for each field. */
 export type ResultRow = [string, ...(number | null)[]];
 
-const resultSchema = z.object({
+export const resultSchema = z.object({
   /** The time's name, then each field's with its unit. */
   columns: z.array(z.string()),
   // Checking 130,000 cells one by one would hold up a phone.
@@ -129,7 +129,10 @@ export type QueryMode = (typeof QUERY_MODES)[number];
 
 export const presetDraftSchema = z.object({
   name: typedText(40),
-  text: typedText(LIMITS.characters),
+  text: z
+    .string()
+    .overwrite((text) => text.replace(/\s+/g, ' '))
+    .pipe(typedText(LIMITS.characters)),
   mode: z.enum(QUERY_MODES),
   /** Shown as a card on the home screen. Pinning one preset unpins the other. */
   pinned: z.boolean(),

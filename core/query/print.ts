@@ -13,6 +13,10 @@ export const printMeasure = ({ field, stat, variant }: Measure): string =>
 export const printCondition = ({ measure, operator, value, unit }: Condition): string =>
   `${printMeasure(measure)} ${operator} ${value}${unit ?? ''}`;
 
+/** How a query names a town of the place list: "Springfield, MO". */
+export const townName = ({ name, region }: { name: string; region: string }): string =>
+  `${name}, ${region.replace(/, United States$/, '')}`;
+
 export function printPlace(name: string | null): string {
   if (name === null) return 'here';
   const isPlain = /^[a-z]+$/i.test(name) && !Object.hasOwn(CLAUSES, name.toLowerCase());

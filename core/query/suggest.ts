@@ -26,8 +26,8 @@ export interface Suggestion {
 
 export interface Suggestions {
   suggestions: Suggestion[];
-  /** The part of a place's name that is being typed, for a search of the place list. */
-  placeTyped: string | null;
+  /** The part of a place's name that is being typed, and the text before it, for a search of the place list. */
+  placeTyped: { lead: string; name: string } | null;
 }
 
 const ROUND_AMOUNTS: Record<string, number[]> = {
@@ -101,17 +101,18 @@ export function suggest(
   const before = text.slice(0, wordStart);
   const typed = text.slice(wordStart).toLowerCase();
   const suggestions: Suggestion[] = [];
-  let placeTyped: string | null = null;
+  let placeTyped: Suggestions['placeTyped'] = null;
   let isWhole = /\d$|.["”]$/.test(typed);
 
   for (const expectation of expectationsAfter(before)) {
     const { kind } = expectation;
     if (expectation.kind === 'place') {
       const lead = text.slice(0, expectation.start).trimEnd();
-      placeTyped = bare(text.slice(expectation.start).trimStart());
+      const name = bare(text.slice(expectation.start).trimStart());
+      placeTyped = { lead, name };
       for (const label of new Set(['here', ...placeNames])) {
-        if (bare(label) === placeTyped) isWhole = true;
-        else if (bare(label).startsWith(placeTyped))
+        if (bare(label) === name) isWhole = true;
+        else if (bare(label).startsWith(name))
           suggestions.push({ label, kind, text: `${lead} ${printPlace(label)} ` });
       }
     }

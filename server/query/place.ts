@@ -1,7 +1,8 @@
 import { foldName } from '../../core/foldName';
 import { distanceKm } from '../../core/geo';
+import { townName } from '../../core/query/print';
 import { likelyMeant, listOf } from '../../core/query/problem';
-import { searchPlaces, type RankedPlace } from '../places/search';
+import { searchPlaces } from '../places/search';
 import { siteAt } from '../places/site';
 import type { SavedPlace, Site } from '../places/store';
 import { refuse, type Run } from './run';
@@ -12,9 +13,6 @@ const SAME_PLACE_KM = 15;
 const MOST_FIXES = 4;
 
 type Asking = Pick<Run, 'query' | 'spans'>;
-
-const fullName = ({ name, region }: RankedPlace) =>
-  `${name}, ${region.replace(/, United States$/, '')}`;
 
 function offer(asking: Asking, code: string, message: string, names: string[]) {
   const offered = [...new Set(names)].slice(0, MOST_FIXES);
@@ -73,24 +71,24 @@ export function findSite(
     const near = saved.filter((place) => fold(place.name) === savedName).map((place) => place.name);
     throw offer(asking, 'unknown-place', `There is no place called “${name}”.`, [
       ...near,
-      ...matches.slice(0, 2).map(fullName),
+      ...matches.slice(0, 2).map(townName),
     ]);
   }
   const rivals = namesakes.filter(
     (other) =>
       other.population * DOMINANCE >= town.population &&
-      fullName(other) !== fullName(town) &&
+      townName(other) !== townName(town) &&
       distanceKm(other, town) >= SAME_PLACE_KM &&
       // A town that is only nicknamed so doesn't compete with one that has the name.
       (foldName(other.name) === foldName(town.name) || !fold(name).startsWith(foldName(town.name))),
   );
-  if (rivals.length && foldName(fullName(town)) !== fold(name)) {
+  if (rivals.length && foldName(townName(town)) !== fold(name)) {
     throw offer(
       asking,
       'ambiguous-place',
       `“${name}” is ambiguous.`,
-      [town, ...rivals].map(fullName),
+      [town, ...rivals].map(townName),
     );
   }
-  return { ...siteAt(town), name: fullName(town), timeZone: town.timeZone };
+  return { ...siteAt(town), name: townName(town), timeZone: town.timeZone };
 }

@@ -1,0 +1,99 @@
+import { useState, type RefObject } from 'react';
+import { TextInput, View } from 'react-native';
+import { useDraft, useEnterCommand, useEntries } from '../../state/terminal/entries';
+import { useSuggestions } from '../../state/terminal/suggestions';
+import { useTheme } from '../../state/theme';
+import { IconButton } from '../Button';
+import { Chip, ChipRow } from '../Chips';
+
+const RECALLED_COMMANDS = 6;
+const LONGEST_LABEL = 32;
+
+const shortened = (text: string) =>
+  text.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL - 1)}…` : text;
+
+/** The input, under chips for what may come next and for earlier commands that begin the same. */
+export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
+  const { colors } = useTheme();
+  const { text, mode } = useDraft();
+  const entries = useEntries((state) => state.entries);
+  const enter = useEnterCommand();
+  const suggestions = useSuggestions(text);
+  const [focused, setFocused] = useState(false);
+
+  const earlier = entries.filter(
+    (entry) => entry.mode === mode && entry.text !== text && entry.text.startsWith(text),
+  );
+  const recalled = [...new Set(earlier.map((entry) => entry.text))].slice(0, RECALLED_COMMANDS);
+
+  const type = (typed: string) => useDraft.setState({ text: typed.replace(/\s/g, ' ') });
+  function take(completed: string) {
+    type(completed);
+    input.current?.focus();
+  }
+  function run() {
+    if (!text.trim()) return;
+    enter({ text: text.trim(), mode });
+    type('');
+    input.current?.blur();
+  }
+
+  return (
+    <View className="column gap-0.5 px-4 pt-1">
+      <View testID="suggestions" className="min-h-11">
+        <ChipRow key={text}>
+          {suggestions.map(({ label, kind, text: completed }) => (
+            <Chip
+              key={completed}
+              mono
+              icon={kind === 'place' ? 'location' : undefined}
+              label={label}
+              onPress={() => take(completed)}
+            />
+          ))}
+          {recalled.map((command) => (
+            <Chip
+              key={command}
+              mono
+              icon="time"
+              label={shortened(command)}
+              onPress={() => take(command)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <View
+        className={`flex-row items-end rounded-[27px] border-[1.5px] bg-card p-1 ${focused ? 'border-control' : 'border-outline'}`}
+      >
+        <TextInput
+          ref={input}
+          aria-label="Command"
+          placeholder="get temp at here"
+          placeholderTextColor={colors.quiet}
+          value={text}
+          onChangeText={type}
+          onSubmitEditing={run}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          multiline
+          // The web knows only the older of these two ways to say that Enter submits.
+          blurOnSubmit
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="go"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          className="max-h-32 min-w-0 flex-1 self-center px-3 py-2.5 font-mono text-[16px] text-strong web:outline-none web:[field-sizing:content]"
+        />
+        <IconButton
+          kind="primary"
+          icon="arrow-up"
+          label="Run"
+          disabled={!text.trim()}
+          onPress={run}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { parseQuery } from '../../core/query/parse';
+import type { QueryProblem } from '../../core/query/problem';
+import {
+  removeEntry,
+  useEnterCommand,
+  type Command,
+  type Entry,
+} from '../../state/terminal/entries';
+import { refusalIn, useEntryResult } from '../../state/terminal/results';
+import { IconButton } from '../Button';
+import { Card, Divider } from '../Card';
+import { Chip } from '../Chips';
+import { Text } from '../Text';
+import { CommandText } from './CommandText';
+import { ResultState } from './ResultState';
+import { ResultView } from './ResultView';
+
+interface Props {
+  entry: Entry;
+  /** Puts a command in the input. */
+  onEdit(command: Command): void;
+}
+
+function Frame({
+  entry,
+  onEdit,
+  problem,
+  children,
+}: Props & { problem?: QueryProblem; children?: ReactNode }) {
+  const enter = useEnterCommand();
+  function mend(text: string) {
+    removeEntry(entry.id);
+    enter({ text, mode: 'dsl' });
+  }
+  return (
+    <Card testID="entry" className="gap-3.5">
+      <View className="-mb-1.5 -mr-2 -mt-1 flex-row items-center">
+        <View className="flex-1 py-1">
+          <CommandText text={entry.text} marked={problem} />
+        </View>
+        <IconButton
+          kind="plain"
+          tone="quiet"
+          icon="create"
+          label="Edit this command"
+          onPress={() => onEdit(entry)}
+        />
+        {!problem && (
+          <IconButton
+            kind="plain"
+            tone="quiet"
+            icon="refresh"
+            label="Run again"
+            onPress={() => enter(entry)}
+          />
+        )}
+      </View>
+      <Divider />
+      {problem ? (
+        <View className="gap-1.5">
+          <Text role="alert" tone="danger">
+            {problem.message}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {problem.fixes.map(({ label, text }) => (
+              <Chip
+                key={text}
+                mono
+                icon="return-down-forward"
+                label={label}
+                onPress={() => mend(text)}
+              />
+            ))}
+          </View>
+        </View>
+      ) : (
+        children
+      )}
+    </Card>
+  );
+}
+
+function Answered(props: Props) {
+  const { entry } = props;
+  const pending = useEntryResult(entry, entry.text);
+  return (
+    <Frame {...props} problem={refusalIn(pending.query.error)}>
+      <ResultState {...pending}>
+        {(result) => <ResultView entry={entry} result={result} />}
+      </ResultState>
+    </Frame>
+  );
+}
+
+/** A command with its result or its error. One that doesn't parse is never sent. */
+export function EntryCard(props: Props) {
+  const { problem } = parseQuery(props.entry.text);
+  return problem ? <Frame {...props} problem={problem} /> : <Answered {...props} />;
+}
