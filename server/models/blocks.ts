@@ -3,8 +3,8 @@ import { floorTo, HOUR } from '../../core/clock';
 import { MODELS, type ModelId } from '../../core/weather';
 import { runStamp } from '../providers/models/model';
 import { WEATHER_MODELS } from '../providers/models/registry';
-import type { StoredField } from './fields';
-import type { Grid } from './grid';
+import type { StoredField } from '../../core/models/fields';
+import type { Grid } from '../../core/models/grid';
 
 export interface StoredStep {
   /** Hours after the run's start. */

@@ -2,7 +2,7 @@ import type { LatLon } from '../../core/geo';
 import type { Settings } from '../platform/settings';
 import type { WeatherModel } from '../providers/models/model';
 import { WEATHER_MODELS } from '../providers/models/registry';
-import { cellAt, positionOf } from './grid';
+import { cellAt, positionOf } from '../../core/models/grid';
 import { geometryOf, pointsAcross } from './layout';
 
 /** Whether a model's grid holds any of the points. */

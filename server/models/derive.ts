@@ -1,6 +1,6 @@
 import { toRadians } from '../../core/geo';
-import { landBit } from './fields';
-import { circlesTheWorld, type Grid } from './grid';
+import { landBit } from '../../core/models/fields';
+import { circlesTheWorld, type Grid } from '../../core/models/grid';
 
 // Whole grids are large, so these write their results over their inputs.
 

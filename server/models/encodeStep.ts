@@ -4,17 +4,9 @@ import { messageOf } from '../platform/errors';
 import { threadTask } from '../platform/threads';
 import { conversionFor, type Conversion, type SourceField } from '../providers/models/sourceFields';
 import { isothermHeights, landAround, rotateWinds, splitWinds, subtractTotals } from './derive';
-import { MISSING, STORED_FIELDS, type StoredField } from './fields';
+import { isMapField, MISSING, STORED_FIELDS, type StoredField } from '../../core/models/fields';
 import type { Layout } from './layout';
-import {
-  AREA_SIDE,
-  cutIntoTiles,
-  halve,
-  MAP_FIELDS,
-  mapLevels,
-  PATCH_SIDE,
-  type Tiles,
-} from './tiling';
+import { AREA_SIDE, cutIntoTiles, halve, mapLevels, PATCH_SIDE, type Tiles } from './tiling';
 
 export interface StepInput {
   layout: Layout;
@@ -132,7 +124,7 @@ function encodeField(field: StoredField, values: Float32Array, input: StepInput)
   const { grid } = input.layout;
   let plane = { columns: grid.columns, rows: grid.rows, values: quantise(field, values) };
   const areas = cutIntoTiles(plane, AREA_SIDE);
-  const levels = input.isMapped && MAP_FIELDS.includes(field) ? mapLevels(grid) : [];
+  const levels = input.isMapped && isMapField(field) ? mapLevels(grid) : [];
   const patches = levels.map((_, level) => {
     if (level) plane = halve(plane);
     return cutIntoTiles(plane, PATCH_SIDE);

@@ -8,7 +8,7 @@ import type { WeatherModel } from '../providers/models/model';
 import { areasShelf, SURFACE_PART } from './blocks';
 import { encodeStepTask, type EncodedField } from './encodeStep';
 import { stepFetcher, type FetchedStep } from './fetchSteps';
-import type { Grid } from './grid';
+import type { Grid } from '../../core/models/grid';
 import { buildLayoutTask, type Layout } from './layout';
 import type { BlockPlan } from './schedule';
 import { saveBlock } from './store';

@@ -10,7 +10,7 @@ import { readMessages } from '../formats/grib2/messages';
 import { decodeValues } from '../formats/grib2/values';
 import { threadTask } from '../platform/threads';
 import type { Area } from '../providers/models/model';
-import { circlesTheWorld, lambertOf, positionOf, project, type Grid } from './grid';
+import { circlesTheWorld, lambertOf, positionOf, project, type Grid } from '../../core/models/grid';
 import { regrid } from './regrid';
 
 /** How a file's values become the grid that we keep. */

@@ -2,11 +2,12 @@ import { HOUR } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { Queryable } from '../platform/database';
 import type { Settings } from '../platform/settings';
+import { groundHeightM } from '../terrain/elevation';
 import { seriesStart, type Block, type ModelBlocks } from './blocks';
 import { readCatalogue } from './catalogue';
 import { nearestLand, readCells } from './cells';
 import { chosenModels, covers } from './coverage';
-import { cellAt, positionOf } from './grid';
+import { cellAt, centreOf, positionOf } from '../../core/models/grid';
 import { lateAfter } from './schedule';
 import type { IsothermHeights, ModelSeries } from './series';
 import { stitch } from './stitch';
@@ -45,13 +46,15 @@ async function readPoints(db: Queryable, models: ModelBlocks[], points: LatLon[]
   );
 
   const series = points.map((): ModelSeries[] => []);
-  onLand.forEach(({ model, weather: [newest], pointIndex }, i) => {
+  onLand.forEach(({ model, weather: [newest], grid, cell, pointIndex }, i) => {
     const [surface = [], steps = []] = readings.slice(2 * i, 2 * i + 2);
     const stitched = stitch(steps, from);
     const hasValues = [stitched.temp, stitched.precip, stitched.windU, stitched.cloud].some(
       (values) => values.some((value) => value !== null),
     );
-    const groundM = surface[0]?.values.ground ?? null;
+    // NBM publishes no ground height, but is made for the real terrain at each of its cells.
+    const groundM =
+      model === 'NBM' ? groundHeightM(centreOf(grid, cell)) : (surface[0]?.values.ground ?? null);
     if (newest && hasValues) {
       series[pointIndex]?.push({ model, runTime: newest.runTime, groundM, ...stitched });
     }

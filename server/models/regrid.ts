@@ -1,5 +1,5 @@
 import { toDegrees, toRadians, wrapLongitude } from '../../core/geo';
-import type { Grid } from './grid';
+import type { Grid } from '../../core/models/grid';
 
 const SPHERE_SQUARE_DEGREES = 41_253;
 const SPACINGS = [0.0625, 0.1, 0.125, 0.25, 0.5, 1, 2, 2.5, 3, 4, 5, 6, 7.5, 10, 15];

@@ -11,7 +11,7 @@ export interface ModelSeries {
   model: ModelId;
   /** The newest run that takes part. */
   runTime: number;
-  /** The model's ground height at the cell that was read; null if it publishes none. */
+  /** The model's ground height at the cell that was read; null if it is not known. */
   groundM: number | null;
   /** Valid times, rising, on whole hours. */
   times: number[];

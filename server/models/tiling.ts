@@ -1,5 +1,5 @@
-import { MISSING, type StoredField } from './fields';
-import { circlesTheWorld, type Cell, type Grid } from './grid';
+import { MAP_FIELDS, MISSING, type StoredField } from '../../core/models/fields';
+import { circlesTheWorld, type Cell, type Grid } from '../../core/models/grid';
 import { MAX_SQUARE_BYTES, readSquare, SIDE, writeSquare, type Plane } from './squares';
 
 /** A plane cut into tiles, row by row. Tile `i` is `bytes` from `offsets[i]` to `offsets[i + 1]`. */
@@ -14,18 +14,8 @@ export const PATCH_SIDE = 8 * SIDE;
 
 export const AREAS_SHEET = 0;
 
-/** A field's place here is part of its sheet's number: add to the end. */
-export const MAP_FIELDS: readonly StoredField[] = [
-  'temp',
-  'precip',
-  'cloud',
-  'windU',
-  'windV',
-  'reflectivity',
-];
-
 export const mapSheet = (step: number, field: StoredField, level: number): number =>
-  ((step + 1) * 100 + MAP_FIELDS.indexOf(field)) * 100 + level;
+  ((step + 1) * 100 + MAP_FIELDS.findIndex((each) => each === field)) * 100 + level;
 
 export const tileOf = ({ columns }: Grid, side: number, { column, row }: Cell): number =>
   Math.floor(row / side) * Math.ceil(columns / side) + Math.floor(column / side);

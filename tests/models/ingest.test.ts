@@ -36,7 +36,9 @@ describe('all seven models', () => {
   it.each(MODELS)('%s reads back the atmosphere that it was made from', async (model) => {
     const series = (await seriesAt(backend)).find((each) => each.model === model);
     const { runTime, times } = series;
-    const air = times.map((time) => atmosphereAt(time, { model, runTime })(30, -90));
+    const air = times.map((time) =>
+      atmosphereAt(time, { model, runTime })(30, -90, series.groundM),
+    );
     const reach = runTime + (model === 'HRRR' ? 18 : 120) * HOUR;
     const own = [...times.keys()].filter((i) => times[i - 1] >= runTime && times[i] <= reach);
     const slack = ['HRRR', 'NBM', 'ICON'].includes(model) ? 50 : 1;

@@ -3,7 +3,7 @@ import { gribParts, packSimply } from '../../dev/sample/models/gribWriter';
 import { readMessages } from '../../server/formats/grib2/messages';
 import { decodeValues } from '../../server/formats/grib2/values';
 import { readCells } from '../../server/models/cells';
-import { cellAt, positionOf } from '../../server/models/grid';
+import { cellAt, positionOf } from '../../core/models/grid';
 import { summarise } from '../../server/models/inspect';
 import { rectangularSource } from '../../server/models/layout';
 import { readModelSeries } from '../../server/models/read';

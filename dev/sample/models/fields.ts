@@ -45,7 +45,7 @@ const SOURCES: Record<SourceField, Source> = {
   height700: ['0/3/5', everywhere(3000)],
   height500: ['0/3/5', everywhere(5600)],
   height350: ['0/3/5', everywhere(8100)],
-  ground: ['0/3/5', everywhere(0)],
+  ground: ['0/3/5', (sky) => sky.ground],
   land: ['2/0/0', everywhere(1)],
   cellLat: ['0/191/1', (sky) => Float32Array.from(sky.points, ({ lat }) => lat)],
   cellLon: ['0/191/2', (sky) => Float32Array.from(sky.points, ({ lon }) => lon)],
@@ -71,9 +71,10 @@ const rains = new LRUCache<string, Rain>({ max: 200 });
 
 function skyAt({ model, runTime, step }: SampleStep) {
   const at = atmosphereAt(runTime + step * HOUR, { model: model.id, runTime });
-  const { points, windTurns } = sampleGrid(model.id);
+  const { points, windTurns, groundM } = sampleGrid(model.id);
   const plane = () => new Float32Array(points.length);
   const sky = {
+    ground: plane(),
     temp: plane(),
     dewPoint: plane(),
     u: plane(),
@@ -84,7 +85,7 @@ function skyAt({ model, runTime, step }: SampleStep) {
     freezing: plane(),
   };
   points.forEach(({ lat, lon }, i) => {
-    const air = at(lat, lon);
+    const air = at(lat, lon, (sky.ground[i] = groundM?.[i] ?? 0));
     const turn = windTurns?.[i];
     sky.temp[i] = air.temp;
     sky.dewPoint[i] = air.dewPoint;

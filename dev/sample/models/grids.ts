@@ -7,9 +7,10 @@ import {
   type LambertGribGrid,
   type LatLonGribGrid,
 } from '../../../server/formats/grib2/gridSection';
-import { meridianAngle, type Cell, type Grid } from '../../../server/models/grid';
+import { centreOf, meridianAngle } from '../../../core/models/grid';
 import { rectangularSource } from '../../../server/models/layout';
 import { WEATHER_MODELS } from '../../../server/providers/models/registry';
+import { groundHeightM } from '../../../server/terrain/elevation';
 
 /** A coarse grid with the real model's shape and order. `points` are in the file's order. */
 export interface SampleGrid {
@@ -17,16 +18,8 @@ export interface SampleGrid {
   points: LatLon[];
   /** How far the grid's axes are turned from east and north, where its winds follow them. */
   windTurns?: number[];
-}
-
-export function centreOf({ x0, y0, dx, dy, lambert }: Grid, { column, row }: Cell): LatLon {
-  const [x, y] = [x0 + column * dx, y0 + row * dy];
-  if (!lambert) return { lat: y, lon: wrapLongitude(x) };
-  const { cone, equatorM, centralLon } = lambert;
-  return {
-    lat: toDegrees(2 * Math.atan((equatorM / Math.hypot(x, y)) ** (1 / cone))) - 90,
-    lon: wrapLongitude(centralLon + toDegrees(Math.atan2(x, -y) / cone)),
-  };
+  /** Sea level if left out. */
+  groundM?: number[];
 }
 
 function rectangular(grid: LatLonGribGrid | LambertGribGrid): SampleGrid {
@@ -60,13 +53,14 @@ const world = (spacing: number, firstLon: number, firstLat = 90) =>
 
 function regional(model: ModelId, coarser: number): SampleGrid {
   const real = WEATHER_MODELS[model].region!;
-  return rectangular({
+  const coarse = rectangular({
     ...real,
     columns: Math.ceil(real.columns / coarser + 0.5),
     rows: Math.ceil(real.rows / coarser + 0.5),
     stepXM: real.stepXM * coarser,
     stepYM: real.stepYM * coarser,
   });
+  return { ...coarse, groundM: coarse.points.map(groundHeightM) };
 }
 
 /** Cells spread evenly over the globe, along a golden-angle spiral. */

@@ -1,5 +1,5 @@
-import { KM_PER_DEGREE, toRadians, wrapLongitude, type LatLon } from '../../core/geo';
-import { modulo } from '../../core/numbers';
+import { KM_PER_DEGREE, toDegrees, toRadians, wrapLongitude, type LatLon } from '../geo';
+import { modulo } from '../numbers';
 
 /** Rows run from south to north and columns from west to east, whatever the file's order. */
 interface Lattice {
@@ -84,4 +84,14 @@ export function cellAt(grid: Grid, position: Cell): Cell | null {
   return column >= 0 && column < grid.columns && row >= 0 && row < grid.rows
     ? { column, row }
     : null;
+}
+
+export function centreOf({ x0, y0, dx, dy, lambert }: Grid, { column, row }: Cell): LatLon {
+  const [x, y] = [x0 + column * dx, y0 + row * dy];
+  if (!lambert) return { lat: y, lon: wrapLongitude(x) };
+  const { cone, equatorM, centralLon } = lambert;
+  return {
+    lat: toDegrees(2 * Math.atan((equatorM / Math.hypot(x, y)) ** (1 / cone))) - 90,
+    lon: wrapLongitude(centralLon + toDegrees(Math.atan2(x, -y) / cone)),
+  };
 }

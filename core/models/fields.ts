@@ -33,6 +33,13 @@ export const STORED_FIELDS = {
 
 export type StoredField = keyof typeof STORED_FIELDS;
 
+/** A field's place in this list is part of its key in the database: add to the end. */
+export const MAP_FIELDS = ['temp', 'precip', 'cloud', 'windU', 'windV', 'reflectivity'] as const;
+export type MapField = (typeof MAP_FIELDS)[number];
+
+export const isMapField = (field: StoredField): field is MapField =>
+  MAP_FIELDS.some((each) => each === field);
+
 export const MISSING = -32768;
 
 export const fromStored = (field: StoredField, stored: number): number | null =>
