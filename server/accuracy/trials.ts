@@ -1,5 +1,6 @@
 import { HOURS_NEEDED } from '../../core/api/accuracy';
 import { DAY, HOUR } from '../../core/clock';
+import { valueAt } from '../forecast/engine';
 import type { FrozenIssue, History, Hourly, Values } from '../forecast/engine';
 import type { OfficialForecast, RainBlock } from '../providers/nws/grid';
 
@@ -25,11 +26,6 @@ export interface Trial {
 export type Rival = ReadonlyMap<number, OfficialForecast> | null;
 
 const LONGEST_LEAD = 10 * DAY;
-
-function valueAt(start: number, values: Values, time: number): number {
-  const index = (time - start) / HOUR;
-  return index >= 0 && index < values.length ? values[index]! : NaN;
-}
 
 /** NaN if any of the hours is missing. */
 export function totalAt(start: number, values: Values, times: readonly number[]): number {

@@ -52,7 +52,12 @@ function Scores({ accuracy, unreachable }: { accuracy: Accuracy; unreachable: bo
         <Collecting days={days} />
       ) : (
         <>
-          <Segments label="Period" options={WINDOW_OPTIONS} value={window} onChange={setWindow} />
+          <Segments
+            label="Period"
+            options={WINDOW_OPTIONS}
+            value={window}
+            onChange={(next) => setWindow(next)}
+          />
           {stats.map((stat) => (
             <ScoreCard key={stat.field} stat={stat} hasOfficial={hasOfficial} />
           ))}

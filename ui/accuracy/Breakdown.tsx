@@ -29,7 +29,7 @@ export function Breakdown({ stats }: { stats: readonly AccuracyStat[] }) {
           label="Field"
           options={options}
           value={field}
-          onChange={setChosen}
+          onChange={(next) => setChosen(next)}
           className="mt-1"
         />
       )}

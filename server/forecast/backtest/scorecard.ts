@@ -1,10 +1,10 @@
 import { DAY, HOUR } from '../../../core/clock';
-import { dayBand, isWet, screenObserved, type Blend, type Hourly } from '../engine';
+import { dayBand, isWet, screenObserved, valueAt, type Blend, type Hourly } from '../engine';
 import type { ArchiveSeries } from './archive';
 
 const LONGEST_LEAD = 240 * HOUR;
 const FIRST_WEEK = 7 * DAY;
-/** A day's total is scaled to 24 hours from at least this many. */
+/** A total is of one UTC day at one day of lead, scaled to 24 hours from at least this many. */
 const HOURS_FOR_A_DAY = 22;
 
 /** Running means by name. A score with no cases is NaN. */
@@ -27,10 +27,7 @@ export class Scorecard {
 export const newScores = () => ({ blend: new Scorecard(), models: new Scorecard() });
 export type Scores = ReturnType<typeof newScores>;
 
-function valueAt({ start, values }: Hourly, time: number): number {
-  const index = (time - start) / HOUR;
-  return index >= 0 && index < values.length ? values[index]! : NaN;
-}
+const at = ({ start, values }: Hourly, time: number) => valueAt(start, values, time);
 
 function firstVerifiedAt({ issues }: ArchiveSeries, observed: Hourly): number {
   let first = Infinity;
@@ -38,7 +35,7 @@ function firstVerifiedAt({ issues }: ArchiveSeries, observed: Hourly): number {
     if (issuedAt >= first) break;
     for (const values of Object.values(members)) {
       for (let i = 0, time = start; i < values.length && time < first; i++, time += HOUR) {
-        if (time > issuedAt && !Number.isNaN(values[i]! + valueAt(observed, time))) first = time;
+        if (time > issuedAt && !Number.isNaN(values[i]! + at(observed, time))) first = time;
       }
     }
   }
@@ -55,10 +52,10 @@ function scoreDayBands(card: Scorecard, blended: Blend, observed: Hourly): void 
     const seen = [];
     for (
       let time = from;
-      time < from + DAY && !Number.isNaN(valueAt({ start, values: value }, time));
+      time < from + DAY && !Number.isNaN(valueAt(start, value, time));
       time += HOUR
     ) {
-      seen.push(valueAt(observed, time));
+      seen.push(at(observed, time));
     }
     const total = seen.reduce((a, b) => a + b, 0);
     if (seen.length < 24 || Number.isNaN(total)) continue;
@@ -96,14 +93,11 @@ export function scoreSeries(
     if (issuedAt < Math.max(from, firstVerified) || (series.official.size && !official)) continue;
     const isSettled = issuedAt >= firstVerified + FIRST_WEEK;
     if (isSettled) scoreDayBands(card, blended, observed);
-    // An archive holds whole runs, or a few fixed leads of many: a day is built along either.
-    const isRun =
-      chance !== null && value.reduce((n, mm) => n + Number(mm >= 0), 0) >= HOURS_FOR_A_DAY;
 
     for (let i = 0, time = start; i < value.length; i++, time += HOUR) {
       if (Number.isNaN(value[i]) || time <= issuedAt || time > issuedAt + LONGEST_LEAD) continue;
-      const seen = valueAt(observed, time);
-      const theirs = official ? valueAt(official, time) : 0;
+      const seen = at(observed, time);
+      const theirs = official ? at(official, time) : 0;
       const members = blended.members.filter(({ weight }) => weight[i]);
       if (Number.isNaN(seen + theirs) || (hasSeveral && members.length < 2)) continue;
 
@@ -123,7 +117,7 @@ export function scoreSeries(
       card.add('forecastMm', value[i]!);
       card.add('observedMm', seen);
       if (series.name !== 'precip') continue;
-      const key = `${isRun ? issuedAt : time - issuedAt} ${Math.ceil(time / DAY)}`;
+      const key = `${Math.ceil((time - issuedAt) / DAY)} ${Math.ceil(time / DAY)}`;
       const day = days.get(key) ?? { hours: 0, observed: 0, blend: 0, mean: 0 };
       days.set(key, {
         hours: day.hours + 1,

@@ -1,16 +1,16 @@
-import { clamp } from '../../../core/numbers';
+import { clamp, sum } from '../../../core/numbers';
 import { BIAS, RAIN, TYPICAL_ERROR, WINDOW_DAYS } from './constants';
-import { Bins } from './maths';
-import { leadWeight, recency, type Cases, type Rows } from './rows';
+import { Bins, square } from './maths';
+import { leadWeight, type Cases, type Rows } from './rows';
 import type { ModelTuning } from './types';
 
 type Bias = Pick<ModelTuning, 'offset' | 'excess'>;
 
 /** One observed hour, with the mean of a model's forecasts for it. */
 interface Sample {
-  hour: number;
-  age: number;
-  weight: number;
+  hourOfDay: number;
+  /** How many whole days ago. */
+  day: number;
   forecast: number;
   observed: number;
 }
@@ -42,11 +42,10 @@ function samplesOf(cases: Cases, groups: number[][], raw: Float64Array): Sample[
     }
     if (!weights) continue;
     const hour = cases.hour[rows[0]!]!;
-    const age = cases.nowHour - hour;
+    const day = Math.floor((cases.nowHour - hour) / 24);
     samples.push({
-      hour,
-      age,
-      weight: recency(age, BIAS.memoryDays),
+      hourOfDay: hour % 24,
+      day,
       forecast: total / weights,
       observed: cases.observed[rows[0]!]!,
     });
@@ -68,51 +67,45 @@ function excessOf(samples: Sample[], prior: number): number {
 /** How much of a mean to believe: more when it stands far out of its own noise. */
 const belief = (signal: number, noise: number) => signal / (signal + noise);
 
+/** The errors, with those far from the rest drawn in, so that one storm sets no bias. */
+function tamedErrors(samples: Sample[], excess: number): number[] {
+  const errors = samples.map(({ forecast, observed }) => forecast * (1 - excess) - observed);
+  const centre = sum(errors) / errors.length;
+  let distance = 0;
+  for (const error of errors) distance += Math.abs(error - centre);
+  const reach = (BIAS.outlier * distance) / errors.length;
+  return errors.map((error) => clamp(error, centre - reach, centre + reach));
+}
+
 /** The mean error, as a level and a daily cycle, each shrunk by how well the record shows it. */
 function offsetOf(samples: Sample[], excess: number, scale: number): number[] {
-  const errorOf = (sample: Sample) => sample.forecast * (1 - excess) - sample.observed;
-  const average = (of: (sample: Sample) => number) => {
-    let total = 0;
-    let weights = 0;
-    for (const sample of samples) {
-      total += sample.weight * of(sample);
-      weights += sample.weight;
-    }
-    return total / weights;
-  };
-  const centre = average(errorOf);
-  const reach = BIAS.outlier * average((sample) => Math.abs(errorOf(sample) - centre));
-  const tamed = (sample: Sample) => clamp(errorOf(sample), centre - reach, centre + reach);
-  const level = average(tamed);
-
+  const errors = tamedErrors(samples, excess);
+  const level = sum(errors) / errors.length;
   const byDay = new Bins(WINDOW_DAYS);
   const byHour = new Bins(24);
-  for (const sample of samples) {
-    const departure = tamed(sample) - level;
-    byDay.add(Math.floor(sample.age / 24), departure);
-    byHour.add(sample.hour % 24, departure, sample.weight);
-  }
   let days = 0;
-  for (let day = 0; day < WINDOW_DAYS; day++) if (byDay.weights[day]) days++;
-  const noise = (variance: number) =>
-    (variance * days + BIAS.noiseDays * (BIAS.noisePrior * scale) ** 2) /
-    (days - 1 + BIAS.noiseDays) /
-    days;
-
+  samples.forEach(({ day, hourOfDay }, i) => {
+    if (!byDay.weights[day]) days++;
+    byDay.add(day, errors[i]! - level);
+    byHour.add(hourOfDay, errors[i]! - level);
+  });
   const cycle = byHour.smoothed(BIAS.hourWidth).means(0, 0.1);
-  const dayMean = (sample: Sample) => byDay.mean(Math.floor(sample.age / 24));
+
+  const squares = { day: 0, cycle: 0, rest: 0 };
+  samples.forEach(({ day, hourOfDay }, i) => {
+    squares.day += square(byDay.mean(day));
+    squares.cycle += square(cycle[hourOfDay]!);
+    squares.rest += square(errors[i]! - level - byDay.mean(day) - cycle[hourOfDay]!);
+  });
+  const noiseOfMean = (total: number) =>
+    (total / errors.length + (BIAS.noiseDays * square(scale)) / days) / (days - 1 + BIAS.noiseDays);
   const levelBelief = belief(
-    (BIAS.levelPrior * scale) ** 2 + BIAS.levelSignal * level ** 2,
-    noise(average((sample) => dayMean(sample) ** 2)),
+    square(BIAS.levelPrior * scale) + BIAS.levelSignal * square(level),
+    noiseOfMean(squares.day),
   );
   const cycleBelief = belief(
-    (BIAS.cyclePrior * scale) ** 2 +
-      BIAS.cycleSignal * average(({ hour }) => cycle[hour % 24]! ** 2),
-    noise(
-      average(
-        (sample) => (tamed(sample) - level - dayMean(sample) - cycle[sample.hour % 24]!) ** 2,
-      ),
-    ),
+    square(BIAS.cyclePrior * scale) + (BIAS.cycleSignal * squares.cycle) / errors.length,
+    noiseOfMean(squares.rest),
   );
   return cycle.map((departure) => level * levelBelief + departure * cycleBelief);
 }

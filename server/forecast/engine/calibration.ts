@@ -1,103 +1,97 @@
-import { CALIBRATION as C, HISTORY_DAYS, TYPICAL_ERROR } from './constants';
-import { Bins, floats } from './maths';
+import { clamp } from '../../../core/numbers';
+import { CALIBRATION, CALIBRATION_PRIORS, HISTORY_DAYS, TYPICAL_ERROR } from './constants';
+import { Bins, floats, square } from './maths';
 import { dot, Ridge } from './ridge';
-import { coverage, independentCases, leadWeight, meanAround, recency } from './rows';
+import { coverage, independentCases, leadWeight, meanAround, recencyTable } from './rows';
 import type { Cases, Rows } from './rows';
 import type { Calibration } from './types';
 
+const PRIORS = Object.values(CALIBRATION_PRIORS);
 const COSINE = Array.from({ length: 24 }, (_, hour) => Math.cos((hour * Math.PI) / 12));
-const priors = (): [number, number][] => [
-  [0, C.level],
-  [0, C.drift],
-  [0, C.cycle],
-  [0, C.cycle],
-  [0, C.cycle2],
-  [0, C.cycle2],
-  [-C.anomalyMean, C.anomaly],
-  [-C.anomalyByLeadMean, C.anomalyByLead],
-  [0, C.anomalyByHour],
-  [0, C.anomalyByHour],
-  [-C.swingMean, C.swing],
-  [-C.bumpMean, C.bump],
-  [0, C.spread],
-  [0, C.spreadByHour],
-  [0, C.spreadByHour],
-];
+const RECENCY = recencyTable(CALIBRATION.usualDays);
+/** Longer leads would count for too little to be worth their time. */
+const LONGEST_FITTED_LEAD = 4 * CALIBRATION.halfLeadHours;
+const MOST_STEADINESS = 0.7;
 
-function featuresOf(rows: Rows, usual: number[]): (row: number) => Float64Array {
+/** Gives a row's terms in the order of their priors, in an array that the next call overwrites. */
+function termsOf(
+  rows: Rows,
+  { usual, steadiness }: Omit<Calibration, 'coefficients'>,
+): (row: number) => Float64Array {
+  const { count, hour, value } = rows;
   const scale = TYPICAL_ERROR[rows.field];
-  const anomaly = floats(rows.count);
-  for (let row = 0; row < rows.count; row++)
-    anomaly[row] = rows.value[row]! - usual[rows.hour[row]! % 24]!;
-  const dayAnomaly = meanAround(rows, anomaly, 12);
-  const nearAnomaly = meanAround(rows, anomaly, 2);
-  const x = floats(15);
+  const anomalies = floats(count);
+  for (let row = 0; row < count; row++) anomalies[row] = value[row]! - usual[hour[row]! % 24]!;
+  const ofDay = meanAround(rows, anomalies, 12);
+  const ofNeighbours = meanAround(rows, anomalies, 2);
+  const terms = floats(PRIORS.length);
   return (row) => {
-    const hour = rows.hour[row]!;
-    const cos = COSINE[hour % 24]!,
-      sin = COSINE[(hour + 18) % 24]!;
-    const lead = Math.max(0, rows.lead[row]!) / 120;
-    x[0] = scale;
-    x[1] = scale * lead;
-    x[2] = scale * cos;
-    x[3] = scale * sin;
-    x[4] = scale * (cos * cos - sin * sin);
-    x[5] = scale * 2 * cos * sin;
-    x[6] = anomaly[row]!;
-    x[7] = x[6] * lead;
-    x[8] = x[6] * cos;
-    x[9] = x[6] * sin;
-    x[10] = x[6] - dayAnomaly[row]!;
-    x[11] = x[6] - nearAnomaly[row]!;
-    x[12] = rows.spread[row]! / (1 + lead) - 0.4 * scale;
-    x[13] = x[12] * cos;
-    x[14] = x[12] * sin;
-    return x;
+    const cosine = COSINE[hour[row]! % 24]!;
+    const sine = COSINE[(hour[row]! + 18) % 24]!;
+    const lead = clamp(rows.lead[row]!, 0, 240) / 120;
+    const anomaly = anomalies[row]!;
+    terms[0] = scale;
+    terms[1] = scale * cosine;
+    terms[2] = scale * sine;
+    terms[3] = anomaly;
+    terms[4] = anomaly * steadiness * lead * Math.sqrt(lead);
+    terms[5] = anomaly - ofDay[row]!;
+    terms[6] = anomaly - ofNeighbours[row]!;
+    return terms;
   };
 }
 
-export function learnCalibration(cases: Cases): Calibration {
-  const { verified, hour, lead, observed, value, nowHour } = cases;
+/** A regression of what the blend still misses, once each model's mean error is gone. */
+export function learnCalibration(cases: Cases): Calibration | null {
+  const { hour, lead, observed, value, nowHour } = cases;
+  const fitted = cases.verified.filter((row) => lead[row]! <= LONGEST_FITTED_LEAD);
+  if (!fitted.length) return null;
+  const weightOf = (row: number) => leadWeight(lead[row]!, CALIBRATION.halfLeadHours);
+
   const byHour = new Bins(24);
-  const all = new Bins(1);
-  const weights = floats(cases.count);
-  const miss = new Bins(1);
-  for (const row of verified) {
-    const age = nowHour - hour[row]!;
-    const w = recency(age, C.usualDays) * leadWeight(lead[row]!, 24);
-    byHour.add(hour[row]! % 24, observed[row]!, w);
-    all.add(0, observed[row]!, w);
-    weights[row] = recency(age, C.memoryDays) * leadWeight(lead[row]!, C.halfLeadHours);
-    miss.add(0, Math.abs(observed[row]! - value[row]!), weights[row]);
+  const overall = new Bins(1);
+  const misses = new Bins(1);
+  for (const row of fitted) {
+    const recent = weightOf(row) * RECENCY[nowHour - hour[row]!]!;
+    byHour.add(hour[row]! % 24, observed[row]!, recent);
+    overall.add(0, observed[row]!, recent);
+    misses.add(0, Math.abs(observed[row]! - value[row]!), weightOf(row));
   }
-  const usual = byHour.smoothed(0.7).means(all.mean(0), 1e-6);
-  const features = featuresOf(cases, usual);
-  const count = independentCases(coverage(cases, HISTORY_DAYS), C.samplesPerDay);
-  const error = (miss.mean(0) * count + 2 * TYPICAL_ERROR[cases.field]) / (count + 2);
-  const precision = count / miss.weights[0]! / error ** 2;
-  const P = priors();
-  let coefficients = P.map(([mean]) => mean);
-  for (let pass = 0; pass < 2; pass++) {
-    const ridge = new Ridge(P);
-    for (const row of verified) {
-      const x = features(row);
-      const target = observed[row]! - value[row]!;
-      const robust = Math.min(1, (C.outlier * error) / Math.abs(target - dot(x, coefficients)));
-      ridge.add(x, target, weights[row]! * precision * robust);
-    }
-    coefficients = ridge.solve();
+  const usual = byHour.smoothed(0.7).means(overall.mean(0), 1e-6);
+  let squares = 0;
+  for (const row of fitted) squares += square(observed[row]! - usual[hour[row]! % 24]!);
+  const steadiness = Math.min(
+    MOST_STEADINESS,
+    TYPICAL_ERROR[cases.field] / Math.sqrt(squares / fitted.length),
+  );
+
+  const record = coverage(cases, HISTORY_DAYS);
+  const count = independentCases(record, CALIBRATION.casesPerDay);
+  const error = (misses.mean(0) * count + 2 * TYPICAL_ERROR[cases.field]) / (count + 2);
+  const precision = count / misses.weights[0]! / square(error);
+  const termsAt = termsOf(cases, { usual, steadiness });
+  const ridge = new Ridge(PRIORS);
+  for (const row of fitted) {
+    const miss = observed[row]! - value[row]!;
+    // Huber's weight: a large miss counts by its size, not by its square.
+    ridge.add(termsAt(row), miss, weightOf(row) * precision * Math.min(1, error / Math.abs(miss)));
   }
-  return { usual, coefficients };
+  const maturity = 1 / (1 + square(CALIBRATION.halfDays / record.days));
+  return {
+    usual,
+    steadiness,
+    coefficients: ridge.solve().map((coefficient) => coefficient * maturity),
+  };
 }
 
 /** Adds the calibration to the rows' values, and returns what it added. */
 export function applyCalibration(rows: Rows, calibration: Calibration | null, trust: number) {
   const amounts = floats(rows.count);
   if (!calibration) return amounts;
-  const features = featuresOf(rows, calibration.usual);
+  const termsAt = termsOf(rows, calibration);
   for (let row = 0; row < rows.count; row++) {
     if (Number.isNaN(rows.value[row])) continue;
-    amounts[row] = trust * dot(features(row), calibration.coefficients);
+    amounts[row] = trust * dot(termsAt(row), calibration.coefficients);
     rows.value[row]! += amounts[row]!;
   }
   return amounts;

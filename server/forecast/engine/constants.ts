@@ -1,11 +1,14 @@
 import type { Field } from './types';
 
+// One set for every place and field. docs/blend.md says which records chose them.
+
 /** Biases and weights come from this many days. */
 export const WINDOW_DAYS = 14;
+/** The calibration, band and chance come from this many, so from issues 10 days older still. */
 export const HISTORY_DAYS = 30;
 export const WEIGHT_FLOOR = 0.02;
 
-/** An untuned blend's mean absolute error at short leads. It gives the other constants a scale. */
+/** An untuned blend's mean absolute error at short leads. Sizes below are multiples of it. */
 export const TYPICAL_ERROR: Record<Field, number> = {
   temp: 1.5,
   precip: 0.3,
@@ -16,93 +19,110 @@ export const TYPICAL_ERROR: Record<Field, number> = {
 };
 
 export const BIAS = {
-  halfLeadHours: 24,
-  memoryDays: 20,
+  /** The lead at which an error counts half. */
+  halfLeadHours: 8,
+  /** Errors are clipped at this many mean deviations from their mean. */
   outlier: 2,
-  levelPrior: 0.3,
-  levelSignal: 0.5,
-  noisePrior: 1,
-  noiseDays: 2,
+  /** The size of level and daily cycle that is expected before any record. */
+  levelPrior: 0.15,
   cyclePrior: 0.3,
-  cycleSignal: 0.5,
-  hourWidth: 1.3,
-  proportional: 0.7,
+  /** How much of the square of a measured level or cycle is added to that expectation. */
+  levelSignal: 0.16,
+  cycleSignal: 0.25,
+  /** How many days the typical error counts for in estimating a station's noise. */
+  noiseDays: 0.4,
+  hourWidth: 1,
+  /** How much of an excess of wind is taken off as a share, not as a speed. */
+  proportional: 0.8,
 };
-export const WEIGHTS = { settledDays: 7 };
+
 export const CALIBRATION = {
-  memoryDays: 40,
+  halfLeadHours: 24,
+  casesPerDay: 10,
+  /** The e-folding age of the reports that make a station's usual value. */
   usualDays: 15,
-  halfLeadHours: 100,
-  samplesPerDay: 3,
-  outlier: 1,
-  level: 0.2,
-  drift: 0.05,
-  cycle: 0.2,
-  cycle2: 0.1,
-  anomaly: 0.08,
-  anomalyByLead: 0.05,
-  anomalyByHour: 0.05,
-  swing: 0.1,
-  tendency: 0.1,
-  bump: 0.1,
-  spread: 0.1,
-  spreadByHour: 0.1,
-  anomalyMean: 0.02,
-  anomalyByLeadMean: 0.05,
-  swingMean: 0.05,
-  bumpMean: 0.1,
+  /** With this many days of record it has half its effect. */
+  halfDays: 4,
 };
+
+/** Each term's expected coefficient, and how far a station may differ from it. */
+export const CALIBRATION_PRIORS = {
+  level: [0, 0.06],
+  dayCosine: [0, 0.35],
+  daySine: [0, 0.35],
+  /** How far the blend is from the station's usual value for the hour. */
+  anomaly: [-0.01, 0.16],
+  /** Days ahead in steady weather, much of a forecast anomaly is noise. */
+  distantAnomaly: [-0.35, 0.1],
+  /** The anomaly less its mean over the day around it, and over two hours either side. */
+  swing: [-0.2, 0.1],
+  bump: [-0.5, 0.1],
+} as const;
+
 export const PULL = {
-  latest: 0.9,
-  latestHours: 2.5,
+  /** The share of the latest miss that passes quickly, and its e-folding time. */
+  quick: 0.9,
+  quickHours: 2.5,
+  /** The shares of the latest miss and of the last day's mean miss that linger. */
+  latest: 0.3,
   day: 0.15,
-  dayHours: 48,
-  sameHour: 0.08,
-  persistence: 0.02,
-  outlier: 2,
+  lingeringHours: 36,
+  /** A lingering miss is clipped to this size. */
+  outlier: 4,
 };
+
 export const BAND = {
   memoryDays: 15,
-  priorDays: 1,
+  /** How many days of record each default counts for: overall size, by lead and by hour. */
+  sizeDays: 1,
   leadDays: 5,
   hourDays: 10,
   hourWidth: 2,
-  spreadShare: 0.3,
+  /** The share of the width that follows the models' disagreement. */
+  spreadShare: 0.22,
+  /** New errors exceed the fitted ones by this, over the days of record plus two. */
   optimism: 2,
-  factor: 1.05,
-  shapeDays: 15,
-  feedback: 0.5,
-  feedbackDays: 7,
-  untuned: 1.3,
+  /** How strongly the cover of past bands steers the width. */
+  feedback: 1,
+  /** The least error assumed with no record. */
+  untuned: 1.1,
 };
+
 export const RAIN = {
-  priorMm: 100,
   halfLeadHours: 72,
-  dryBelow: 0.2,
-  wetAbove: 0.7,
-  damping: 0.1,
-  leadDamping: 0.05,
-  gain: 1,
+  /** Added to the forecast and the observed total before they are compared. */
+  priorMm: 60,
+  /** The weight of the wet models at which none of the amount is kept, and all of it. */
+  dryBelow: 0.1,
+  wetAbove: 0.35,
+  /** What an amount loses per mm of the models' variance over their mean, and at most. */
+  discount: 0.1,
+  mostDiscount: 0.5,
 };
+
+/** The log-odds of a wet hour. Leads count in units of five days. */
 export const CHANCE = {
   base: -4,
-  share: 1,
-  amount: 1,
-  around: 3,
-  lead: 0.5,
-  leadFade: 0.3,
-  offsetPrior: 0.5,
-  slopePrior: 0.15,
-  samplesPerDay: 5,
+  wetShare: 0.75,
+  amount: 1.6,
+  amountAround: 3,
+  lead: 0.25,
+  leadFade: 0.26,
+  /** How far a station's offset and slope may differ from 0. */
+  offsetPrior: 0.8,
+  slopePrior: 0.2,
+  casesPerDay: 3.5,
 };
-export const AMOUNT = { base: 0.6, slope: 0.55, scale: 0.25, scaleSlope: 0.03 };
+
+/** The centre and scale of a wet hour's cube root, as lines in the cube root of the models' amount. */
+export const HOUR_AMOUNT = { base: 0.52, slope: 0.55, scale: 0.29, scaleSlope: 0.03 };
+export const DAY_AMOUNT = { base: 1.08, slope: 0.48, scale: 0.25, scaleSlope: 0.035 };
+
 export const DAY_BAND = {
-  outward: 1.05,
+  /** Factors on the hourly band: beyond a day's extreme, short of it, and around its mean. */
+  outward: 1.2,
   inward: 0.75,
-  mean: 0.65,
-  independence: 0.4,
-  base: 0.7,
-  slope: 0.55,
-  scale: 0.35,
-  scaleSlope: 0.03,
+  mean: 0.8,
+  /** 0 if a day were as likely to be wet as its wettest hour, 1 if hours were independent. */
+  independence: 0.32,
 };

@@ -1,7 +1,7 @@
 import { HOUR } from '../../../core/clock';
 import { lerp, sum } from '../../../core/numbers';
 import { clampToField, type Band } from '../../../core/weather';
-import { DAY_BAND } from './constants';
+import { DAY_AMOUNT, DAY_BAND } from './constants';
 import { isWet, rainQuantile } from './rain';
 import type { Blend, DayBand, DayStatistic, Hourly } from './types';
 
@@ -22,8 +22,8 @@ function rainTotal(blended: Blend, chances: Float64Array, rows: number[], fallen
   const chance = 1 - (1 - likeliest) ** (1 - independence) * allDry ** independence;
   return {
     value: fallen + ahead,
-    p10: fallen + Math.min(ahead, rainQuantile(0.1, chance, modelMm, DAY_BAND)),
-    p90: fallen + Math.max(ahead, rainQuantile(0.9, chance, modelMm, DAY_BAND)),
+    p10: fallen + Math.min(ahead, rainQuantile(0.1, chance, modelMm, DAY_AMOUNT)),
+    p90: fallen + Math.max(ahead, rainQuantile(0.9, chance, modelMm, DAY_AMOUNT)),
     chance: isWet(fallen) ? 1 : chance,
   };
 }

@@ -1,4 +1,5 @@
-import { lerp, modulo } from '../../../core/numbers';
+import { HOUR } from '../../../core/clock';
+import { lerp } from '../../../core/numbers';
 import type { ByLead } from './types';
 
 const SLAB_LENGTH = 8192;
@@ -15,6 +16,14 @@ export function floats(length: number, fill = 0): Float64Array {
   const array = new Float64Array(slab, used * 8, length);
   used += length;
   return fill === 0 ? array : array.fill(fill);
+}
+
+export const square = (value: number): number => value * value;
+
+/** An hourly series' value at a whole hour; NaN outside it. */
+export function valueAt(start: number, values: ArrayLike<number | null>, time: number): number {
+  const index = (time - start) / HOUR;
+  return index >= 0 && index < values.length ? (values[index | 0] ?? NaN) : NaN;
 }
 
 /** NaN when the line has no points. */
@@ -59,21 +68,18 @@ export class Bins {
 
   /** For hours of the day: each bin borrows from its neighbours, across midnight too. */
   smoothed(width: number): Bins {
-    const result = new Bins(this.length);
-    const reach = Math.min(11, Math.ceil(2 * width));
-    for (let from = 0; from < this.length; from++) {
-      if (!this.weights[from]) continue;
-      for (let step = -reach; step <= reach; step++) {
-        const weight = this.weights[from]! * Math.exp(-0.5 * (step / width) ** 2);
-        result.add(modulo(from + step, this.length), this.mean(from), weight);
+    const { length, sums, weights } = this;
+    const result = new Bins(length);
+    const reach = Math.ceil(2 * width);
+    for (let step = -reach; step <= reach; step++) {
+      const share = Math.exp((-0.5 * step * step) / (width * width));
+      for (let from = 0; from < length; from++) {
+        if (!weights[from]) continue;
+        const to = (from + step + length) % length;
+        result.sums[to]! += share * sums[from]!;
+        result.weights[to]! += share * weights[from]!;
       }
     }
     return result;
   }
-}
-
-/** Linear between the two nearest of the sorted values. */
-export function quantile(sorted: ArrayLike<number>, share: number): number {
-  const position = share * (sorted.length - 1);
-  return lerp(sorted[Math.floor(position)]!, sorted[Math.ceil(position)]!, position % 1);
 }

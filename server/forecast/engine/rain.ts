@@ -1,7 +1,7 @@
 import { clamp } from '../../../core/numbers';
 import { WET_MM } from '../../../core/weather';
-import { type AMOUNT, CHANCE, HISTORY_DAYS, RAIN } from './constants';
-import { floats } from './maths';
+import { type HOUR_AMOUNT, CHANCE, HISTORY_DAYS, RAIN } from './constants';
+import { floats, square } from './maths';
 import { dot, Ridge } from './ridge';
 import { coverage, independentCases, meanAround, type Cases, type Rows } from './rows';
 
@@ -42,21 +42,22 @@ function generalOdds(rows: Rows): Float64Array {
   for (let row = 0; row < rows.count; row++) {
     const lead = clamp(rows.lead[row]!, 0, 240) / 120;
     const signal =
-      CHANCE.share * shares[row]! +
+      CHANCE.wetShare * shares[row]! +
       CHANCE.amount * amounts[row]! +
-      CHANCE.around * Math.sqrt(Math.max(0, around[row]!));
+      CHANCE.amountAround * Math.sqrt(Math.max(0, around[row]!));
     odds[row] = CHANCE.base + CHANCE.lead * lead + signal / (1 + CHANCE.leadFade * lead);
   }
   return odds;
 }
 
+/** The log-odds about which a station's slope turns. */
 const PIVOT = -1;
 
 /** Logistic regression of what happened on the general log-odds, by Newton's method. */
 export function learnOdds(cases: Cases): number[] {
   const odds = generalOdds(cases);
   const weight =
-    independentCases(coverage(cases, HISTORY_DAYS), CHANCE.samplesPerDay) / cases.verified.length;
+    independentCases(coverage(cases, HISTORY_DAYS), CHANCE.casesPerDay) / cases.verified.length;
   const features = floats(2, 1);
   let fit = [0, 0];
   for (let step = 0; step < 3; step++) {
@@ -96,11 +97,12 @@ export function dryAdjustment(rows: Rows): Float64Array {
   for (let row = 0; row < rows.count; row++) {
     const value = rows.value[row]!;
     const agreed = clamp((amounts[row]! - RAIN.dryBelow) / (RAIN.wetAbove - RAIN.dryBelow), 0, 1);
-    const kept =
-      (RAIN.gain * agreed) /
-      (1 +
-        RAIN.damping * rows.spread[row]! +
-        (RAIN.leadDamping * Math.max(0, rows.lead[row]!)) / 120);
+    // One model's downpour lifts the mean far above what usually falls.
+    const discount = Math.min(
+      RAIN.mostDiscount,
+      (RAIN.discount * square(rows.spread[row]!)) / value,
+    );
+    const kept = agreed / (1 + discount);
     amounts[row] = value * (kept - 1) || 0;
   }
   return amounts;
@@ -111,7 +113,7 @@ export function rainQuantile(
   share: number,
   chance: number,
   modelMm: number,
-  shape: typeof AMOUNT,
+  shape: typeof HOUR_AMOUNT,
 ): number {
   const whenWet = 1 - (1 - share) / chance;
   if (!(whenWet > 0)) return 0;

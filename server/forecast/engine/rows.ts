@@ -1,6 +1,6 @@
 import { HOUR } from '../../../core/clock';
 import { FIELD_FACTS } from '../../../core/weather';
-import { TYPICAL_ERROR } from './constants';
+import { HISTORY_DAYS, TYPICAL_ERROR } from './constants';
 import { Bins, floats } from './maths';
 import type { BlendMember, Field, FrozenIssue, Issue, Values } from './types';
 
@@ -34,8 +34,9 @@ export const leadBucket = (lead: number): number =>
 export const leadWeight = (lead: number, halfAt: number): number =>
   1 / (1 + (lead * lead) / (halfAt * halfAt));
 
-export const recency = (ageHours: number, memoryDays: number): number =>
-  Math.exp(-ageHours / (24 * memoryDays));
+/** What an hour counts for, by its age in hours. */
+export const recencyTable = (memoryDays: number): Float64Array =>
+  Float64Array.from({ length: HISTORY_DAYS * 24 }, (_, age) => Math.exp(-age / (24 * memoryDays)));
 
 const emptyMember = (model: string, count: number): BlendMember => ({
   model,

@@ -1,5 +1,6 @@
+import { median } from 'd3-array';
 import { isPossible } from '../../../core/weather';
-import { floats, quantile } from './maths';
+import { floats } from './maths';
 import type { Field, Hourly, Values } from './types';
 
 interface Limits {
@@ -90,8 +91,8 @@ export function screened(field: Field, observed: Values, forecast: Values): Floa
   if (!suspect) return sound;
 
   const misses = sound.map((value, i) => value - forecast[i]!);
-  const plausible = misses.filter((miss) => Math.abs(miss) <= limit).sort();
-  const usual = plausible.length < REPORTS_FOR_USUAL_MISS ? 0 : quantile(plausible, 0.5);
+  const plausible = misses.filter((miss) => Math.abs(miss) <= limit);
+  const usual = plausible.length < REPORTS_FOR_USUAL_MISS ? 0 : (median(plausible) ?? 0);
   misses.forEach((miss, i) => {
     if (Math.abs(miss) > limit && Math.abs(miss - usual) > limit) sound[i] = NaN;
   });

@@ -4,7 +4,7 @@ import { learnBand } from './band';
 import { applyBias, learnBias, rowsByHour } from './bias';
 import { applyCalibration, learnCalibration } from './calibration';
 import { HISTORY_DAYS, WINDOW_DAYS } from './constants';
-import { floats } from './maths';
+import { floats, valueAt } from './maths';
 import { learnOdds } from './rain';
 import { coverage, freshest, historyRows, type Cases, type Rows } from './rows';
 import { screened } from './screening';
@@ -29,10 +29,9 @@ function plainMean({ count, members }: Rows): Float64Array {
 
 function verify(rows: Rows, reports: Hourly, firstHour: number, nowHour: number): Cases {
   const length = nowHour - firstHour + 1;
-  const aligned = floats(length, NaN);
-  const shift = firstHour - Math.round(reports.start / HOUR);
-  for (let i = Math.max(0, -shift); i < Math.min(length, reports.values.length - shift); i++)
-    aligned[i] = reports.values[i + shift]!;
+  const aligned = floats(length);
+  for (let i = 0; i < length; i++)
+    aligned[i] = valueAt(reports.start, reports.values, (firstHour + i) * HOUR);
   const mean = plainMean(rows);
   const sound = screened(rows.field, aligned, freshest(rows, mean, firstHour, length));
   const observed = floats(rows.count, NaN);

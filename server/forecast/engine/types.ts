@@ -19,7 +19,7 @@ export interface Issue {
 }
 
 /** The arrays of a blend that are stored as issued, to learn from and to score. */
-export const KEPT = ['value', 'spread', 'p10', 'p90'] as const;
+export const KEPT = ['value', 'p10', 'p90'] as const;
 
 export type FrozenIssue = Issue & Record<(typeof KEPT)[number], Values>;
 
@@ -45,6 +45,8 @@ export interface ModelTuning {
 export interface Calibration {
   /** What the station has usually reported, by UTC hour of day. */
   usual: number[];
+  /** The typical error over the size of the weather's own departures from the usual. */
+  steadiness: number;
   coefficients: number[];
 }
 
@@ -52,10 +54,9 @@ export interface BandTuning {
   /** The blend's error over the field's typical one. */
   error: ByLead;
   spread: ByLead;
-  /** Factors on the error: by UTC hour of day, and from it to p10 and p90. */
+  /** Factors on the error: by UTC hour of day, and from it to the band's edge. */
   byHour: number[];
-  below: number;
-  above: number;
+  reach: number;
 }
 
 /** Plain JSON. Only `version` and `days` mean anything outside the engine. */
@@ -109,6 +110,8 @@ export interface Blend extends Record<(typeof KEPT)[number], Float64Array> {
   issuedAt: number;
   start: number;
   tuning: Tuning | null;
+  /** The weighted standard deviation of the corrected models. */
+  spread: Float64Array;
   /** Of 0.1 mm or more in the hour, 0 to 1. Null for fields other than precipitation. */
   chance: Float64Array | null;
   members: BlendMember[];

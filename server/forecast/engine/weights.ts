@@ -1,11 +1,13 @@
 import { lerp } from '../../../core/numbers';
-import { WEIGHT_FLOOR, WEIGHTS, WINDOW_DAYS } from './constants';
+import { WEIGHT_FLOOR, WINDOW_DAYS } from './constants';
 import { atLead, Bins, floats } from './maths';
 import { LEAD_BUCKETS, leadBucket, type Cases, type Rows } from './rows';
 import type { ByLead, ModelTuning } from './types';
 
 const LEAST_MAE = 0.001;
 const FADE_HOURS = 6;
+/** From this many days on, a model's own errors alone set its weight. */
+const SETTLED_DAYS = 3;
 
 /** Scales shares in place to sum to 1 with none under the floor. A share of 0 stays 0. */
 export function normaliseWithFloor(shares: Float64Array): void {
@@ -56,7 +58,7 @@ export function learnErrors(cases: Cases): ByLead[] {
     const line: ByLead = [];
     for (let bucket = 0; bucket < LEAD_BUCKETS; bucket++) {
       if (!overall.weights[bucket]) continue;
-      const settled = Math.min(1, days[bucket]! / WEIGHTS.settledDays);
+      const settled = Math.min(1, days[bucket]! / SETTLED_DAYS);
       line.push([
         leads.mean(bucket),
         lerp(overall.mean(bucket), errors.mean(bucket) || 0, settled),
