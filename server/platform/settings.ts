@@ -20,7 +20,7 @@ const provider = (url: string) => baseUrl.prefault(url);
 const mirrors = (...urls: string[]) => commaList(baseUrl).prefault(urls.join(','));
 
 const AREA_FORM = 'must be south,west,north,east in degrees, such as 24,-125,50,-66';
-const area = commaList(z.coerce.number<string>(AREA_FORM))
+export const area = commaList(z.coerce.number<string>(AREA_FORM))
   .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()], AREA_FORM))
   .transform(([south, west, north, east]) => ({ south, west, north, east }))
   .refine(
