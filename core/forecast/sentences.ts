@@ -21,7 +21,8 @@ const listed = (names: string[]) =>
   names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join();
 
 /** In steps of five, since a finer figure would claim more than is known. */
-export const chanceText = (percent: number): string => `${Math.round(percent / 5) * 5}%`;
+export const chanceText = (percent: number): string =>
+  `${percent < 100 ? Math.min(95, Math.round(percent / 5) * 5) : 100}%`;
 
 /** When precipitation starts or stops in the day ahead. Null if that is not known. */
 export function headline(upcoming: readonly Hour[], { times }: Format): string | null {

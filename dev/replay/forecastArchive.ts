@@ -1,7 +1,5 @@
 import { basename } from 'node:path';
 import { HOUR } from '../../core/clock';
-import { scoreStation } from '../../server/accuracy/scoreStation';
-import { saveOfficial } from '../../server/accuracy/store';
 import { readArchive, type ArchiveSeries } from '../../server/forecast/backtest/archive';
 import { replaySeries } from '../../server/forecast/backtest/replay';
 import { tuneStation } from '../../server/forecast/learning';
@@ -16,6 +14,7 @@ import {
   saveStations,
 } from '../../server/stations/store';
 import type { Recording } from '../server/devFeature';
+import { scoreArchive } from './archiveScores';
 
 const MOST_STATIONS = 5;
 
@@ -38,9 +37,6 @@ async function storeSeries(db: Queryable, series: ArchiveSeries, now: number): P
     stationId,
     issues.map((issue) => [field, issue]),
   );
-  for (const [issuedAt, temp] of field === 'temp' ? series.official : []) {
-    if (isKept(issuedAt)) await saveOfficial(db, { stationId, issuedAt, temp, precip: [] });
-  }
 }
 
 /** An archive as the server would have stored it, with a place at each of its first stations. */
@@ -72,14 +68,13 @@ export function openForecastArchive(path: string): Recording {
         stations.map((s) => ({ ...s, elevationM: siteAt(s).elevationM })),
       );
       await saveRollCall(db, new Map(ids.map((id) => [id, endsAt])), endsAt);
+      await followStations(db, ids, endsAt);
       await markFetched(db, ids, endsAt);
       for (const series of hourly) {
         if (ids.includes(series.station)) await storeSeries(db, series, endsAt);
       }
-      for (const station of await followStations(db, ids, endsAt)) {
-        await tuneStation(db, station.id, endsAt);
-        await scoreStation(db, station, endsAt);
-      }
+      for (const id of ids) await tuneStation(db, id, endsAt);
+      await scoreArchive(db, hourly, endsAt);
     },
   };
 }

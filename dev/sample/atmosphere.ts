@@ -68,7 +68,7 @@ export function atmosphereAt(time: number, run?: SampleRun) {
   const errors = errorsOf(time, run);
   const hours = time / HOUR - errors.lateHours;
   const phase = (periodHours: number) => (TURN * (hours % periodHours)) / periodHours;
-  const [frontPhase, airMassPhase, showerPhase] = [phase(41), phase(163), phase(7.3)];
+  const [frontPhase, airMassPhase, showerPhase] = [phase(47), phase(163), phase(7.3)];
   const northernSummer = -Math.cos((TURN * (time - 20 * DAY)) / YEAR);
   const afternoonAtGreenwich = (TURN * ((time % DAY) - 15 * HOUR)) / DAY;
 
@@ -83,9 +83,9 @@ export function atmosphereAt(time: number, run?: SampleRun) {
     const airMass = Math.sin(4 * x - 2 * y - airMassPhase);
     // Wet belts and deserts. One belt is centred on Oklahoma, so every front brings rain there.
     const moisture = 0.5 + 0.25 * (Math.cos(9 * (y - 0.615)) + Math.cos(5 * (x + 1.7)));
-    const ascent = lift + 0.14 * airMass + 0.6 * (moisture - 1);
+    const ascent = lift + 0.07 * airMass + 0.28 * (moisture - 1);
 
-    const cloud = clamp(38 + 80 * ascent, 0, 100);
+    const cloud = clamp(40 + 68 * ascent, 0, 100);
     const showers = 1 + 0.45 * Math.sin(13 * x + 17 * y - showerPhase);
     const sun = Math.cos(afternoonAtGreenwich + x);
     const dayMean =
@@ -107,7 +107,7 @@ export function atmosphereAt(time: number, run?: SampleRun) {
       temp,
       dewPoint,
       humidity: relativeHumidity(temp, dewPoint),
-      precip: Math.max(0, ascent - 0.68) * 5 * showers * habits.wet,
+      precip: Math.max(0, ascent - 0.82) * 11 * showers * habits.wet,
       windU,
       windV,
       wind,

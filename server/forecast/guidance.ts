@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '../../core/clock';
 import { byField, FIELDS, LAPSE_C_PER_M, type Field } from '../../core/weather';
-import { readModelSeries } from '../models/read';
+import { readModelSeriesAt } from '../models/read';
 import type { ModelSeries } from '../models/series';
 import type { Queryable } from '../platform/database';
 import type { NearbyStation, Site } from '../stations/choice';
@@ -52,18 +52,21 @@ export async function readGuidance(
   span: Span,
   now: number,
 ): Promise<Guidance | null> {
-  const [stored, stationSeries] = await Promise.all([
-    readModelSeries(db, site, now),
-    nearby ? readModelSeries(db, nearby.station, now) : [],
-  ]);
-  const series = stored.filter(({ times }) => times.some((time) => time > now));
+  // Read together, the two share their tiles.
+  const stored = new Map<Site, ModelSeries[]>();
+  for await (const entry of readModelSeriesAt(db, nearby ? [site, nearby.station] : [site], now)) {
+    stored.set(...entry);
+  }
+  const seriesAt = (point: Site) => stored.get(point) ?? [];
+  const series = seriesAt(site).filter(({ times }) => times.some((time) => time > now));
   if (!series.length) return nearby && fromLastIssue(db, nearby, span, now);
 
   // At the station only the hours that it has observed are needed.
   const observedSpan = { ...span, hours: Math.floor((now - span.start) / HOUR) + 1 };
   return {
     atSite: membersOf(series, site.elevationM, span),
-    atStation: nearby && membersOf(stationSeries, nearby.station.elevationM, observedSpan),
+    atStation:
+      nearby && membersOf(seriesAt(nearby.station), nearby.station.elevationM, observedSpan),
     runs: series.map(({ model, runTime }) => ({ model, runTime })),
     series,
   };

@@ -3,8 +3,7 @@ import { byField, type Band, type Field } from '../../core/weather';
 import type { Queryable } from '../platform/database';
 import { stationOf, type NearbyStation, type Site } from '../stations/choice';
 import { OBSERVATION_RETENTION, readObservations } from '../stations/observations';
-import type { Hourly } from './engine';
-import { believable } from './history';
+import { screenObserved, type Hourly } from './engine';
 import { forecastSite, hoursLater, type SiteForecast } from './siteForecast';
 import type { Span } from './steps';
 
@@ -91,6 +90,7 @@ export async function hourlyObservationsNear(
   if (!nearby) return null;
   const start = floorTo(Math.max(since, now - OBSERVATION_RETENTION), HOUR);
   const span = { start, hours: Math.max(0, Math.floor((now - start) / HOUR) + 1) };
-  const observed = believable(await readObservations(db, nearby.station.id, start, now));
-  return { ...nearby, ...span, fields: byField((field) => onHours(field, observed[field], span)) };
+  const observed = await readObservations(db, nearby.station.id, start, now);
+  const fields = byField((field) => onHours(field, screenObserved(field, observed[field]), span));
+  return { ...nearby, ...span, fields };
 }

@@ -1,6 +1,7 @@
 import { HOUR } from '../../core/clock';
 import type { Feature } from '../platform/feature';
 import { followedStations } from '../stations/store';
+import { backtestCommand } from './backtest/command';
 import { issueJob, retentionJob, tuneJob, tuneStationJob } from './jobs';
 import { forecastRoutes } from './routes';
 import { newestWork } from './store';
@@ -8,6 +9,7 @@ import { newestWork } from './store';
 export const forecast: Feature = {
   routes: forecastRoutes,
   jobs: [issueJob, tuneJob, tuneStationJob, retentionJob],
+  commands: backtestCommand,
 
   async status({ db, clock }) {
     if (!(await followedStations(db, clock.now())).length) return [];

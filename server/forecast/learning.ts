@@ -5,7 +5,7 @@ import type { Queryable } from '../platform/database';
 import type { Station } from '../stations/store';
 import { blendFields } from './blendFields';
 import { freeze, tune } from './engine';
-import { readTruth } from './history';
+import { readTruth } from './truth';
 import { membersOf } from './members';
 import { FUTURE_HOURS } from './siteForecast';
 import { ISSUE_RETENTION, readIssues, readTunings, saveIssues, saveTunings } from './store';

@@ -1,23 +1,33 @@
 import { LRUCache } from 'lru-cache';
 import { getConfidence, getForecast } from '../../core/api/forecast';
 import { floorTo, SECOND } from '../../core/clock';
+import { modulo } from '../../core/numbers';
 import { expectedModels } from '../models/read';
 import { requirePlace, type SavedPlace } from '../places/store';
 import { perContext, type Context } from '../platform/context';
 import { HttpProblem } from '../platform/errors';
 import { GzippedReply } from '../platform/gzippedReply';
 import { route } from '../platform/route';
+import type { Settings } from '../platform/settings';
 import { confidenceReply, forecastReply, type PlaceForecast } from './replies';
 import { forecastSite } from './siteForecast';
 
 /** A reply made again from the same data has the same ETag, so this only bounds how stale one is. */
 const REUSE_PERIOD = 30 * SECOND;
 
+function isInKeptArea({ MODEL_AREA: area }: Settings, { lat, lon }: SavedPlace): boolean {
+  if (!area) return true;
+  const width = modulo(area.east - area.west, 360) || 360;
+  return lat >= area.south && lat <= area.north && modulo(lon - area.west, 360) <= width;
+}
+
 async function forecastPlace(ctx: Context, place: SavedPlace): Promise<PlaceForecast> {
-  const expected = expectedModels(ctx.settings, place);
   const forecast = await forecastSite(ctx.db, place, ctx.clock.now());
-  if (forecast) return { ...forecast, place, expected };
-  throw expected.length
+  if (forecast) {
+    const expected = forecast.isFromGrids ? expectedModels(ctx.settings, place) : [];
+    return { ...forecast, place, expected };
+  }
+  throw isInKeptArea(ctx.settings, place)
     ? new HttpProblem(503, 'The weather models haven’t arrived yet. Try again in a few minutes.', {
         code: 'no-model-data',
       })

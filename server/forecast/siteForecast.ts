@@ -4,9 +4,9 @@ import type { Queryable } from '../platform/database';
 import { stationOf, type NearbyStation, type Site } from '../stations/choice';
 import type { Observed } from '../stations/observations';
 import { blendFields, blendWindDirection, type Blends } from './blendFields';
-import { stationTrust, type Hourly } from './engine';
+import { screened, stationTrust, type Hourly } from './engine';
 import { readGuidance, stationToSite, type Guidance } from './guidance';
-import { believable, readTruth } from './history';
+import { readTruth } from './truth';
 import { readTunings } from './store';
 
 export interface SiteForecast {
@@ -16,9 +16,11 @@ export interface SiteForecast {
   start: number;
   blends: Blends;
   windDirection: Float64Array;
-  /** The hours that have passed as a close station saw them. */
+  /** The hours that have passed as the station saw them; NaN where the blend stands. */
   passed: Record<Field, Hourly> | null;
   runs: Guidance['runs'];
+  /** False when a station's last issue stood in for the models. */
+  isFromGrids: boolean;
   learnedAt: (NearbyStation & { trust: number; tunedAt: number | null }) | null;
 }
 
@@ -34,13 +36,19 @@ const CLOSE_TRUST = 0.7;
  */
 export const hoursLater = (field: Field): number => (field === 'precip' ? 1 : 0);
 
-function passedHours(observed: Observed, nearby: NearbyStation, issuedAt: number) {
-  const screened = believable(observed);
+/** A close station's reports replace the models' past. A far one's only fill in where they lack it. */
+function passedHours(blends: Blends, observed: Observed, nearby: NearbyStation, trust: number) {
   return byField((field) => {
-    const { start, values } = screened[field];
-    const length = (issuedAt - start) / HOUR + hoursLater(field);
-    const shift = stationToSite(field, nearby);
-    return { start, values: Float64Array.from({ length }, (_, i) => (values[i] ?? NaN) + shift) };
+    const { start, value, adjustments } = blends[field];
+    const skipped = (start - observed[field].start) / HOUR;
+    const reported = observed[field].values
+      .subarray(skipped)
+      .map((reading) => reading + stationToSite(field, nearby));
+    const modelled = reported.map((_, i) => (value[i] ?? NaN) - (adjustments.observation[i] ?? 0));
+    const values = screened(field, reported, modelled)
+      .subarray(0, PAST_HOURS + hoursLater(field))
+      .map((reading, i) => (trust >= CLOSE_TRUST || Number.isNaN(modelled[i]) ? reading : NaN));
+    return { start, values };
   });
 }
 
@@ -68,14 +76,14 @@ export async function forecastSite(
     tunings: tuned?.fields ?? {},
     station: observed && { trust, observed, members: guidance.atStation },
   });
-  const isClose = nearby && observed && trust >= CLOSE_TRUST;
   return {
     issuedAt,
     start,
     blends,
     windDirection: blendWindDirection(blends.wind, guidance.series),
-    passed: isClose ? passedHours(observed, nearby, issuedAt) : null,
+    passed: nearby && observed && passedHours(blends, observed, nearby, trust),
     runs: guidance.runs,
+    isFromGrids: guidance.series.length > 0,
     learnedAt: nearby && { ...nearby, trust, tunedAt: tuned?.tunedAt ?? null },
   };
 }

@@ -11,11 +11,16 @@ const SILENT_AFTER = 100 * MINUTE;
 
 export const STATION_COLUMNS = `id, name, lat, lon, elevation_m as "elevationM", country`;
 
+/** Jobs that change many stations at once take their locks in one order, so they cannot deadlock. */
+const lockedIds = (condition: string) =>
+  `(select id from stations where ${condition} order by id for no key update)`;
+
 export async function saveStations(db: Queryable, stations: readonly Station[]): Promise<void> {
   await db.run(
     `insert into stations (id, name, lat, lon, elevation_m, country)
      select * from json_to_recordset($1)
        as listed(id text, name text, lat float8, lon float8, "elevationM" real, country text)
+     order by id
      on conflict (id) do update set name = excluded.name, lat = excluded.lat, lon = excluded.lon,
        elevation_m = excluded.elevation_m, country = excluded.country`,
     [JSON.stringify(stations)],
@@ -30,7 +35,8 @@ export async function saveRollCall(db: Queryable, latest: Map<string, number>, n
        reported_at = greatest(stations.reported_at, heard.at),
        silent_hours = case when heard.at > $2 then stations.silent_hours & ~$3::int
                            else stations.silent_hours | $3 end
-     from stations listed left join json_to_recordset($1) as heard(id text, at timestamptz) using (id)
+     from ${lockedIds('true')} listed
+       left join json_to_recordset($1) as heard(id text, at timestamptz) using (id)
      where stations.id = listed.id`,
     [JSON.stringify(reports), new Date(now - SILENT_AFTER), 1 << Math.floor((now % DAY) / HOUR)],
   );
@@ -69,7 +75,8 @@ const FOLLOWED_COLUMNS = `${STATION_COLUMNS}, fetched_until as "fetchedUntil"`;
 
 export const followStations = (db: Queryable, ids: readonly string[], now: number) =>
   db.rows<FollowedStation>(
-    `update stations set followed_until = $2 where id = any($1) returning ${FOLLOWED_COLUMNS}`,
+    `update stations set followed_until = $2 where id in ${lockedIds('id = any($1)')}
+     returning ${FOLLOWED_COLUMNS}`,
     [ids, new Date(now + FOLLOW_FOR)],
   );
 
@@ -85,5 +92,8 @@ export async function fetchedUntil(db: Queryable, id: string): Promise<number | 
 }
 
 export async function markFetched(db: Queryable, ids: readonly string[], until: number) {
-  await db.run('update stations set fetched_until = $2 where id = any($1)', [ids, new Date(until)]);
+  await db.run(`update stations set fetched_until = $2 where id in ${lockedIds('id = any($1)')}`, [
+    ids,
+    new Date(until),
+  ]);
 }

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { getConfidence, getForecast, type Forecast } from '../../core/api/forecast';
 import { HOUR, MINUTE, SECOND } from '../../core/clock';
-import { outlookAt } from '../../core/forecast/outlook';
+import { outlookAt, type Outlook } from '../../core/forecast/outlook';
 import { distanceKm } from '../../core/geo';
 import type { Field } from '../../core/weather';
 import { useActivePlace } from '../places';
@@ -19,6 +19,16 @@ const REFRESH_EVERY = 5 * MINUTE;
 const RETRY_EVERY = 20 * SECOND;
 /** When the device's place has moved farther, the saved forecast is another place's. */
 const SAME_WEATHER_KM = 25;
+
+const outlooks = new WeakMap<Forecast, { hour: number; outlook: Outlook | null }>();
+
+/** Worked out once an hour, for all the cards that show it. */
+function sharedOutlook(forecast: Forecast, hour: number): Outlook | null {
+  const known = outlooks.get(forecast);
+  const outlook = known?.hour === hour ? known.outlook : outlookAt(forecast, hour);
+  outlooks.set(forecast, { hour, outlook });
+  return outlook;
+}
 
 /** The active place's forecast, kept on the device, and what it says of the current hour onwards. */
 export function useForecast() {
@@ -47,8 +57,7 @@ export function useForecast() {
 
   const data = movedKm > SAME_WEATHER_KM ? undefined : saved;
   const hour = useNow(HOUR);
-  const outlook = useMemo(() => (data ? outlookAt(data, hour) : null), [data, hour]);
-  return { data, error, refetch, outlook };
+  return { data, error, refetch, outlook: data ? sharedOutlook(data, hour) : null };
 }
 
 export function useConfidence(field: Field, date: string | undefined) {

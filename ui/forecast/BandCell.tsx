@@ -27,7 +27,7 @@ export function BandCell({ label, field, band, scale, onPress }: Props) {
         {label}
       </Text>
       <BandValue field={field} band={band} variant="figure" className="-mx-2 text-center" />
-      <BandBar field={field} band={band} scale={scale} className="mt-1 self-stretch" />
+      <BandBar centred field={field} band={band} scale={scale} className="mt-1 self-stretch" />
     </Pressable>
   );
 }

@@ -35,19 +35,32 @@ export function BandValue({
   );
 }
 
+interface BarProps extends BandProps {
+  scale: Scale;
+  /** Keeps the digits under the middle of the track, instead of under the range. */
+  centred?: boolean;
+}
+
 /** The shaded range, with its ends in digits below. */
-export function BandBar({ field, band, scale, className }: BandProps & { scale: Scale }) {
+export function BandBar({ field, band, scale, centred, className = '' }: BarProps) {
   const { range } = useFieldText(field);
+  const along =
+    band && !centred ? ((band.p10 + band.p90) / 2 - scale.min) / (scale.max - scale.min) : 0.5;
   return (
-    <RangeBar
-      {...scale}
-      low={band?.p10 ?? null}
-      high={band?.p90 ?? null}
-      value={band?.value ?? null}
-      tone={toneOf(field, band?.p90)}
-      caption={range(band)}
-      className={className}
-    />
+    <View className={`gap-1 ${className}`}>
+      <RangeBar
+        {...scale}
+        low={band?.p10 ?? null}
+        high={band?.p90 ?? null}
+        value={band?.value ?? null}
+        tone={toneOf(field, band?.p90)}
+      />
+      <View className="flex-row">
+        <View style={{ flexGrow: along }} />
+        <Text variant="tiny">{range(band)}</Text>
+        <View style={{ flexGrow: 1 - along }} />
+      </View>
+    </View>
   );
 }
 

@@ -7,12 +7,15 @@ import { useFieldText, type Scale } from './fields';
 
 function End({ band, tone }: { band: Band | null; tone: 'low' | 'high' }) {
   const { figure, range } = useFieldText('temp');
+  const isObserved = band !== null && band.p10 === band.p90;
   return (
     <View className="min-w-[50px] items-center">
       <Text variant="value" tone={tone}>
         {figure(band?.value)}
       </Text>
-      <Text variant="tiny">{range(band)}</Text>
+      <Text variant="tiny" tone={isObserved ? 'observed' : 'quiet'}>
+        {isObserved ? 'Observed' : range(band)}
+      </Text>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { arrangeCards } from '../../core/cardOrder';
 import { useForecast } from '../../state/forecast/useForecast';
 import { usePreferences } from '../../state/preferences';
 import { queryClient } from '../../state/queryClient';
+import { HomeStorms } from '../alerts/HomeStorms';
 import { ScreenFrame } from '../ScreenFrame';
 import { EmptyState, QueryState } from '../States';
 import { ForecastFooter, FreshnessNotice } from './Freshness';
@@ -13,6 +14,7 @@ function PlaceCards() {
   const cards = arrangeCards(HOME_CARDS, usePreferences());
   return (
     <>
+      <HomeStorms />
       <QueryState query={query} loading="Blending your forecast…">
         {(forecast) => <FreshnessNotice forecast={forecast} error={query.error} />}
       </QueryState>

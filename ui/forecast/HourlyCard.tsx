@@ -3,11 +3,11 @@ import { setListField, useListField } from '../../state/forecast/listField';
 import { Button } from '../Button';
 import { Card, CardTitle } from '../Card';
 import { Chips } from '../Chips';
-import { BandChart } from './BandChart';
 import { FIELD_OPTIONS, scaleOf } from './fields';
 import type { ForecastCardProps } from './forecastCard';
 import { HourRows } from './HourRows';
 import { openConfidence } from './links';
+import { Meteogram } from './Meteogram';
 
 /** All 48 rows would push the days four screens down, so the chart stands in for the later ones. */
 const FOLDED_ROWS = 6;
@@ -24,7 +24,7 @@ export function HourlyCard({ outlook: { hours, current } }: ForecastCardProps) {
         link={{ label: 'Models', onPress: () => openConfidence({ field }) }}
       />
       <Chips label="Field" options={FIELD_OPTIONS} value={field} onChange={setListField} />
-      <BandChart field={field} bands={bands} validTimes={hours.map((hour) => hour.validTime)} />
+      <Meteogram hours={hours} field={field} onPress={() => openConfidence({ field })} />
       <HourRows
         hours={unfolded ? hours : hours.slice(0, FOLDED_ROWS)}
         field={field}

@@ -55,6 +55,7 @@ export function useFieldText(field: Field) {
       range(band: Band | null): string {
         if (!band) return DASH;
         const low = digits(band.p10);
+        if (field === 'precip' && digits(band.p90) === digits(0)) return 'Dry';
         if (low === digits(band.p90)) return figure(band.p90);
         return `${low}${low.startsWith('-') ? ' to ' : '–'}${figure(band.p90)}`;
       },

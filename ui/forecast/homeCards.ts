@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../Icon';
+import { PinnedPresetCard } from '../presets/PinnedPresetCard';
 import { DailyCard } from './DailyCard';
 import { forecastCard } from './forecastCard';
 import { HourlyCard } from './HourlyCard';
@@ -16,6 +17,7 @@ export interface HomeCard {
 /** In the order that a new user sees. */
 export const HOME_CARDS: readonly HomeCard[] = [
   { id: 'now', label: 'Now', icon: 'partly-sunny', Card: forecastCard(NowCard) },
+  { id: 'preset', label: 'Pinned preset', icon: 'pin', Card: PinnedPresetCard },
   { id: 'hourly', label: 'Next 48 hours', icon: 'time', Card: forecastCard(HourlyCard) },
   { id: 'daily', label: 'Next 10 days', icon: 'calendar', Card: forecastCard(DailyCard) },
 ];

@@ -1,8 +1,8 @@
 import { DAY, floorTo, HOUR } from '../../../core/clock';
 import { byField, FIELDS, type Field, type ModelId } from '../../../core/weather';
-import { replaySeries } from '../../../server/forecast/backtest/replay';
-import type { Issue } from '../../../server/forecast/engine';
-import { readTruth } from '../../../server/forecast/history';
+import { blend, freeze, tune } from '../../../server/forecast/engine';
+import type { FrozenIssue, Hourly, Issue, Tuning } from '../../../server/forecast/engine';
+import { readTruth } from '../../../server/forecast/truth';
 import { tuneStation } from '../../../server/forecast/learning';
 import { saveIssues } from '../../../server/forecast/store';
 import { expectedModels } from '../../../server/models/read';
@@ -37,6 +37,17 @@ function issuesOfDay(station: Station, models: ModelId[], runTime: number): Reco
   }));
 }
 
+/** Tuned once a week instead of daily, which spares most of the time that starting up takes. */
+function blendInTurn(field: Field, issues: Issue[], observed: Hourly): FrozenIssue[] {
+  const frozen: FrozenIssue[] = [];
+  let tuning: Tuning | null = null;
+  for (const [day, issue] of issues.entries()) {
+    if (day % 7 === 5) tuning = tune({ field, issues: frozen, observed }, issue.issuedAt);
+    frozen.push(freeze(blend({ ...issue, field, tuning, station: { trust: 1, observed } })));
+  }
+  return frozen;
+}
+
 /** Stores what the server would hold, had it followed the station for the last weeks. */
 export async function storePastWeeks(
   ctx: Context,
@@ -56,7 +67,7 @@ export async function storePastWeeks(
   const observed = await readTruth(db, station.id, firstRun, now);
   for (const field of FIELDS) {
     const issues = daily.map((issuesByField) => issuesByField[field]);
-    const frozen = replaySeries({ field, issues, observed: observed[field] });
+    const frozen = blendInTurn(field, issues, observed[field]);
     await saveIssues(
       db,
       station.id,

@@ -65,7 +65,7 @@ async function fetchReports(
   return (await Promise.all(halves)).flat();
 }
 
-/** The hours from `from` on, as far as the reports made up to `until` establish them. */
+/** The whole hours from `from` to `until`, as far as the reports made by then establish them. */
 export async function fetchObservations(
   source: Source,
   ids: readonly string[],
@@ -76,5 +76,5 @@ export async function fetchObservations(
   const reports = (await fetchReports(source, ids, until, hours)).filter(
     ({ icaoId, obsTime }) => ids.includes(icaoId) && obsTime * SECOND <= until,
   );
-  return hourlyObservations(reports).filter(({ time }) => time >= from);
+  return hourlyObservations(reports).filter(({ time }) => time >= from && time <= until);
 }
