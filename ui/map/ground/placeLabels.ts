@@ -1,0 +1,57 @@
+import type { LatLon } from '../../../core/geo';
+import type { GroundTile } from '../../../core/map/groundTile';
+import { toWorld, type WorldPoint } from '../../../core/mercator';
+import { project, type MapView } from '../view';
+
+export interface TownLabel extends LatLon {
+  id: string;
+  name: string;
+  population: number;
+  world: WorldPoint;
+}
+
+const POINTS_PER_LABEL = 13_000;
+const GAP = { x: 22, y: 34 };
+
+export const labelSizeOf = ({ population }: TownLabel): number =>
+  population >= 250_000 ? 14 : population >= 30_000 ? 12.5 : 11;
+
+/** Generous for Figtree, whose letters average half their height. */
+export const labelWidthOf = (town: TownLabel): number => 0.6 * labelSizeOf(town) * town.name.length;
+
+/** Largest first. */
+export const townsOf = (tiles: readonly GroundTile[]): TownLabel[] =>
+  [...new Set(tiles)]
+    .flatMap((tile) => tile.towns)
+    .sort((a, b) => b[3] - a[3])
+    .map(([name, lat, lon, population]) => ({
+      id: `${name} ${lat} ${lon}`,
+      name,
+      lat,
+      lon,
+      population,
+      world: toWorld({ lat, lon }),
+    }));
+
+/** The largest towns in view whose names keep clear of each other. */
+export function placeLabels(
+  towns: readonly TownLabel[],
+  view: MapView,
+  heightKmAt: (point: WorldPoint) => number,
+): TownLabel[] {
+  const placed: { town: TownLabel; x: number; y: number; half: number }[] = [];
+  const limit = (view.width * view.height) / POINTS_PER_LABEL;
+  for (const town of towns) {
+    if (placed.length >= limit) break;
+    const rough = project(view, town.world, view.groundKm);
+    const half = labelWidthOf(town) / 2;
+    if (!rough || rough.x < half || rough.x > view.width - half) continue;
+    const { x, y } = project(view, town.world, heightKmAt(town.world)) ?? rough;
+    if (y < GAP.y / 2 || y > view.height) continue;
+    const collides = placed.some(
+      (other) => Math.abs(other.y - y) < GAP.y && Math.abs(other.x - x) < other.half + half + GAP.x,
+    );
+    if (!collides) placed.push({ town, x, y, half });
+  }
+  return placed.map(({ town }) => town);
+}

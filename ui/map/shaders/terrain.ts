@@ -1,0 +1,63 @@
+import { CAMERA } from './camera';
+import { DRAPE } from './drape';
+import { HEIGHTS } from './heights';
+import { SAMPLING } from './sampling';
+import { SKY } from './sky';
+
+export const TERRAIN_VERTEX = /* glsl */ `
+${CAMERA}
+${SAMPLING}
+${HEIGHTS}
+varying vec3 point;
+
+void main() {
+  // The grid is densest at the camera's target.
+  vec2 spread = position.xy * (0.14 + 0.86 * position.xy * position.xy) * hazeKm;
+  point = vec3(spread, groundKmAt(spread));
+  gl_Position = toClip(point);
+}
+`;
+
+export const TERRAIN_FRAGMENT = /* glsl */ `
+${CAMERA}
+${SAMPLING}
+${HEIGHTS}
+${SKY}
+${DRAPE}
+uniform sampler2D colour, shade, cover;
+uniform vec4 landColor, litColor, shadedColor, waterColor, shoreColor, townColor, countryColor;
+varying vec3 point;
+
+// From -1, facing away from the light, to 1.
+float reliefAt(vec2 at) {
+  float level = smoothly(shade, at).r;
+  vec2 fine = within(fineRect, point.xy);
+  float share = fineShare(fine);
+  if (share > 0.0) level = mix(level, textureLod(fineShade, fine, 0.0).r, share);
+  return (level * 255.0 - 128.0) / 112.0;
+}
+
+vec3 lit(vec3 color, float relief) {
+  return relief > 0.0
+    ? mix(color, litColor.rgb, 0.55 * relief)
+    : mix(color, shadedColor.rgb, -0.62 * relief);
+}
+
+void main() {
+  vec2 at = within(groundRect, point.xy);
+  vec2 inside = smoothly(cover, at).rg - 128.0 / 255.0;
+  float pixelsFromShore = inside.r / max(fwidth(inside.r), 1e-4);
+  float water = smoothstep(-0.7, 0.7, pixelsFromShore);
+  float shore = 1.0 - smoothstep(0.0, 1.2 * max(pixelsPerPoint, 1.0), abs(pixelsFromShore));
+  float relief = reliefAt(at) * (1.0 - water);
+
+  vec3 color = mix(textureLod(colour, at, 0.0).rgb, landColor.rgb, landColor.a);
+  color = mix(color, townColor.rgb, townColor.a * smoothstep(-0.12, 0.12, inside.g));
+  vec3 sea = mix(shoreColor.rgb, waterColor.rgb, 0.6 + 0.4 * smoothstep(0.0, 0.45, inside.r));
+  color = mix(mix(lit(color, relief), sea, water), shoreColor.rgb, 0.7 * shore);
+
+  vec4 drape = drapeAt(point.xy);
+  color = mix(color, mix(lit(drape.rgb, 0.35 * relief), countryColor.rgb, 0.8 * shore), drape.a);
+  gl_FragColor = vec4(mix(skyAlong(point - eye), color, clearness(point.xy)), 1.0);
+}
+`;

@@ -1,0 +1,98 @@
+import type { LatLon } from '../../core/geo';
+import { fromWorld } from '../../core/mercator';
+import { beamHeightKm, offsetFrom, RADAR_RANGE_KM, type Offset } from '../../core/radar/beam';
+import { codeOfValue, FIRST_VALUE, UNSEEN } from '../../core/radar/codes';
+import { cellIndexAt, layerKmOf, VOLUME_TOP_KM } from '../../core/radar/tileWindow';
+import type { RadarPicture } from '../../state/radar/useRadarPicture';
+import type { MapPoint } from '../map/mapController';
+import { rayThrough, sceneToWorld, type MapView, type ScreenPoint } from '../map/view';
+import { CORE_DBZ } from './shaders/volume';
+
+export interface Section {
+  from: LatLon;
+  to: LatLon;
+}
+
+const STEP_KM = 0.25;
+
+/** The code at a spot. A slice or a tilt has one layer, so it takes no height. */
+export function codeAt({ wide, near }: RadarPicture, offset: Offset, heightKm = 0): number {
+  if (Math.hypot(offset.eastKm, offset.northKm) > RADAR_RANGE_KM) return UNSEEN;
+  for (const { window, codes } of near ? [near, wide] : [wide]) {
+    const cell = cellIndexAt(window, offset);
+    const layer = Math.floor(heightKm / layerKmOf(window));
+    if (cell !== null) return codes[layer * window.cells ** 2 + cell] ?? UNSEEN;
+  }
+  return UNSEEN;
+}
+
+/** The codes of a volume over a point, from sea level up. */
+export const columnAt = (picture: RadarPicture, offset: Offset) =>
+  Array.from({ length: VOLUME_TOP_KM / STEP_KM }, (_, i) => ({
+    topKm: (i + 1) * STEP_KM,
+    code: codeAt(picture, offset, i * STEP_KM),
+  }));
+
+/** Above sea level, for a slice or a tilt at a distance from the radar. */
+export const sheetHeightKm = ({ slice, site, frame }: RadarPicture, groundKm: number): number =>
+  slice.kind === 'height'
+    ? slice.heightKm
+    : site.altitudeM / 1000 + beamHeightKm(groundKm, frame.tiltDeg);
+
+/** The spots under a screen point, from the top of the volume down to the terrain. */
+function spotsUnder(
+  picture: RadarPicture,
+  view: MapView,
+  point: ScreenPoint,
+  groundM: (at: LatLon) => number | null,
+) {
+  const [east, north, up] = rayThrough(view, point);
+  const { eye } = view;
+  const spots = [];
+  const first = up < 0 ? Math.max(0, (VOLUME_TOP_KM - eye[2]) / up) : 0;
+  for (let km = first; km < first + 2 * RADAR_RANGE_KM; km += STEP_KM) {
+    const at = fromWorld(sceneToWorld(view, eye[0] + east * km, eye[1] + north * km));
+    const heightKm = eye[2] + up * km;
+    if (heightKm * 1000 < (groundM(at) ?? 0)) break;
+    if (heightKm < VOLUME_TOP_KM) spots.push({ ...at, heightKm, ...offsetFrom(picture.site, at) });
+  }
+  return spots;
+}
+
+/** What a tap on a tilted map meets: the section's face, a sheet, or the heart of a storm. */
+export function pickInAir(
+  picture: RadarPicture,
+  section: Section | null,
+  ...ray: [view: MapView, point: ScreenPoint, groundM: (at: LatLon) => number | null]
+): MapPoint | null {
+  const spots = spotsUnder(picture, ...ray);
+  const whereSignTurns = (measure: (spot: (typeof spots)[number]) => number) =>
+    spots.find((spot, i) => i > 0 && measure(spot) * measure(spots[i - 1]!) <= 0) ?? null;
+
+  if (picture.slice.kind !== 'volume') {
+    const sheetKm = (spot: Offset) => sheetHeightKm(picture, Math.hypot(spot.eastKm, spot.northKm));
+    return whereSignTurns((spot) => spot.heightKm - sheetKm(spot));
+  }
+  if (section) {
+    const [from, to] = [
+      offsetFrom(picture.site, section.from),
+      offsetFrom(picture.site, section.to),
+    ];
+    const [east, north] = [to.eastKm - from.eastKm, to.northKm - from.northKm];
+    const hit = whereSignTurns(
+      (spot) => (spot.eastKm - from.eastKm) * north - (spot.northKm - from.northKm) * east,
+    );
+    const along = hit && (hit.eastKm - from.eastKm) * east + (hit.northKm - from.northKm) * north;
+    return along !== null && along >= 0 && along <= east ** 2 + north ** 2 ? hit : null;
+  }
+
+  let strongest = { code: FIRST_VALUE - 1, spot: null as MapPoint | null };
+  const solid = codeOfValue('reflectivity', CORE_DBZ);
+  for (const spot of spots) {
+    const code = codeAt(picture, spot, spot.heightKm);
+    // A core hides whatever stands behind it.
+    if (strongest.code >= solid && code < solid) break;
+    if (code > strongest.code) strongest = { code, spot };
+  }
+  return strongest.spot;
+}
