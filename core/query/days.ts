@@ -16,9 +16,15 @@ export function partsOfDay(day: number) {
 
 export const padded = (value: number, width = 2): string => String(value).padStart(width, '0');
 
+/** "-01-07" at index 1 × 32 + 7, since a result writes up to 10,000 dates. */
+const DATE_ENDINGS = Array.from(
+  { length: 13 * 32 },
+  (_, i) => `-${padded(Math.floor(i / 32))}-${padded(i % 32)}`,
+);
+
 export function dateOfDay(day: number): string {
   const { year, month, date } = partsOfDay(day);
-  return `${padded(year, 4)}-${padded(month)}-${padded(date)}`;
+  return padded(year, 4) + DATE_ENDINGS[month * 32 + date];
 }
 
 export const daysInMonth = (year: number, month: number): number =>

@@ -1,6 +1,6 @@
 import type { Fact, QueryResult } from '../api/query';
-import { formatNumber } from '../units';
-import { isAmount, STEPS, type Measure, type Step } from './language';
+import { formatNumber, type UnitOptions } from '../units';
+import { isAmount, statOf, STEPS, type Measure, type Step } from './language';
 import {
   decimalsOf,
   isForecastRow,
@@ -17,89 +17,101 @@ type Summarised = Pick<QueryResult, 'facts' | 'every' | 'forecastFrom' | 'rows'>
 
 const AGREEMENT = { close: 'agree closely', fair: 'mostly agree', poor: 'disagree' };
 
-const nounOf = (measure: Measure) =>
-  measureLabel(measure).replace(/^./, (first) => first.toLowerCase());
+/** In "the highest temperature", `.max` goes without saying. */
+const RANKS = {
+  top: { adjective: 'highest ', implied: 'max' },
+  bottom: { adjective: 'lowest ', implied: 'min' },
+};
 
-/** In "the highest temperature", the suffix goes without saying. */
-const rankedNoun = (measure: Measure, implied: 'max' | 'min', every: Step) =>
-  every === '1h' || measure.stat === implied || measure.field === 'gust' || isAmount(measure.field)
-    ? nounOf({ ...measure, stat: measure.stat === implied ? null : measure.stat })
-    : `${measure.stat && measure.stat !== 'mean' ? '' : 'mean '}${nounOf(measure)}`;
+const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+
+/** The name of one value: "high", "gust", "mean temperature". */
+function nounOf(measure: Measure, every: Step): string {
+  const label = lowerFirst(measureLabel(measure)).replace('gusts', 'gust');
+  return every !== '1h' && statOf(measure) === 'mean' && !label.startsWith('mean')
+    ? `mean ${label}`
+    : label;
+}
+
+function rankedNoun(measure: Measure, every: Step, rank: keyof typeof RANKS): string {
+  const { adjective, implied } = RANKS[rank];
+  if (measure.stat !== implied) return adjective + nounOf(measure, every);
+  const period = !isAmount(measure.field) ? '' : every === '1d' ? 'hourly ' : 'daily ';
+  return adjective + period + nounOf({ ...measure, stat: null }, '1h');
+}
+
+function phrasesFor({ every, forecastFrom, rows }: Summarised, { units, times }: Formats) {
+  const year = rows[0]?.[0].slice(0, 4) ?? '';
+  const isOneYear = every !== '1y' && rows.every(([time]) => time.startsWith(year));
+  const when = (time: string) => `${time.length < 10 ? 'in' : 'on'} ${periodLabel(time, times)}`;
+  return {
+    every,
+    forecastFrom,
+    when,
+    briefly: (time: string) => (isOneYear ? when(time).replace(/,? \d{4}/, '') : when(time)),
+    amount: (measure: Measure, value: number, options?: UnitOptions) =>
+      units.text(quantityOf(measure), value, { decimals: decimalsOf(measure, units), ...options }),
+    tense: (past: string, ahead: string) => (forecastFrom ? ahead : past),
+  };
+}
+
+type Facts = { [F in Fact as F['kind']]: F };
+type Phrases = ReturnType<typeof phrasesFor>;
+
+const SENTENCES: { [Kind in keyof Facts]: (fact: Facts[Kind], phrases: Phrases) => string } = {
+  matches({ count, of }, { every }) {
+    const all = `${formatNumber(of)} ${STEPS[every].noun}${of === 1 ? '' : 's'}`;
+    return `${count ? formatNumber(count) : 'None'} of ${all} ${count === 1 ? 'matches' : 'match'}.`;
+  },
+
+  row({ measure, rank, value, time }, { every, forecastFrom, amount, when }) {
+    const isAhead = isForecastRow(time, forecastFrom);
+    if (rank === 'first' || rank === 'last') {
+      return `The ${rank} ${isAhead ? 'is forecast' : 'was'} ${when(time)}: ${nounOf(measure, every)} ${amount(measure, value)}.`;
+    }
+    const noun = rank === 'only' ? nounOf(measure, every) : rankedNoun(measure, every, rank);
+    return `The ${noun} ${isAhead ? 'is forecast at' : 'was'} ${amount(measure, value)} ${when(time)}.`;
+  },
+
+  extremes({ measure, lowest, highest, mean }, { amount, briefly, tense }) {
+    const subject = measureLabel(measure).replace(/^(High|Low)\b/, '$1s');
+    const [low, high] = [amount(measure, lowest.value), amount(measure, highest.value)];
+    if (low === high) return `${subject} ${tense('stayed', 'should stay')} at ${low}.`;
+    return `${subject} ${tense('ranged', 'should range')} from ${low} ${briefly(lowest.time)} to ${high} ${briefly(highest.time)}, averaging ${amount(measure, mean)}.`;
+  },
+
+  total({ measure, value, highest, hasGaps }, { amount, briefly, tense }) {
+    const label = measureLabel(measure);
+    if (value === 0)
+      return `No ${lowerFirst(label)} ${tense('was recorded', 'is expected')}${hasGaps ? ', though the data has gaps' : ''}.`;
+    const total = `${hasGaps ? 'at least ' : ''}${amount(measure, value)}`;
+    const most = highest.value >= value ? 'all' : amount(measure, highest.value);
+    return `${label} ${tense('came', 'should come')} to ${total}, ${most} of it ${briefly(highest.time)}.`;
+  },
+
+  departure({ measure, difference }, { amount }) {
+    const size = amount(measure, Math.abs(difference), { difference: true });
+    const side =
+      parseFloat(size) === 0 ? 'level with' : `${size} ${difference > 0 ? 'above' : 'below'}`;
+    return `That is ${side} the ${NORMAL_YEARS.first}–${NORMAL_YEARS.last} average.`;
+  },
+
+  trend: ({ measure, perDecade }, { amount }) =>
+    `The trend is ${amount(measure, perDecade, { decimals: 2, difference: true, signed: true })} a decade.`,
+
+  agreement({ measure, models, spread, level }, { amount }) {
+    const subject = isAmount(measure.field) ? 'their totals are' : 'they are typically';
+    return `The ${models} models ${AGREEMENT[level]} on ${lowerFirst(measureLabel(measure))}: ${subject} ${amount(measure, spread, { difference: true })} apart.`;
+  },
+};
+
+const sentenceOf = <Kind extends keyof Facts>(kind: Kind, fact: Facts[Kind], phrases: Phrases) =>
+  SENTENCES[kind](fact, phrases);
 
 /** One plain sentence for each fact, in the user's units. */
-export function factSentences(
-  { facts, every, forecastFrom, rows }: Summarised,
-  { units, times }: Formats,
-): string[] {
-  const year = rows[0]?.[0].slice(0, 4) ?? '';
-  const isOneYear = rows.every(([time]) => time.startsWith(year));
-  const when = (time: string) => `${time.length < 10 ? 'in' : 'on'} ${periodLabel(time, times)}`;
-  const briefly = (time: string) =>
-    isOneYear && time.length > 4 ? when(time).replace(/,? \d{4}/, '') : when(time);
-  const amount = (measure: Measure, value: number, difference = false) =>
-    units.text(quantityOf(measure), value, { decimals: decimalsOf(measure, units), difference });
-  const tense = (past: string, present: string) => (forecastFrom ? present : past);
-
-  function sentenceOf(fact: Fact): string {
-    if (fact.kind === 'matches') {
-      const all = `${formatNumber(fact.of)} ${STEPS[every].noun}${fact.of === 1 ? '' : 's'}`;
-      return `${fact.count ? formatNumber(fact.count) : 'None'} of ${all} ${fact.count === 1 ? 'matches' : 'match'}.`;
-    }
-    const measure = every === '1h' ? { ...fact.measure, stat: null } : fact.measure;
-    const label = measureLabel(measure);
-    switch (fact.kind) {
-      case 'row': {
-        const value = amount(measure, fact.value);
-        const isAhead = isForecastRow(fact.time, forecastFrom);
-        const verb = isAhead ? 'is forecast at' : 'was';
-        if (fact.rank === 'only')
-          return `${label.replace('Gusts', 'The top gust').replace(/^(High|Low)\b/, (word) => `The ${word.toLowerCase()}`)} ${verb} ${value} ${when(fact.time)}.`;
-        if (fact.rank === 'first' || fact.rank === 'last') {
-          return `The ${fact.rank} ${isAhead ? 'is forecast' : 'was'} ${when(fact.time)}: ${nounOf(measure)} ${value}.`;
-        }
-        const subject =
-          fact.rank === 'top'
-            ? `highest ${rankedNoun(measure, 'max', every)}`
-            : `lowest ${rankedNoun(measure, 'min', every)}`;
-        return `The ${subject.replace('gusts', 'gust')} ${verb} ${value}, ${when(fact.time)}.`;
-      }
-      case 'extremes': {
-        const subject = label.replace(/^(High|Low)\b/, '$1s');
-        const [low, high] = [
-          amount(measure, fact.lowest.value),
-          amount(measure, fact.highest.value),
-        ];
-        if (low === high) return `${subject}: ${low} throughout.`;
-        return `${subject} ${tense('ranged', 'should range')} from ${low} ${briefly(fact.lowest.time)} to ${high} ${briefly(fact.highest.time)}, averaging ${amount(measure, fact.mean)}.`;
-      }
-      case 'total': {
-        if (fact.value === 0)
-          return `No ${nounOf(measure)} ${tense('was recorded', 'is expected')}${fact.hasGaps ? ', though the data has gaps' : ''}.`;
-        const total = `${fact.hasGaps ? 'at least ' : ''}${amount(measure, fact.value)}`;
-        const most = fact.highest.value >= fact.value ? 'all' : amount(measure, fact.highest.value);
-        return `${label} ${tense('came', 'should come')} to ${total}, ${most} of it ${briefly(fact.highest.time)}.`;
-      }
-      case 'departure': {
-        const size = amount(measure, Math.abs(fact.difference), true);
-        const side =
-          parseFloat(size) === 0
-            ? 'level with'
-            : `${size} ${fact.difference > 0 ? 'above' : 'below'}`;
-        return `That is ${side} the ${NORMAL_YEARS.first}–${NORMAL_YEARS.last} average.`;
-      }
-      case 'trend': {
-        const size = units.text(quantityOf(measure), fact.perDecade, {
-          decimals: 2,
-          difference: true,
-          signed: true,
-        });
-        return `The trend is ${size} a decade.`;
-      }
-      case 'agreement':
-        return `The ${fact.models} models ${AGREEMENT[fact.level]}: ${isAmount(measure.field) ? 'their totals are' : 'they are typically'} ${amount(measure, fact.spread, true)} apart.`;
-    }
-  }
-  return facts.map(sentenceOf);
+export function factSentences(result: Summarised, formats: Formats): string[] {
+  const phrases = phrasesFor(result, formats);
+  return result.facts.map((fact) => sentenceOf(fact.kind, fact, phrases));
 }
 
 export const summarize = (result: Summarised, formats: Formats): string | null =>

@@ -83,8 +83,8 @@ function pastAirAt(station: SampleStation, now: number) {
 
 function dailyFile(station: SampleStation, now: number): Buffer {
   const airAt = pastAirAt(station, now);
-  const hoursApart = 3;
-  const moments = range(0, 24, hoursApart).map(
+  const hoursApart = 4;
+  const moments = range(3, 24, hoursApart).map(
     (hour) => (hour - Math.round(station.lon / 15)) * HOUR,
   );
   const firstWindDay = dayAt(FIRST_WIND_YEAR);

@@ -1,4 +1,5 @@
 import { max, sort } from 'd3-array';
+import { LRUCache } from 'lru-cache';
 import { distanceKm, KM_PER_DEGREE } from '../../core/geo';
 import type { ArchiveStation, DailyStation } from '../providers/ghcn/stationLists';
 import type { Site } from '../stations/choice';
@@ -48,8 +49,7 @@ function best<Station extends ArchiveStation>(
   return sort(nearby, cost).slice(0, CANDIDATES);
 }
 
-/** Best first, by distance, height and length of record. */
-export function chooseDailyStations(stations: readonly DailyStation[], site: Site) {
+function rankDailyStations(stations: readonly DailyStation[], site: Site) {
   const newestYear = max(stations, ({ lastYear }) => lastYear) ?? 0;
   return best(stations, site, ({ firstYear, lastYear, hasPrecip }) => {
     const halvings = Math.max(
@@ -62,6 +62,17 @@ export function chooseDailyStations(stations: readonly DailyStation[], site: Sit
       (hasPrecip ? 0 : NO_GAUGE_KM)
     );
   });
+}
+
+const choicesByList = new WeakMap<object, LRUCache<string, Nearby<DailyStation>[]>>();
+
+/** Best first, by distance, height and length of record. Remembered, as the list is long. */
+export function chooseDailyStations(stations: readonly DailyStation[], site: Site) {
+  const choices = choicesByList.get(stations) ?? new LRUCache({ max: 5000 });
+  const key = `${site.lat} ${site.lon} ${site.elevationM}`;
+  const chosen = choices.get(key) ?? rankDailyStations(stations, site);
+  choicesByList.set(stations, choices.set(key, chosen));
+  return chosen;
 }
 
 export const chooseHourlyStations = (stations: readonly ArchiveStation[], site: Site) =>

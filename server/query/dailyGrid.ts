@@ -1,5 +1,6 @@
 import { min } from 'd3-array';
 import { DAY, HOUR } from '../../core/clock';
+import { roundTo } from '../../core/numbers';
 import { dateOfDay } from '../../core/query/days';
 import { statOf, type Measure } from '../../core/query/language';
 import { dailyRecordAt, type DailyRecord } from '../history/dailyRecord';
@@ -14,7 +15,16 @@ import {
   type DayValue,
 } from './daysFromHours';
 import { cutAtForecastEnd, noteEstimatedSnow, noteRecordStart } from './reach';
-import { awaited, nameStation, overlap, refuse, type Grid, type Run, type Stretch } from './run';
+import {
+  awaited,
+  DECIMALS,
+  nameStation,
+  overlap,
+  refuse,
+  type Grid,
+  type Run,
+  type Stretch,
+} from './run';
 import { archivedHours, forecastFor, recentReports, type RecentReports } from './sources';
 
 /** Up to this many years, days that the daily record lacks are worked out from hourly reports. */
@@ -72,7 +82,7 @@ function fill({ measure, values, shortDays }: Column, days: Stretch, found: DayV
     ({ day, value }) => Number.isNaN(values[day - days.first]) && !Number.isNaN(value),
   );
   for (const { day, value, isWhole } of fresh) {
-    values[day - days.first] = value;
+    values[day - days.first] = roundTo(value, DECIMALS);
     if (!isWhole && statOf(measure) === 'sum') shortDays.add(day);
   }
   return fresh.length > 0;

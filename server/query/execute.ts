@@ -4,14 +4,14 @@ import { timesFor } from '../../core/localTime';
 import { withUnits } from '../../core/query/amounts';
 import { dateOfDay } from '../../core/query/days';
 import { columnNames } from '../../core/query/export';
-import { LIMITS, type Measure, type Query } from '../../core/query/language';
+import { type Measure, type Query } from '../../core/query/language';
 import { parseQuery } from '../../core/query/parse';
 import { printMeasure, printQuery } from '../../core/query/print';
 import { resolveQuery, reversedDates } from '../../core/query/resolve';
 import { resolveDates } from '../../core/query/resolveDates';
 import { summarize } from '../../core/query/summary';
 import { periodLabel } from '../../core/query/wording';
-import { formatNumber, UNIT_SYSTEMS, unitsFor } from '../../core/units';
+import { UNIT_SYSTEMS, unitsFor } from '../../core/units';
 import { FIELDS } from '../../core/weather';
 import { readPreferences } from '../accounts/users';
 import { placesOf, requirePlace } from '../places/store';
@@ -93,13 +93,7 @@ async function select(run: Run): Promise<Selection> {
   checkLackingFields(run, grid, table);
   noteArchiveLag(run, grid);
   noteUnsearchedRows(run, table);
-  const selected = selectRows(run, table);
-  if (selected.rows.length > LIMITS.rows) {
-    run.notices.unshift(
-      `Only the first ${formatNumber(LIMITS.rows)} rows are shown. Shorten the dates or use a longer step.`,
-    );
-  }
-  return { ...selected, rows: selected.rows.slice(0, LIMITS.rows), grid, table, every: run.every };
+  return { ...selectRows(run, table), grid, table, every: run.every };
 }
 
 /** Only for a result that is mostly forecast. */
@@ -120,8 +114,12 @@ async function agreementOf(run: Run, { grid }: Selection): Promise<Fact[]> {
 function cellsOf({ table, rows }: Selection, fieldCount: number): ResultRow[] {
   const columns = table.columns.slice(0, fieldCount).map(({ values }) => values);
   return rows.map((row) => {
-    const cells: ResultRow = [table.timeAt(row)];
-    for (const values of columns) cells.push(Number.isNaN(values[row]) ? null : values[row]!);
+    const cells = new Array(fieldCount + 1) as ResultRow;
+    cells[0] = table.timeAt(row);
+    for (let i = 0; i < fieldCount; i++) {
+      const value = columns[i]![row]!;
+      cells[i + 1] = Number.isNaN(value) ? null : value;
+    }
     return cells;
   });
 }

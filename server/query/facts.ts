@@ -108,7 +108,7 @@ function trendFact(
   return [{ kind: 'trend', measure, perDecade: roundTo(10 * slope, 3) }];
 }
 
-export function factsOf({ query }: Run, selection: Selection): Fact[] {
+function findFacts({ query }: Run, selection: Selection): Fact[] {
   const { table, rows, matched, tested } = selection;
   const { where, pick } = query;
   const matches: Fact[] = where.length ? [{ kind: 'matches', count: matched, of: tested }] : [];
@@ -135,5 +135,14 @@ export function factsOf({ query }: Run, selection: Selection): Fact[] {
         ? [...departureFact(selection, column), ...trendFact(selection, column)]
         : []),
     ]),
+  );
+}
+
+export function factsOf(run: Run, selection: Selection): Fact[] {
+  // An hour has one value, so `temp.max` by the hour is no "high".
+  return findFacts(run, selection).map((fact) =>
+    run.every === '1h' && 'measure' in fact
+      ? { ...fact, measure: { ...fact.measure, stat: null } }
+      : fact,
   );
 }

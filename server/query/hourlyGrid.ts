@@ -1,11 +1,21 @@
 import { HOUR } from '../../core/clock';
+import { roundTo } from '../../core/numbers';
 import { dayAt } from '../../core/query/days';
 import { LIMITS } from '../../core/query/language';
 import { FIRST_HOURLY_YEAR, firstHourlyYearAt } from '../history/hourlyRecord';
 import { extentOf } from '../providers/ghcn/series';
 import { hoursOf, type Layer } from './hourLayers';
 import { cutAtForecastEnd, noteEstimatedSnow, noteRecordStart } from './reach';
-import { awaited, nameStation, overlap, refuse, type Grid, type Run, type Stretch } from './run';
+import {
+  awaited,
+  DECIMALS,
+  nameStation,
+  overlap,
+  refuse,
+  type Grid,
+  type Run,
+  type Stretch,
+} from './run';
 import { archivedHours, forecastFor, forecastLayer, recentReports } from './sources';
 import { utcYearOf } from './zoneHours';
 
@@ -102,7 +112,9 @@ export async function hourlyGrid(run: Run, days: Stretch | null): Promise<Grid> 
     const ahead = forecast
       ? [{ ...forecastLayer(forecast, variant), within: { first: thisHour } }]
       : [];
-    return hoursOf(variant ? ahead : [...ahead, ...layers], field, hours);
+    return hoursOf(variant ? ahead : [...ahead, ...layers], field, hours).map((value) =>
+      roundTo(value, DECIMALS),
+    );
   });
   return { ...hours, columns, forecastFrom: forecast ? thisHour : Infinity };
 }

@@ -40,7 +40,9 @@ export const overlap = (a: Stretch, b: Partial<Stretch>): Stretch => {
   return { first, end: Math.max(first, Math.min(a.end, b.end ?? a.end)) };
 };
 
-/** A value for each day or hour, NaN where there is none. */
+export const DECIMALS = 2;
+
+/** A value for each day or hour, rounded to `DECIMALS`. NaN where there is none. */
 export interface Grid extends Stretch {
   /** In the order of the run's measures. */
   columns: Float64Array[];

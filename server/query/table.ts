@@ -2,7 +2,7 @@ import { roundTo } from '../../core/numbers';
 import { dateOfDay, dayAt, partsOfDay } from '../../core/query/days';
 import { isAmount, statOf, type Measure, type Step } from '../../core/query/language';
 import { reduce } from './reduce';
-import { overlap, type Grid, type Run, type Stretch } from './run';
+import { DECIMALS, overlap, type Grid, type Run, type Stretch } from './run';
 
 export interface TableColumn {
   measure: Measure;
@@ -22,8 +22,6 @@ export interface Table {
   /** `length` or more when no row is forecast. */
   firstForecastRow: number;
 }
-
-const DECIMALS = 2;
 
 export const isLongStep = (every: Step) => every === '1mo' || every === '1y';
 
@@ -78,14 +76,11 @@ export function tableOf({ zone, measures, every }: Run, grid: Grid): Table {
     length: grid.end - grid.first,
     timeAt: (row) => timeOf(grid.first + row),
     columns: measures.map((measure, i) => {
-      const values = grid.columns[i]!;
-      for (let row = 0; row < values.length; row++) values[row] = roundTo(values[row]!, DECIMALS);
-      return {
-        measure,
-        values,
-        coverageAt: () => 1,
-        hasGapAt: (row) => grid.shortDays?.[i]?.has(grid.first + row) ?? false,
-      };
+      const shortDays = grid.shortDays?.[i];
+      const hasGapAt = shortDays?.size
+        ? (row: number) => shortDays.has(grid.first + row)
+        : () => false;
+      return { measure, values: grid.columns[i]!, coverageAt: () => 1, hasGapAt };
     }),
     firstForecastRow: Math.max(0, grid.forecastFrom - grid.first),
   };

@@ -36,10 +36,14 @@ export const suitsChart = (
   mostRows = MOST_ROWS_IN_A_CARD,
 ) => isContinuous && !format && rows.length > mostRows;
 
+/** Keeps a number on the same line as its unit. */
+const unbroken = (text: string) =>
+  text.replace(/(\d) (?=°|(mm|cm|in|km\/h|m\/s|mph|kn)\b)/g, '$1\u00a0');
+
 export function ResultSummary({ result }: { result: QueryResult }) {
   return (
     <Text testID="result-summary">
-      {summarize(result, useFormat()) ?? 'There are no values for these dates.'}
+      {unbroken(summarize(result, useFormat()) ?? 'There are no values for these dates.')}
     </Text>
   );
 }
