@@ -17,7 +17,7 @@ import { EmptyState, LoadingState, QueryState } from './States';
 /** A tab's first row. Without a title it names the place; with one, the place goes below it. */
 export function ScreenTitle({ title, subtitle, action }: Partial<HeadingProps>) {
   const place = useActivePlace();
-  const { data: account } = useAccount();
+  const { data: account, isError: checkFailed } = useAccount();
   return (
     <View className="gap-3.5">
       <Heading
@@ -25,7 +25,7 @@ export function ScreenTitle({ title, subtitle, action }: Partial<HeadingProps>) 
         subtitle={subtitle ?? (title && place?.name)}
         action={action}
       />
-      {account?.entitlement === 'unconfirmed' && (
+      {account?.entitlement === 'unconfirmed' && checkFailed && (
         <Notice icon="cloud-offline" title="Reconnect to confirm your plan">
           Skyweft has been offline for more than a day. Your saved forecast stays here meanwhile.
         </Notice>

@@ -78,7 +78,8 @@ export const Lines = memo(function Lines({ series, band, plot }: Marks & { plot:
           style={{ top: 1 - BLEED, bottom: -BLEED, left: -BLEED, right: -BLEED }}
         >
           <GiftedLines
-            key={dataSet.length}
+            // It keeps its old paths when only `dataSet` changes.
+            key={JSON.stringify(dataSet)}
             {...marksOnly(plot.width + 2 * BLEED, plot.height + 2 * BLEED)}
             dataSet={dataSet}
             hideDataPoints
