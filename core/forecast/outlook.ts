@@ -59,7 +59,9 @@ function hourAt(forecast: Forecast, validTime: string, i: number): Hour {
   const instant = Date.parse(validTime);
   const precipChance = hourly.precipChance[i] ?? null;
   const frozen = temp ? snowShare(temp.value, humidity?.value ?? HUMIDITY_IN_PRECIPITATION) : 0;
-  const isWet = precip && (precip.value >= WET_MM || (precipChance ?? 0) >= LIKELY);
+  const hasAmount = precip !== null && precip.value >= WET_MM;
+  const isWet =
+    precipChance === null ? hasAmount : precipChance >= (hasAmount ? NOTABLE_CHANCE : LIKELY);
   return {
     ...bands,
     validTime,
@@ -70,7 +72,7 @@ function hourAt(forecast: Forecast, validTime: string, i: number): Hour {
     dewPoint: temp && humidity && dewPoint(temp.value, humidity.value),
     snowShare: frozen,
     condition: isWet
-      ? wetCondition(precip.value, 'hour', frozen)
+      ? wetCondition(precip?.value ?? 0, 'hour', frozen)
       : dryCondition(cloud?.value, precip),
     isNight: !isSunUp(instant + HOUR / 2, forecast),
   };

@@ -29,8 +29,10 @@ export function headline(upcoming: readonly Hour[], { times }: Format): string |
   const hours = upcoming.slice(0, HEADLINE_HOURS);
   const [current] = hours;
   if (!current || hours.some((hour) => !hour.precip)) return null;
-  const when = ({ validTime }: Hour) =>
-    times.hour(validTime) + (daysFromToday(validTime, current.validTime) ? ' tomorrow' : '');
+  const when = ({ validTime }: Hour) => {
+    if (validTime.includes('T00:00')) return 'midnight';
+    return times.hour(validTime) + (daysFromToday(validTime, current.validTime) ? ' tomorrow' : '');
+  };
   const span = hours.length > 1 ? `the next ${hours.length} hours` : 'this hour';
 
   if (isWet(current)) {

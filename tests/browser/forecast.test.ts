@@ -64,9 +64,12 @@ test('there are 48 hours and 10 days, each with its range, and a day opens its d
     48, 10,
   ]);
 
+  const curve = () => app.page.getByTestId('chart-lines').locator('path').first().getAttribute('d');
+  const temperatureCurve = await curve();
   await app.tap('Wind', 'radio');
   await app.tap(/^Sat, May 23\..*km\/h/);
   await app.see('May 23 in Norman');
+  expect(await curve(), 'the chart follows the chosen field').not.toBe(temperatureCurve);
   await app.tap(/^Saturday 02:00/);
   await app.see('Sat 02:00, in km/h');
 });

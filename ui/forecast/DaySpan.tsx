@@ -5,18 +5,13 @@ import { useTheme } from '../../state/theme';
 import { Text } from '../Text';
 import { useFieldText, type Scale } from './fields';
 
-function End({ band, tone }: { band: Band | null; tone: 'low' | 'high' }) {
-  const { figure, range } = useFieldText('temp');
+function RangeDigits({ band }: { band: Band | null }) {
+  const { range } = useFieldText('temp');
   const isObserved = band !== null && band.p10 === band.p90;
   return (
-    <View className="min-w-[50px] items-center">
-      <Text variant="value" tone={tone}>
-        {figure(band?.value)}
-      </Text>
-      <Text variant="tiny" tone={isObserved ? 'observed' : 'quiet'}>
-        {isObserved ? 'Observed' : range(band)}
-      </Text>
-    </View>
+    <Text variant="tiny" tone={isObserved ? 'observed' : 'quiet'}>
+      {isObserved ? 'Observed' : range(band)}
+    </Text>
   );
 }
 
@@ -31,6 +26,7 @@ export function DaySpan({
   scale: Scale;
 }) {
   const { colors } = useTheme();
+  const { figure } = useFieldText('temp');
   const share = (at: number) => ((at - scale.min) / (scale.max - scale.min)) * 100;
   const between = (from: number, to: number): ViewStyle => ({
     position: 'absolute',
@@ -41,27 +37,37 @@ export function DaySpan({
   const shade = ({ p10, p90 }: Band, color: string) => (
     <View
       testID="range-band"
-      className="h-3.5 opacity-25"
+      className="h-3.5 opacity-30"
       style={[between(p10, p90), { backgroundColor: color }]}
     />
   );
   return (
-    <View className="flex-1 flex-row items-center gap-1">
-      <End band={low} tone="low" />
-      <View className="h-3.5 flex-1 justify-center">
-        <View className="h-1.5 rounded-full bg-divider" />
-        {low && shade(low, colors.low)}
-        {high && shade(high, colors.high)}
-        {low && high && (
-          <LinearGradient
-            colors={[colors.low, colors['temp-band'], colors.high]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={[between(low.value, high.value), { height: 6, minWidth: 6 }]}
-          />
-        )}
+    <View className="flex-1 pl-1">
+      <View className="flex-row items-center gap-1">
+        <Text variant="value" tone="low" className="min-w-9">
+          {figure(low?.value)}
+        </Text>
+        <View className="h-3.5 flex-1 justify-center">
+          <View className="h-1.5 rounded-full bg-divider" />
+          {low && shade(low, colors.low)}
+          {high && shade(high, colors.high)}
+          {low && high && (
+            <LinearGradient
+              colors={[colors.low, colors['temp-band'], colors.high]}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 0 }}
+              style={[between(low.value, high.value), { height: 6, minWidth: 6 }]}
+            />
+          )}
+        </View>
+        <Text variant="value" tone="high" className="min-w-10 text-right">
+          {figure(high?.value)}
+        </Text>
       </View>
-      <End band={high} tone="high" />
+      <View className="flex-row justify-between">
+        <RangeDigits band={low} />
+        <RangeDigits band={high} />
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '../../core/api/client';
 import { arrangeCards } from '../../core/cardOrder';
 import { useForecast } from '../../state/forecast/useForecast';
 import { usePreferences } from '../../state/preferences';
@@ -8,26 +9,46 @@ import { EmptyState, QueryState } from '../States';
 import { ForecastFooter, FreshnessNotice } from './Freshness';
 import { HOME_CARDS } from './homeCards';
 
-/** Apart from the frame, since a swipe draws it a second time for the neighbouring place. */
-function PlaceCards() {
+const NOTHING_TO_SHOW: Record<string, string> = {
+  'no-model-data': 'The first forecast is on its way',
+  'not-covered': 'Not covered here',
+};
+
+/** Why there is no forecast, or what is wrong with the one shown. Empty when all is well. */
+function ForecastStatus() {
   const query = useForecast();
-  const cards = arrangeCards(HOME_CARDS, usePreferences());
+  const { data, error, outlook } = query;
+  const retry = { label: 'Try again', onPress: query.refetch };
+  const title = error instanceof ApiError && NOTHING_TO_SHOW[error.problem.code ?? ''];
+  if (!data && title)
+    return <EmptyState icon="globe" title={title} message={error.message} action={retry} />;
   return (
     <>
-      <HomeStorms />
       <QueryState query={query} loading="Blending your forecast…">
-        {(forecast) => <FreshnessNotice forecast={forecast} error={query.error} />}
+        {(forecast) => <FreshnessNotice forecast={forecast} error={error} />}
       </QueryState>
-      {query.data && !query.outlook && (
+      {data && !outlook && (
         <EmptyState
           icon="time"
           title="Your saved forecast has run out"
           message="All of its hours have passed."
-          action={{ label: 'Try again', onPress: query.refetch }}
+          action={retry}
         />
       )}
+    </>
+  );
+}
+
+/** Apart from the frame, since a swipe draws it a second time for the neighbouring place. */
+function PlaceCards() {
+  const { data: forecast } = useForecast();
+  const cards = arrangeCards(HOME_CARDS, usePreferences());
+  return (
+    <>
+      <HomeStorms />
+      <ForecastStatus />
       {cards.map(({ id, hidden, Card }) => !hidden && <Card key={id} />)}
-      {query.data && <ForecastFooter forecast={query.data} />}
+      {forecast && <ForecastFooter forecast={forecast} />}
     </>
   );
 }

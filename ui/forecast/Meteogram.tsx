@@ -18,11 +18,11 @@ import { FIELD_LOOKS, scaleOf, useFieldText } from './fields';
 
 const HOURS_PER_ICON = 4;
 const HOURS_BETWEEN_LABELS = 8;
-const LABEL = { width: 72, height: 20, margin: 22 };
-/** From the top: icons, room for a peak's label, the curve, and the chances. */
-const CURVE = { top: 54, bottom: 122 };
+const LABEL = { width: 72, height: 23, margin: 22 };
+/** From the top: icons, room for a peak's label, the curve, room for a low's, and the chances. */
+const CURVE = { top: 52, bottom: 116 };
 const CHANCES_HEIGHT = 22;
-const HEIGHT = 158;
+const HEIGHT = 168;
 
 interface LayerProps {
   hours: Hour[];
@@ -51,7 +51,7 @@ function Pinned({
 
 function Nights({ hours, plot }: LayerProps) {
   const { scheme } = useTheme();
-  const shade = { backgroundColor: NIGHT.gradient[0], opacity: scheme === 'dark' ? 0.6 : 0.07 };
+  const shade = { backgroundColor: NIGHT.gradient[0], opacity: scheme === 'dark' ? 0.85 : 0.07 };
   const slot = plot.width / hours.length;
   return hours.map(({ isNight }, dusk) => {
     if (!isNight || hours[dusk - 1]?.isNight) return null;
@@ -129,7 +129,12 @@ function Curve({ hours, plot, field }: LayerProps & { field: Field }) {
         band={{ low, high, color: colors[bandRole(tone)] }}
       />
       {labelled.map((i) => (
-        <Pinned key={i} plot={plot} index={i} top={plot.y(values[i] ?? 0) - LABEL.height - 4}>
+        <Pinned
+          key={i}
+          plot={plot}
+          index={i}
+          top={plot.y(values[i] ?? 0) + (peaks.includes(i) ? -LABEL.height : 3)}
+        >
           <Text variant="control" tone="strong" maxFontSizeMultiplier={1.2} className="font-bold">
             {figure(values[i])}
             {unit ? (

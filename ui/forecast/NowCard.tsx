@@ -74,10 +74,8 @@ function Temperature({ current, hours, days: [today] }: Outlook) {
 
 function Cells({ current, hours, days }: Outlook) {
   const [today] = days;
-  const falling = ({ snowShare }: { snowShare: number }) =>
-    precipitationKind(snowShare) === 'rain' ? 'Rain' : 'Precip';
-  const from =
-    current.windDirectionDeg === null ? '' : ` ${compassPoint(current.windDirectionDeg)}`;
+  const isRain = ({ snowShare }: { snowShare: number }) => precipitationKind(snowShare) === 'rain';
+  const from = current.windDirectionDeg;
   const cell = (label: string, field: Field) => (
     <BandCell
       label={label}
@@ -93,15 +91,15 @@ function Cells({ current, hours, days }: Outlook) {
   return (
     <View className="-m-2">
       <View className="flex-row">
-        {cell(`Wind${from}`, 'wind')}
+        {cell(from === null ? 'Wind' : `${compassPoint(from)} wind`, 'wind')}
         {cell('Gusts', 'gust')}
         {cell('Humidity', 'humidity')}
       </View>
       <View className="flex-row">
-        {cell(`${falling(current)} now`, 'precip')}
+        {cell(isRain(current) ? 'Rain now' : 'Precip', 'precip')}
         {today && (
           <BandCell
-            label={`${falling(today)} today`}
+            label={isRain(today) ? 'Rain today' : 'Day total'}
             field="precip"
             band={today.precip}
             scale={scaleOf(

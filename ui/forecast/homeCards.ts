@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../Icon';
 import { PinnedPresetCard } from '../presets/PinnedPresetCard';
+import { RadarCard } from '../radar/RadarCard';
 import { DailyCard } from './DailyCard';
 import { forecastCard } from './forecastCard';
 import { HourlyCard } from './HourlyCard';
@@ -19,5 +20,6 @@ export const HOME_CARDS: readonly HomeCard[] = [
   { id: 'now', label: 'Now', icon: 'partly-sunny', Card: forecastCard(NowCard) },
   { id: 'preset', label: 'Pinned preset', icon: 'pin', Card: PinnedPresetCard },
   { id: 'hourly', label: 'Next 48 hours', icon: 'time', Card: forecastCard(HourlyCard) },
+  { id: 'radar', label: 'Radar', icon: 'radio', Card: RadarCard },
   { id: 'daily', label: 'Next 10 days', icon: 'calendar', Card: forecastCard(DailyCard) },
 ];
