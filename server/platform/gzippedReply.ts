@@ -21,9 +21,9 @@ export class GzippedReply {
   }
 
   /** JSON with an ETag, so that a client which has it gets 304. */
-  static async json(value: unknown): Promise<GzippedReply> {
+  static async json(value: unknown, level?: number): Promise<GzippedReply> {
     const text = JSON.stringify(value);
-    return new GzippedReply(await gzip(text), {
+    return new GzippedReply(await gzip(text, { level }), {
       'Content-Type': 'application/json; charset=utf-8',
       'Cache-Control': 'private, no-cache',
       ETag: `W/"${createHash('sha1').update(text).digest('base64url')}"`,
