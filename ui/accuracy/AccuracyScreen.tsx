@@ -45,8 +45,8 @@ function Scores({ accuracy, unreachable }: { accuracy: Accuracy; unreachable: bo
         </Notice>
       )}
       <Text tone="quiet" className="px-1">
-        Checked at {station.name === station.id ? station.id : `${station.name} (${station.id})`},{' '}
-        {units.text('distance', station.distanceKm)} away.
+        Checked at {station.name === station.id ? station.id : `${station.name} (${station.id})`}
+        {station.distanceKm >= 1 && `, ${units.text('distance', station.distanceKm)} away`}.
       </Text>
       {days < DAYS_NEEDED ? (
         <Collecting days={days} />

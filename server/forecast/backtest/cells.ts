@@ -8,6 +8,8 @@ const YEAR_LAST = /^\d\d?[-/.]\d\d?[-/.]\d{2,4}\b/;
 const SPREADSHEET_DAY = /^\d{5}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
+const quoted = (cell: string) => JSON.stringify(cell.slice(0, 60));
+
 /** A station, field or source, without the differences that typing brings. */
 export const readName = (cell: string): string =>
   cell
@@ -22,7 +24,7 @@ export function readNumber(cell: string): number {
   const text = cell.normalize('NFKC').trim().replace('−', '-').replace(',', '.');
   if (NUMBER.test(text)) return Number(text);
   if (MISSING.test(text)) return NaN;
-  throw new Error(`${JSON.stringify(cell)} is not a number.`);
+  throw new Error(`${quoted(cell)} is not a number.`);
 }
 
 /** A time with no offset is UTC. */
@@ -39,5 +41,5 @@ export function readTime(cell: string): number {
   const fault = YEAR_LAST.test(text)
     ? 'is ambiguous: day or month may come first'
     : 'is not a time from 1950 to 2099';
-  throw new Error(`${JSON.stringify(cell)} ${fault}. Write it as 2026-06-04T18:00:00Z.`);
+  throw new Error(`${quoted(cell)} ${fault}. Write it as 2026-06-04T18:00:00Z.`);
 }

@@ -27,15 +27,14 @@ export function* replayBlends({ field, issues, observed }: Series): Generator<Bl
   let frozen: FrozenIssue[] = [];
   let tuning: Tuning | null = null;
   let tunedDay = NaN;
-  for (const issue of issues) {
-    const now = issue.issuedAt;
+  for (const { issuedAt: now, start, members } of issues) {
     if (floorTo(now, DAY) !== tunedDay) {
       frozen = frozen.filter(({ issuedAt }) => issuedAt > now - RECORD);
       tuning = tune({ field, issues: frozen, observed: knownAt(now, RECORD) }, now);
       tunedDay = floorTo(now, DAY);
     }
     const station = { trust: 1, observed: knownAt(now, 2 * DAY) };
-    const blended = blend({ ...issue, field, tuning, station });
+    const blended = blend({ issuedAt: now, start, members, field, tuning, station });
     frozen.push(freeze(blended));
     yield blended;
   }

@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
+import { dsvFormat } from 'd3-dsv';
 import { readInputFile } from '../../platform/commandInput';
 import { messageOf } from '../../platform/errors';
 
@@ -50,23 +50,17 @@ export function readTable(path: string, visit: (cells: string[], columns: Column
   const { delimiter, columns, width, line: headerLine } = findHeader(text);
   const needed = Math.max(...REQUIRED.map((column) => columns[column])) + 1;
   const filled = (cell: string) => cell.trim() !== '';
-  parse(text, {
-    delimiter,
-    from_line: headerLine + 1,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    on_record: (cells: string[], { lines }) => {
-      try {
-        if (!cells.some(filled)) return null;
-        if (cells.length < needed || (cells.length > width && cells.slice(width).some(filled))) {
-          throw new Error(`it has ${cells.length} cells, and the header has ${width}.`);
-        }
-        visit(cells, columns);
-        return null;
-      } catch (cause) {
-        throw new Error(`Line ${lines}: ${messageOf(cause)}`);
+  // On half a million rows d3-dsv is several times faster than csv-parse.
+  dsvFormat(delimiter).parseRows(text, (cells, index) => {
+    if (index < headerLine || !cells.some(filled)) return null;
+    try {
+      if (cells.length < needed || (cells.length > width && cells.slice(width).some(filled))) {
+        throw new Error(`it has ${cells.length} cells, and the header has ${width}.`);
       }
-    },
+      visit(cells, columns);
+      return null;
+    } catch (cause) {
+      throw new Error(`Line ${index + 1}: ${messageOf(cause)}`);
+    }
   });
 }

@@ -2,11 +2,13 @@ import { lerp } from '../../../core/numbers';
 import { BAND, HISTORY_DAYS, TYPICAL_ERROR } from './constants';
 import { atLead, Bins, floats, square } from './maths';
 import { coverage, LEAD_BUCKETS, leadBucket, recencyTable, type Cases, type Rows } from './rows';
-import type { BandTuning, ByLead, Field, Values } from './types';
+import type { BandTuning, ByLead, Field, FrozenIssue } from './types';
+
+type Issued = Pick<FrozenIssue, 'value' | 'p10' | 'p90'>;
 
 const COVER = 0.8;
-/** A normal distribution's 90th percentile over its mean absolute value. */
-const NORMAL_REACH = 1.606;
+/** The 90th percentile of Student's t with 5 degrees of freedom, over its mean absolute value. */
+const REACH_PER_ERROR = 1.555;
 /** Of the typical error: even a perfect record must not look certain. */
 const LEAST_ERROR = 0.15;
 const RECENCY = recencyTable(BAND.memoryDays);
@@ -20,7 +22,7 @@ const spreadFactor = (spread: number, usual: number) =>
   lerp(1, Math.min(5, (spread + 0.1) / (usual + 0.1)), BAND.spreadShare);
 
 /** Over 1 when the bands as issued have lately held under 80% of the outcomes. */
-function coverFeedback(cases: Cases, issued: { p10: Values; p90: Values }): number {
+function coverFeedback(cases: Cases, issued: Issued): number {
   const held = new Bins(1);
   for (const row of cases.verified) {
     const observed = cases.observed[row]!;
@@ -30,12 +32,8 @@ function coverFeedback(cases: Cases, issued: { p10: Values; p90: Values }): numb
   return Math.exp(BAND.feedback * (COVER - held.mean(0)));
 }
 
-/** A verified row's absolute error, in typical errors of its lead. */
-const missOf = ({ field, observed, value, lead }: Cases, row: number) =>
-  Math.abs(observed[row]! - value[row]!) / typicalError(field, lead[row]!);
-
-/** Learns from the errors that today's tuning makes on the record. */
-export function learnBand(cases: Cases, issued: { p10: Values; p90: Values }): BandTuning {
+/** Learns from the errors of the blends as they were issued. */
+export function learnBand(cases: Cases, issued: Issued): BandTuning {
   const { field, verified, hour, lead } = cases;
   const leads = new Bins(LEAD_BUCKETS);
   const errors = new Bins(LEAD_BUCKETS);
@@ -44,11 +42,12 @@ export function learnBand(cases: Cases, issued: { p10: Values; p90: Values }): B
   const overall = new Bins(1);
   for (const row of verified) {
     const bucket = leadBucket(lead[row]!);
-    const miss = missOf(cases, row);
+    const typical = typicalError(field, lead[row]!);
+    const miss = Math.abs(cases.observed[row]! - issued.value[row]!) / typical;
     const weight = RECENCY[cases.nowHour - hour[row]!];
     leads.add(bucket, lead[row]!, weight);
     errors.add(bucket, miss, weight);
-    spreads.add(bucket, cases.spread[row]! / typicalError(field, lead[row]!), weight);
+    spreads.add(bucket, cases.spread[row]! / typical, weight);
     hours.add(hour[row]! % 24, miss, weight);
     overall.add(0, miss, weight);
   }
@@ -67,8 +66,7 @@ export function learnBand(cases: Cases, issued: { p10: Values; p90: Values }): B
     ),
     spread: line((bucket) => spreads.mean(bucket)),
     byHour: byHour.map((miss) => miss / seen),
-    // The tuning was fitted to this record, so new errors run larger, most of all early on.
-    reach: NORMAL_REACH * (1 + BAND.optimism / (days + 2)) * coverFeedback(cases, issued),
+    reach: REACH_PER_ERROR * coverFeedback(cases, issued),
   };
 }
 
@@ -80,7 +78,7 @@ export function bandReach(rows: Rows, band: BandTuning | null, trust: number): F
     const lead = rows.lead[row]!;
     const typical = typicalError(rows.field, lead);
     const spread = rows.spread[row]! / typical;
-    const untuned = NORMAL_REACH * Math.sqrt(square(BAND.untuned) + square(spread));
+    const untuned = REACH_PER_ERROR * Math.sqrt(square(BAND.untuned) + square(spread));
     const tuned = band
       ? band.reach *
         atLead(band.error, lead) *

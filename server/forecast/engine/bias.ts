@@ -1,4 +1,4 @@
-import { clamp, sum } from '../../../core/numbers';
+import { clamp, lerp, sum } from '../../../core/numbers';
 import { BIAS, RAIN, TYPICAL_ERROR, WINDOW_DAYS } from './constants';
 import { Bins, square } from './maths';
 import { leadWeight, type Cases, type Rows } from './rows';
@@ -11,6 +11,7 @@ interface Sample {
   hourOfDay: number;
   /** How many whole days ago. */
   day: number;
+  lead: number;
   forecast: number;
   observed: number;
 }
@@ -33,11 +34,13 @@ function samplesOf(cases: Cases, groups: number[][], raw: Float64Array): Sample[
   const samples = [];
   for (const rows of groups) {
     let total = 0;
+    let leads = 0;
     let weights = 0;
     for (const row of rows) {
       if (Number.isNaN(raw[row])) continue;
       const weight = leadWeight(cases.lead[row]!, halfLeadHours);
       total += weight * raw[row]!;
+      leads += weight * cases.lead[row]!;
       weights += weight;
     }
     if (!weights) continue;
@@ -46,6 +49,7 @@ function samplesOf(cases: Cases, groups: number[][], raw: Float64Array): Sample[
     samples.push({
       hourOfDay: hour % 24,
       day,
+      lead: leads / weights,
       forecast: total / weights,
       observed: cases.observed[rows[0]!]!,
     });
@@ -99,8 +103,10 @@ function offsetOf(samples: Sample[], excess: number, scale: number): number[] {
   });
   const noiseOfMean = (total: number) =>
     (total / errors.length + (BIAS.noiseDays * square(scale)) / days) / (days - 1 + BIAS.noiseDays);
+  const lead = sum(samples.map((sample) => sample.lead)) / samples.length;
+  const telling = lerp(leadWeight(lead, BIAS.signalHalfLeadHours), 1, square(days / WINDOW_DAYS));
   const levelBelief = belief(
-    square(BIAS.levelPrior * scale) + BIAS.levelSignal * square(level),
+    square(BIAS.levelPrior * scale) + BIAS.levelSignal * telling * square(level),
     noiseOfMean(squares.day),
   );
   const cycleBelief = belief(

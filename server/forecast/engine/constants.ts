@@ -24,11 +24,13 @@ export const BIAS = {
   /** Errors are clipped at this many mean deviations from their mean. */
   outlier: 2,
   /** The size of level and daily cycle that is expected before any record. */
-  levelPrior: 0.15,
+  levelPrior: 0.2,
   cyclePrior: 0.3,
   /** How much of the square of a measured level or cycle is added to that expectation. */
   levelSignal: 0.16,
   cycleSignal: 0.25,
+  /** The lead at which a large early level is half as telling: it may be a bad run, not the site. */
+  signalHalfLeadHours: 15,
   /** How many days the typical error counts for in estimating a station's noise. */
   noiseDays: 0.4,
   hourWidth: 1,
@@ -42,7 +44,7 @@ export const CALIBRATION = {
   /** The e-folding age of the reports that make a station's usual value. */
   usualDays: 15,
   /** With this many days of record it has half its effect. */
-  halfDays: 4,
+  halfDays: 7,
 };
 
 /** Each term's expected coefficient, and how far a station may differ from it. */
@@ -66,13 +68,13 @@ export const PULL = {
   /** The shares of the latest miss and of the last day's mean miss that linger. */
   latest: 0.3,
   day: 0.15,
-  lingeringHours: 36,
+  lingeringHours: 30,
   /** A lingering miss is clipped to this size. */
   outlier: 4,
 };
 
 export const BAND = {
-  memoryDays: 15,
+  memoryDays: 6,
   /** How many days of record each default counts for: overall size, by lead and by hour. */
   sizeDays: 1,
   leadDays: 5,
@@ -80,10 +82,8 @@ export const BAND = {
   hourWidth: 2,
   /** The share of the width that follows the models' disagreement. */
   spreadShare: 0.22,
-  /** New errors exceed the fitted ones by this, over the days of record plus two. */
-  optimism: 2,
   /** How strongly the cover of past bands steers the width. */
-  feedback: 1,
+  feedback: 0.6,
   /** The least error assumed with no record. */
   untuned: 1.1,
 };
@@ -91,12 +91,12 @@ export const BAND = {
 export const RAIN = {
   halfLeadHours: 72,
   /** Added to the forecast and the observed total before they are compared. */
-  priorMm: 60,
+  priorMm: 800,
   /** The weight of the wet models at which none of the amount is kept, and all of it. */
-  dryBelow: 0.1,
-  wetAbove: 0.35,
+  dryBelow: 0.25,
+  wetAbove: 0.45,
   /** What an amount loses per mm of the models' variance over their mean, and at most. */
-  discount: 0.1,
+  discount: 0.08,
   mostDiscount: 0.5,
 };
 

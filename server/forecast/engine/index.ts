@@ -6,4 +6,4 @@ export { valueAt } from './maths';
 export { isWet } from './rain';
 export { soundObservations, tune } from './tune';
 export * from './types';
-export { screenObserved } from './screening';
+export { screened, screenObserved } from './screening';

@@ -1,7 +1,7 @@
 import { HOUR } from '../../../core/clock';
 import { clamp, lerp } from '../../../core/numbers';
 import { PULL, TYPICAL_ERROR } from './constants';
-import { floats, valueAt } from './maths';
+import { floats, square, valueAt } from './maths';
 import type { Rows } from './rows';
 import { screened } from './screening';
 import type { Field, Hourly, Tuning } from './types';
@@ -63,7 +63,7 @@ export function observationPull(rows: Rows, reports: Reports, trust: number) {
     if (Number.isNaN(rows.value[row])) continue;
     const apart = Math.abs(rows.hour[row]! - latest.hour);
     const share = apart ? PULL.quick * Math.exp(-apart / PULL.quickHours) : 1;
-    const slow = lingering * Math.exp(-Math.abs(rows.lead[row]!) / PULL.lingeringHours);
+    const slow = lingering * Math.exp(-square(rows.lead[row]! / PULL.lingeringHours));
     amounts[row] = trust * lerp(slow, latest.miss, share);
     closeness[row] = trust * share;
   }

@@ -81,7 +81,7 @@ export function issueRows(field: Field, { issuedAt, start, members }: Issue): Ro
   return toRows(field, hour, lead, columns);
 }
 
-/** A row for every blended hour from `firstHour` to `lastHour`, with its band as issued. */
+/** A row for every blended hour from `firstHour` to `lastHour`, with the blend as issued. */
 export function historyRows(
   field: Field,
   issues: readonly FrozenIssue[],
@@ -90,7 +90,7 @@ export function historyRows(
 ) {
   const hour: number[] = [];
   const lead: number[] = [];
-  const issued = { p10: [] as number[], p90: [] as number[] };
+  const issued = { value: [] as number[], p10: [] as number[], p90: [] as number[] };
   const spans = issues.map((issue) => {
     const startHour = Math.round(issue.start / HOUR);
     const from = hour.length;
@@ -99,6 +99,7 @@ export function historyRows(
       if (Number.isNaN(issue.value[i])) continue;
       hour.push(startHour + i);
       lead.push(startHour + i - issue.issuedAt / HOUR);
+      issued.value.push(issue.value[i]!);
       issued.p10.push(issue.p10[i]!);
       issued.p90.push(issue.p90[i]!);
     }

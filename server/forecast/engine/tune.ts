@@ -41,7 +41,8 @@ function verify(rows: Rows, reports: Hourly, firstHour: number, nowHour: number)
     observed[row] = sound[rows.hour[row]! - firstHour]!;
     if (!Number.isNaN(observed[row]! + mean[row]!)) verified.push(row);
   }
-  return { ...rows, nowHour, verified, observed };
+  const { field, count, hour, lead, members, value, spread } = rows;
+  return { field, count, hour, lead, members, value, spread, nowHour, verified, observed };
 }
 
 /** Learns from a station's record up to `now`; anything later in it is ignored. */
@@ -64,13 +65,10 @@ export function tune({ field, issues, observed }: History, now: number): Tuning 
   if (!days) return blank;
 
   const groups = rowsByHour(cases);
-  const models = cases.members.map(({ model, raw }): ModelTuning => ({
-    model,
-    offset: [],
-    excess: 0,
-    mae: [],
-    ...learnBias(cases, groups, raw),
-  }));
+  const models = cases.members.map(({ model, raw }): ModelTuning => {
+    const bias = learnBias(cases, groups, raw);
+    return { model, offset: bias?.offset ?? [], excess: bias?.excess ?? 0, mae: [] };
+  });
   applyBias(cases, models, 1);
   learnErrors(cases).forEach((mae, m) => (models[m]!.mae = mae));
   if (field === 'precip') return { ...blank, models, odds: learnOdds(cases) };

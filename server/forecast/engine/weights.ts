@@ -34,8 +34,10 @@ export function normaliseWithFloor(shares: Float64Array): void {
 export function learnErrors(cases: Cases): ByLead[] {
   const { hour, lead, observed, nowHour } = cases;
   const recent = cases.verified.filter((row) => nowHour - hour[row]! < WINDOW_DAYS * 24);
+  // Two weeks hold too few wet hours to tell the leads apart.
+  const bucketOf = (row: number) => (cases.field === 'precip' ? 0 : leadBucket(lead[row]!));
   const leads = new Bins(LEAD_BUCKETS);
-  for (const row of recent) leads.add(leadBucket(lead[row]!), lead[row]!);
+  for (const row of recent) leads.add(bucketOf(row), lead[row]!);
 
   const overall = new Bins(LEAD_BUCKETS);
   const records = cases.members.map(({ raw, bias }) => {
@@ -44,7 +46,7 @@ export function learnErrors(cases: Cases): ByLead[] {
     const days = floats(LEAD_BUCKETS);
     for (const row of recent) {
       if (Number.isNaN(raw[row])) continue;
-      const bucket = leadBucket(lead[row]!);
+      const bucket = bucketOf(row);
       errors.add(bucket, Math.abs(raw[row]! - bias[row]! - observed[row]!));
       if (!seen[bucket * WINDOW_DAYS + Math.floor((nowHour - hour[row]!) / 24)]!++) days[bucket]!++;
     }

@@ -1,0 +1,48 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { sum } from '../../core/numbers';
+import { openForecastArchive } from '../../dev/replay/forecastArchive';
+import { fetchOfficial } from '../../server/providers/nws/grid';
+import { findGridCell } from '../../server/providers/nws/points';
+import { startBackend } from '../support/backend';
+import { readSample, samplePath } from '../support/samples';
+
+const RECORDED = {
+  '/points/61.2,-149.9': 'nws_points_anchorage.json',
+  '/points/51.5074,-0.1278': 'nws_points_london_404.json',
+  '/gridpoints/AER/143,236': 'nws_gridpoint_BMX_2024-02-23.json',
+};
+
+test('real NWS replies go through the client', async () => {
+  const { ctx, close } = await startBackend({
+    answer({ url }) {
+      const file = RECORDED[url.pathname];
+      return new Response(readSample('observations', file), {
+        status: file.includes('404') ? 404 : 200,
+      });
+    },
+  });
+  onTestFinished(close);
+  expect(await findGridCell(ctx, { lat: 51.50741, lon: -0.12779 })).toBeNull();
+  const cell = await findGridCell(ctx, { lat: 61.2, lon: -149.9 });
+  const { temp, precip } = await fetchOfficial(ctx, cell, Date.parse('2024-02-23T12:30Z'));
+
+  const fahrenheit = temp.values.map((celsius) => Math.round(celsius * 1.8 + 32));
+  expect(fahrenheit.slice(0, 5)).toEqual([57, 58, 58, 58, 62]);
+  expect([fahrenheit.length, fahrenheit.includes(NaN)]).toEqual([192, false]);
+  expect(precip[0].from).toBe(Date.parse('2024-02-23T18:00Z'));
+  expect(sum(precip.map(({ mm }) => mm)) / 25.4).toBeCloseTo(1.11);
+});
+
+test('the replayed georgia archive gives real scores against the NWS', async () => {
+  const recording = openForecastArchive(samplePath('blend', 'georgia.csv.gz'));
+  const backend = await startBackend({ now: recording.endsAt });
+  onTestFinished(backend.close);
+  const user = await backend.signUp(recording.places);
+  await recording.load(backend.ctx, user.places);
+
+  const { station, stats } = (await user.get(`/places/${user.places[1].id}/accuracy`)).body;
+  expect(station.id).toBe('STATHAM');
+  expect(stats[1]).toMatchObject({ field: 'temp', window: '30d', days: 30, leadDays: 7 });
+  expect(stats[1].officialMae).toBeCloseTo(1.59, 2);
+  expect(stats[1].appMae).toBeLessThan(1.47);
+});
