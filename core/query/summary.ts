@@ -51,7 +51,10 @@ function phrasesFor({ every, forecastFrom, rows }: Summarised, { units, times }:
     briefly: (time: string) => (isOneYear ? when(time).replace(/,? \d{4}/, '') : when(time)),
     amount: (measure: Measure, value: number, options?: UnitOptions) =>
       units.text(quantityOf(measure), value, { decimals: decimalsOf(measure, units), ...options }),
-    tense: (past: string, ahead: string) => (forecastFrom ? ahead : past),
+    tense(past: string, both: string, ahead: string) {
+      if (!forecastFrom) return past;
+      return isForecastRow(rows[0]?.[0] ?? '', forecastFrom) ? ahead : both;
+    },
   };
 }
 
@@ -76,24 +79,23 @@ const SENTENCES: { [Kind in keyof Facts]: (fact: Facts[Kind], phrases: Phrases) 
   extremes({ measure, lowest, highest, mean }, { amount, briefly, tense }) {
     const subject = measureLabel(measure).replace(/^(High|Low)\b/, '$1s');
     const [low, high] = [amount(measure, lowest.value), amount(measure, highest.value)];
-    if (low === high) return `${subject} ${tense('stayed', 'should stay')} at ${low}.`;
-    return `${subject} ${tense('ranged', 'should range')} from ${low} ${briefly(lowest.time)} to ${high} ${briefly(highest.time)}, averaging ${amount(measure, mean)}.`;
+    if (low === high) return `${subject} ${tense('stayed', 'will stay', 'should stay')} at ${low}.`;
+    return `${subject} ${tense('ranged', subject.endsWith('s') ? 'range' : 'ranges', 'should range')} from ${low} ${briefly(lowest.time)} to ${high} ${briefly(highest.time)}, averaging ${amount(measure, mean)}.`;
   },
 
   total({ measure, value, highest, hasGaps }, { amount, briefly, tense }) {
     const label = measureLabel(measure);
     if (value === 0)
-      return `No ${lowerFirst(label)} ${tense('was recorded', 'is expected')}${hasGaps ? ', though the data has gaps' : ''}.`;
+      return `No ${lowerFirst(label)} ${tense('was recorded', 'has fallen or is expected', 'is expected')}${hasGaps ? ', though the data has gaps' : ''}.`;
     const total = `${hasGaps ? 'at least ' : ''}${amount(measure, value)}`;
     const most = highest.value >= value ? 'all' : amount(measure, highest.value);
-    return `${label} ${tense('came', 'should come')} to ${total}, ${most} of it ${briefly(highest.time)}.`;
+    return `${label} ${tense('came', 'comes', 'should come')} to ${total}, ${most} of it ${briefly(highest.time)}.`;
   },
 
   departure({ measure, difference }, { amount }) {
     const size = amount(measure, Math.abs(difference), { difference: true });
-    const side =
-      parseFloat(size) === 0 ? 'level with' : `${size} ${difference > 0 ? 'above' : 'below'}`;
-    return `That is ${side} the ${NORMAL_YEARS.first}–${NORMAL_YEARS.last} average.`;
+    const side = parseFloat(size) === 0 ? 'about' : `${size} ${difference > 0 ? 'above' : 'below'}`;
+    return `That is ${side} normal.`;
   },
 
   trend: ({ measure, perDecade }, { amount }) =>
@@ -112,6 +114,16 @@ const sentenceOf = <Kind extends keyof Facts>(kind: Kind, fact: Facts[Kind], phr
 export function factSentences(result: Summarised, formats: Formats): string[] {
   const phrases = phrasesFor(result, formats);
   return result.facts.map((fact) => sentenceOf(fact.kind, fact, phrases));
+}
+
+/** The same sentences, with those that go on about one field kept together. */
+export function summaryParagraphs(result: Summarised, formats: Formats): string[] {
+  const paragraphs: string[] = [];
+  factSentences(result, formats).forEach((sentence, i) => {
+    const goesOn = i > 0 && ['departure', 'trend', 'matches'].includes(result.facts[i]?.kind ?? '');
+    paragraphs.push(goesOn ? `${paragraphs.pop()} ${sentence}` : sentence);
+  });
+  return paragraphs;
 }
 
 export const summarize = (result: Summarised, formats: Formats): string | null =>

@@ -1,5 +1,6 @@
 import * as api from '../../core/api/query';
 import { MINUTE } from '../../core/clock';
+import { GzippedReply } from '../platform/gzippedReply';
 import { enforceLimit } from '../platform/rateLimit';
 import { route } from '../platform/route';
 import { executeQuery } from './execute';
@@ -21,7 +22,8 @@ export const queryRoutes = [
     try {
       const result = await executeQuery(ctx, user, body.text, body.placeId);
       if (body.presetId) await markPresetRun(ctx, user.id, body.presetId);
-      return result;
+      // A result is sent once, so the fastest compression is the best.
+      return await GzippedReply.json(result, 1);
     } catch (error) {
       if (!(error instanceof ImportUnderway)) throw error;
       res.status(202).setHeader('Retry-After', 1);

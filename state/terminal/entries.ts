@@ -55,6 +55,9 @@ export function dropEarlierRuns({ id, text, placeId }: Entry): void {
   keepEntries(useEntries.getState().entries.filter((old) => !isEarlierRun(old)));
 }
 
+export const isMistyped = ({ mode, text }: Command): boolean =>
+  mode === 'dsl' && !parseQuery(text).query;
+
 export const clearEntries = () => keepEntries([]);
 
 /** Gives the function that enters a command for the active place, and opens it. */
@@ -64,8 +67,7 @@ export function useEnterCommand() {
   return (command: Command): void => {
     const { entries, count } = useEntries.getState();
     const entry = { ...command, id: String(count + 1), placeId, enteredAt: clock.now() };
-    const isWorthKeeping = (old: Entry) => old.mode !== 'dsl' || parseQuery(old.text).query;
     useEntries.setState({ count: count + 1, openId: entry.id });
-    keepEntries([entry, ...entries.filter(isWorthKeeping)].slice(0, MOST_ENTRIES));
+    keepEntries([entry, ...entries.filter((old) => !isMistyped(old))].slice(0, MOST_ENTRIES));
   };
 }

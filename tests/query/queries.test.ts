@@ -203,7 +203,7 @@ describe('the manual', () => {
     async (text) => {
       const result = await ask(text);
       expect(result.status, result.detail).toBe(200);
-      expect(result.summary).toMatch(/^[^–]+(–2020[^–]+)*\.$/);
+      expect(result.summary).toMatch(/^[^–]+\.$/);
     },
   );
 

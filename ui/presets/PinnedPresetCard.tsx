@@ -5,8 +5,9 @@ import { useLiveResult } from '../../state/terminal/results';
 import { Card, CardTitle } from '../Card';
 import { ResultChart } from '../terminal/ResultChart';
 import { ResultState } from '../terminal/ResultState';
+import { ResultSummary } from '../terminal/ResultSummary';
 import { ResultTable } from '../terminal/ResultTable';
-import { ResultNotices, ResultSources, ResultSummary, suitsChart } from '../terminal/ResultView';
+import { ResultNotices, ResultSources, suitsChart } from '../terminal/ResultView';
 import { useRunInTerminal } from '../terminal/useRunInTerminal';
 
 const MOST_ROWS = 5;
@@ -23,7 +24,7 @@ function Pinned({ preset, placeId }: { preset: Preset; placeId: string }) {
       <ResultState {...useLiveResult(preset.text, placeId)}>
         {(result) => (
           <>
-            <ResultSummary result={result} />
+            <ResultSummary brief result={result} />
             {suitsChart(result, MOST_ROWS) ? (
               <ResultChart result={result} />
             ) : (

@@ -1,6 +1,6 @@
 import { useState, type RefObject } from 'react';
 import { TextInput, View } from 'react-native';
-import { useDraft, useEnterCommand, useEntries } from '../../state/terminal/entries';
+import { isMistyped, useDraft, useEnterCommand, useEntries } from '../../state/terminal/entries';
 import { useSuggestions } from '../../state/terminal/suggestions';
 import { useTheme } from '../../state/theme';
 import { IconButton } from '../Button';
@@ -22,7 +22,11 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
   const [focused, setFocused] = useState(false);
 
   const earlier = entries.filter(
-    (entry) => entry.mode === mode && entry.text !== text && entry.text.startsWith(text),
+    (entry) =>
+      entry.mode === mode &&
+      entry.text !== text &&
+      !isMistyped(entry) &&
+      entry.text.startsWith(text),
   );
   const recalled = [...new Set(earlier.map((entry) => entry.text))].slice(0, RECALLED_COMMANDS);
 

@@ -66,7 +66,7 @@ export function HelpScreen() {
         <CommandText
           text={(['get', 'at', 'from', 'to'] as const)
             .map((keyword) => `${keyword} ${CLAUSES[keyword].takes}`)
-            .join(' ')}
+            .join('\n')}
         />
         <Text>
           Only the fields are needed. Without a place you get the one you are viewing, and without

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { QueryResult, StationUsed } from '../../core/api/query';
 import { formatAge } from '../../core/localTime';
-import { summarize } from '../../core/query/summary';
+import { NORMAL_YEARS } from '../../core/query/summary';
 import { formatNumber } from '../../core/units';
 import { useFormat } from '../../state/preferences';
 import type { Entry } from '../../state/terminal/entries';
@@ -15,6 +15,7 @@ import { Segments } from '../Segments';
 import { Text } from '../Text';
 import { ResultActions } from './ResultActions';
 import { ResultChart } from './ResultChart';
+import { ResultSummary } from './ResultSummary';
 import { ResultTable } from './ResultTable';
 
 const MOST_ROWS_IN_A_CARD = 12;
@@ -36,18 +37,6 @@ export const suitsChart = (
   mostRows = MOST_ROWS_IN_A_CARD,
 ) => isContinuous && !format && rows.length > mostRows;
 
-/** Keeps a number on the same line as its unit. */
-const unbroken = (text: string) =>
-  text.replace(/(\d) (?=°|(mm|cm|in|km\/h|m\/s|mph|kn)\b)/g, '$1\u00a0');
-
-export function ResultSummary({ result }: { result: QueryResult }) {
-  return (
-    <Text testID="result-summary">
-      {unbroken(summarize(result, useFormat()) ?? 'There are no values for these dates.')}
-    </Text>
-  );
-}
-
 export function ResultNotices({ result: { notices } }: { result: QueryResult }) {
   return notices.length > 0 && <Notice kind="info">{notices.join(' ')}</Notice>;
 }
@@ -59,15 +48,14 @@ export function ResultSources({ result }: { result: QueryResult }) {
     ({ kind, name, distanceKm }) =>
       `${SOURCES[kind]}: ${name}, ${units.text('distance', distanceKm)} away.`,
   );
-  return (
-    <Text variant="note">
-      {[
-        `For ${result.place}, run ${age}.`,
-        ...sources,
-        ...(result.forecastFrom ? ['Skyweft forecast.'] : []),
-      ].join(' ')}
-    </Text>
-  );
+  const sentences = [
+    `For ${result.place}, run ${age}.`,
+    ...sources,
+    result.forecastFrom && 'Forecast by Skyweft.',
+    result.facts.some(({ kind }) => kind === 'departure') &&
+      `Normal is the ${NORMAL_YEARS.first}–${NORMAL_YEARS.last} average.`,
+  ];
+  return <Text variant="note">{sentences.filter(Boolean).join(' ')}</Text>;
 }
 
 export function ResultView({ entry, result }: { entry: Entry; result: QueryResult }) {
