@@ -39,7 +39,7 @@ const WORDS: Record<ThreatType, Record<Severity, [title: string, advice: string]
     high: ['Very large hail', 'It can injure. Stay indoors, away from windows.'],
   },
   rotation: {
-    low: ['Rotation aloft', 'This storm could get worse. Keep an eye on it.'],
+    low: ['Weak rotation', 'This storm could get worse. Keep an eye on it.'],
     moderate: ['Rotating storm', 'Be ready to take shelter.'],
     high: [
       'Strong rotation',

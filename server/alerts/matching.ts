@@ -1,24 +1,26 @@
 import { GROUPING_WINDOW, RADIUS_KM } from '../../core/alerts/rules';
-import { EARTH_RADIUS_KM, KM_PER_DEGREE } from '../../core/geo';
+import { EARTH_RADIUS_KM } from '../../core/geo';
 import type { Queryable } from '../platform/database';
 import { boundsAround } from '../storms/bounds';
 import type { Cell } from '../storms/detection';
 
-/** Cells and places meet only within bands of latitude, which makes the join a hash join. */
-const bandOf = (lat: string) => `floor((${lat}) * 8)::int`;
-const REACH_DEG = RADIUS_KM.max / KM_PER_DEGREE;
+// A cell is measured only against the places in the quarter-degree tiles that it can reach.
+const tileOf = (degrees: string) => `floor(${degrees} * 4)::int`;
+const tileKey = (y: string, x: string) => `${y} * 2000 + ${x}`;
 
 /** The dot product of two such vectors is the cosine of the arc between them. */
 const UNIT_VECTOR = `cos(radians(lat)) * cos(radians(lon)) as x,
   cos(radians(lat)) * sin(radians(lon)) as y, sin(radians(lat)) as z`;
 
-const MATCH = `
+const MATCHES = `
   with cells as materialized (
     select *, ${UNIT_VECTOR}
     from jsonb_to_recordset($1) as given(id bigint, type threat_type, lat float8, lon float8,
-      severity severity, "maxHailMm" real, "speedMs" real, "headingDeg" real, "seenAt" timestamptz)
+      severity severity, "maxHailMm" real, "speedMs" real, "headingDeg" real, "seenAt" timestamptz,
+      south float8, north float8, west float8, east float8)
   ), watchers as materialized (
-    select w.id, user_id, lat, lon, hail, rotation, ${UNIT_VECTOR}, ${bandOf('lat')} as band,
+    select w.id, user_id, lat, lon, hail, rotation, ${UNIT_VECTOR},
+      ${tileKey(tileOf('lat'), tileOf('lon'))} as tile,
       cos(coalesce(radius_km, ${RADIUS_KM.usual})::float8 / ${EARTH_RADIUS_KM}) as least_closeness,
       $7 or w.email is true as has_channel
     from watched_places w join users u on u.id = w.user_id
@@ -28,12 +30,15 @@ const MATCH = `
     select distinct on (w.user_id, c.id) w.user_id, w.id as place_id, w.lat as place_lat,
       w.lon as place_lon, w.has_channel, c.id as cell_id
     from cells c
-    cross join generate_series(${bandOf(`c.lat - ${REACH_DEG}`)}, ${bandOf(`c.lat + ${REACH_DEG}`)}) band
-    join watchers w using (band)
+    cross join generate_series(${tileOf('south')}, ${tileOf('north')}) tile_y
+    cross join generate_series(${tileOf('west')}, ${tileOf('east')}) tile_x
+    join watchers w on w.tile = ${tileKey('tile_y', 'tile_x')}
     where w.x * c.x + w.y * c.y + w.z * c.z >= w.least_closeness
       and case c.type when 'hail' then w.hail else w.rotation end is not false
     order by w.user_id, c.id, w.x * c.x + w.y * c.y + w.z * c.z desc
-  )
+  )`;
+
+const START_OR_CONTINUE = `
   insert into alerts as a (user_id, cell_id, detected_at, seen_at, lat, lon, place_lat, place_lon,
     place_id, type, severity, max_hail_mm, speed_ms, heading_deg, awaits_delivery)
   select n.user_id, c.id,
@@ -46,6 +51,8 @@ const MATCH = `
     c."seenAt", c.lat, c.lon, place_lat, place_lon, place_id, c.type, c.severity, c."maxHailMm",
     c."speedMs", c."headingDeg", has_channel
   from nearest n join cells c on c.id = n.cell_id
+  -- The sort ends every look-up before the first insert, or a plan made for an empty table crawls.
+  order by 3, 1, 2
   on conflict (user_id, cell_id, detected_at) do update set
     seen_at = excluded.seen_at, lat = excluded.lat, lon = excluded.lon,
     place_id = excluded.place_id, place_lat = excluded.place_lat, place_lon = excluded.place_lon,
@@ -56,16 +63,28 @@ const MATCH = `
       and a.pushed is distinct from greatest(a.severity, excluded.severity)
   where excluded.seen_at >= a.seen_at`;
 
-/**
- * Starts or continues an alert for each user who has a cell within their radius, measured from
- * the nearest of their watched places. Running it again changes nothing. Gives the alerts written.
- */
-export function matchCellsToUsers(
-  tx: Queryable,
-  cells: readonly Cell[],
-  { now, hasPush, onlyUserId }: { now: number; hasPush: boolean; onlyUserId?: string },
-): Promise<number> {
-  const rows = cells.map((cell) => ({ ...cell, ...cell.motion, seenAt: new Date(cell.seenAt) }));
-  const bounds = boundsAround(cells, RADIUS_KM.max);
-  return tx.run(MATCH, [JSON.stringify(rows), ...bounds, new Date(now), hasPush, onlyUserId]);
+interface MatchOptions {
+  now: number;
+  hasPush: boolean;
+  onlyUserId?: string;
 }
+
+/** Runs a statement on `nearest`: each user with each cell in their radius, from their nearest place. */
+export function runOnMatches(
+  tx: Queryable,
+  statement: string,
+  cells: readonly Cell[],
+  { now, hasPush, onlyUserId }: MatchOptions,
+) {
+  const rows = cells.map((cell) => {
+    const [south, north, west, east] = boundsAround([cell], RADIUS_KM.max);
+    return { ...cell, ...cell.motion, south, north, west, east, seenAt: new Date(cell.seenAt) };
+  });
+  const bounds = boundsAround(cells, RADIUS_KM.max);
+  const values = [JSON.stringify(rows), ...bounds, new Date(now), hasPush, onlyUserId];
+  return tx.run(`${MATCHES} ${statement}`, values);
+}
+
+/** Starts or continues an alert for each match, and counts them. Running it again changes nothing. */
+export const matchCellsToUsers = (tx: Queryable, cells: readonly Cell[], options: MatchOptions) =>
+  runOnMatches(tx, START_OR_CONTINUE, cells, options);

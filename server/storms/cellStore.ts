@@ -21,7 +21,7 @@ export const cellsWithin = (db: Queryable, bounds: Bounds, seenSince: number) =>
     [...bounds, new Date(seenSince)],
   );
 
-/** Continues a known cell with each detection, or starts one. Callers must take turns. */
+/** Continues or starts a cell with each detection, and gives those that changed. Callers take turns. */
 export async function trackDetections(tx: Queryable, found: Detection[]): Promise<Cell[]> {
   const detections = onePerStorm(found);
   const since = Math.min(...detections.map(({ seenAt }) => seenAt)) - ALERT_LIFETIME;
@@ -43,6 +43,7 @@ export async function trackDetections(tx: Queryable, found: Detection[]): Promis
        severity = excluded.severity, max_hail_mm = excluded.max_hail_mm,
        speed_ms = excluded.speed_ms, heading_deg = excluded.heading_deg,
        seen_at = excluded.seen_at, track = excluded.track
+     where storm_cells is distinct from excluded
      returning ${COLUMNS}`,
     [JSON.stringify(rows)],
   );

@@ -22,14 +22,15 @@ export type SearchedSweep = Sweep & { couplets?: Couplet[] };
 
 const NEAREST_KM = 5;
 const HIGHEST_KM = 10;
+/** With the next, rank 5 of Stumpf et al. (1998): the weakest mesocyclone. */
 const LEAST_SHEAR = 6;
-/** The 30 m/s of a mesocyclone, less what the median takes off. */
-const LEAST_DELTA_V = 25;
+const LEAST_DELTA_V = 30;
 const REACH_ACROSS_KM = 3.5;
 const REACH_ALONG_GATES = 5;
 const COUPLET_SPACING_KM = 3;
 /** Shear that runs on this far along the beam is a front, not a vortex. */
 const LONGEST_KM = 10;
+const SHARPEST_PEAK_MS = 15;
 const ROUGH_MS = 8;
 const MOST_ROUGH_SHARE = 0.2;
 
@@ -113,6 +114,12 @@ function lengthKm(field: VelocityField, { ray, gate, shear }: Peak): number {
   return (far - near + 1) * GATE_KM;
 }
 
+/** The median shaves off a peak that is one ray wide. Three gates along the ray can vouch for it. */
+function unblurred(median: number, measured: Uint8Array, at: number): number {
+  const [least = 0, middle = 0] = measured.slice(at - 1, at + 2).sort();
+  return least >= FIRST_VALUE && Math.abs(middle - median) <= SHARPEST_PEAK_MS ? middle : median;
+}
+
 /** Null where the shear comes from noise, a wrongly unfolded patch or a front. */
 function deltaVAt(
   peak: Peak,
@@ -124,8 +131,9 @@ function deltaVAt(
   let [inbound, outbound, count, rough] = [Infinity, -Infinity, 0, 0];
   for (const arc of arcs) {
     for (const { side, at, speed } of arc) {
-      if (side <= 0) inbound = Math.min(inbound, speed);
-      if (side >= 0) outbound = Math.max(outbound, speed);
+      const peakSpeed = unblurred(speed, measured, at);
+      if (side <= 0) inbound = Math.min(inbound, peakSpeed);
+      if (side >= 0) outbound = Math.max(outbound, peakSpeed);
       if (measured[at]! >= FIRST_VALUE && Math.abs(measured[at]! - speed) > ROUGH_MS) rough++;
       count++;
     }

@@ -19,12 +19,13 @@ export interface Circulation extends Offset {
   time: number;
 }
 
-/** A mesocyclone of rank 5 (Stumpf et al. 1998). */
-const MESOCYCLONE = { peakMs: 30, depthKm: 3, baseKm: 5 };
+/** A mesocyclone (Stumpf et al. 1998). */
+const MESOCYCLONE = { depthKm: 3, baseKm: 5 };
 /** Low-topped storms and squall lines make tornadoes from vortices too shallow for that. */
 const LOW_VORTEX = { peakMs: 36, shear: 10, depthKm: 1, baseKm: 1.5 };
-/** A rotational speed of about 40 knots. */
-const STRONG_MS = 40;
+// Rotational speeds of about 35 and 45 knots.
+const MODERATE_MS = 35;
+const STRONG_MS = 46;
 const LOW_LEVEL_KM = 2.5;
 
 const LEAST_TILTS = 3;
@@ -83,11 +84,13 @@ function severityOf(stack: Couplet[], baseKm: number, depthKm: number): Severity
   const tightAndLow = stack.filter(
     ({ heightKm, shear }) => heightKm <= LOW_LEVEL_KM && shear >= LOW_VORTEX.shear,
   );
-  const meets = (kind: typeof MESOCYCLONE | typeof LOW_VORTEX) =>
-    peakMs >= kind.peakMs && depthKm >= kind.depthKm && baseKm <= kind.baseKm;
-  if (!meets(MESOCYCLONE) && !(meets(LOW_VORTEX) && tightAndLow.length)) return null;
+  const isShapedLike = (kind: typeof MESOCYCLONE) =>
+    depthKm >= kind.depthKm && baseKm <= kind.baseKm;
+  const isLowVortex =
+    isShapedLike(LOW_VORTEX) && tightAndLow.length > 0 && peakMs >= LOW_VORTEX.peakMs;
+  if (!isShapedLike(MESOCYCLONE) && !isLowVortex) return null;
   if (tightAndLow.some((couplet) => strengthOf(couplet) >= STRONG_MS)) return 'high';
-  return baseKm <= LOW_LEVEL_KM || peakMs >= STRONG_MS ? 'moderate' : 'low';
+  return peakMs >= (baseKm <= LOW_LEVEL_KM ? MODERATE_MS : STRONG_MS) ? 'moderate' : 'low';
 }
 
 /** Uses the newest sweep of each tilt, so a vortex that tightens shows on the first sweep to see it. */

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { areWarningsCurrent, coverageStateAt } from '../../core/alerts/coverage';
 import { THREAT_TYPES } from '../../core/alerts/rules';
 import type { Coverage } from '../../core/api/alerts';
-import { isOffline } from '../../core/api/client';
 import { HOUR } from '../../core/clock';
 import { ALERT_CHECK_PERIOD, useAlerts, useWarnings, useWatch } from '../../state/alerts/alerts';
 import { useAlertSettings } from '../../state/alerts/settings';
+import { useOnline } from '../../state/connection';
 import { useFormat } from '../../state/preferences';
 import { useNow } from '../../state/useNow';
 import { Card } from '../Card';
@@ -71,13 +71,13 @@ export function WatchStatus() {
   const [{ data: alerts }, { data: watch }, { data: settings }] = queries;
   const isWarned = useWarnings().length > 0;
 
-  const error = queries.find((query) => query.error)?.error;
-  if (error) {
+  const online = useOnline();
+  if (!online || queries.some((query) => query.isError)) {
     return (
       <Notice
         kind="danger"
         icon="cloud-offline"
-        title={isOffline(error) ? 'No connection' : 'Alerts can’t be checked'}
+        title={online ? 'Alerts can’t be checked' : 'No connection'}
         action={{ label: 'Try again', onPress: () => queries.forEach((query) => query.refetch()) }}
       >
         New alerts can’t reach you, and what you see here may be out of date.
