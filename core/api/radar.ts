@@ -40,6 +40,8 @@ const radarFrameSchema = z.object({
   product: z.enum(PRODUCTS),
   /** The tilt shown; for a volume or a height slice, the lowest. */
   tiltDeg: z.number(),
+  /** The highest tilt used: above its beam the air is unseen. */
+  topTiltDeg: z.number(),
   /** Never changes its content. `tileUrlFor` gives a closer look. */
   tileUrl: z.string(),
   /** A sentence for the user when part of this scan never arrived. */

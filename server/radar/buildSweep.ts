@@ -4,22 +4,25 @@ import { unfoldVelocity } from './dealias';
 import { findWeather } from './filter';
 import { packPlane, unpackPlane, type PackedSweep } from './packedSweep';
 import { gridOf, planeOf, slotRays, type RaySlots } from './polar';
-import type { PolarGrid } from './sweep';
+import { GATE_KM, type PolarGrid } from './sweep';
 
 export interface SweepOrder {
   volumeStart: number;
   cut: Cut;
   /** Given when this cut is the second turn at a tilt, whose echo the first has already sorted. */
   firstTurn?: PackedSweep;
+  deepEcho?: Uint8Array;
 }
 
-function sortEcho(slots: RaySlots, grid: PolarGrid, tiltDeg: number) {
+function sortEcho(slots: RaySlots, grid: PolarGrid, { cut, deepEcho }: SweepOrder) {
+  const { tiltDeg, runs } = cut;
+  const gateStep = Math.ceil((runs[0]?.moments.REF?.gateM ?? 1) / 1000 / GATE_KM);
   const reflectivity = planeOf('REF', slots, grid) ?? new Uint8Array(grid.rays * grid.gates);
   const correlation = planeOf('RHO', slots, grid);
   const zdr = planeOf('ZDR', slots, grid);
   const phase = planeOf('PHI', slots, grid);
   const polarimetry = correlation && zdr && phase && { correlation, zdr, phase };
-  const weather = findWeather({ ...grid, tiltDeg, reflectivity, polarimetry });
+  const weather = findWeather({ ...grid, tiltDeg, gateStep, reflectivity, polarimetry, deepEcho });
   return {
     weather,
     packed: {
@@ -36,14 +39,15 @@ const borrowEcho = ({ reflectivity, weather, rays, gates }: PackedSweep) => ({
 });
 
 /** Grids, filters, unfolds and packs one cut. */
-export function buildSweep({ volumeStart, cut, firstTurn }: SweepOrder): PackedSweep {
+export function buildSweep(order: SweepOrder): PackedSweep {
+  const { volumeStart, cut, firstTurn } = order;
   const { runs, time, endsVolume } = cut;
   const { rays, gates } = firstTurn ?? gridOf(runs);
   const { tiltDeg } = firstTurn ?? cut;
   const slots = slotRays(runs, rays);
   const { weather, packed } = firstTurn
     ? borrowEcho(firstTurn)
-    : sortEcho(slots, { rays, gates }, tiltDeg);
+    : sortEcho(slots, { rays, gates }, order);
 
   const velocity = planeOf('VEL', slots, { rays, gates });
   const nyquistMs = Float32Array.from(slots, (slot) => slot?.run.rays[slot.index]?.nyquistMs ?? 0);

@@ -19,7 +19,8 @@ export interface Coverage extends Pick<RadarLoop, 'state' | 'site' | 'silentSite
 function stateOf(feed: Feed | undefined, now: number): Coverage['state'] {
   if (!feed) return 'loading';
   if (feed.newestAt !== null && now - feed.newestAt < SILENT_AFTER_MS) return 'live';
-  const isUnasked = (feed.checkedAt ?? -Infinity) < feed.wantedSince;
+  // The live bucket alone cannot tell: a volume that has just begun has no sweep yet.
+  const isUnasked = Math.min(feed.checkedAt ?? 0, feed.filledAt ?? 0) < feed.wantedSince;
   return isUnasked && now - feed.wantedSince < LONGEST_LOADING ? 'loading' : 'stale';
 }
 

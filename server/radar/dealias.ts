@@ -1,7 +1,7 @@
 import { gateHeightKm } from '../../core/radar/beam';
 import { MARKS, SCALES } from '../../core/radar/codes';
 import { FoldGraph } from './foldGraph';
-import { labelRegions } from './neighbourhood';
+import { labelRegions } from './regions';
 import { GATE_KM, type PolarGrid } from './sweep';
 import { WindProfile, type WindSample } from './windProfile';
 
@@ -51,7 +51,8 @@ function traceBorders(sweep: FoldedSweep, labels: Int32Array, graph: FoldGraph):
     const nyquist = nyquistMs[turn % rays]!;
     const link = (from: number, to: number, gap: number) => {
       const step = (velocity[from]! - velocity[to]!) / (2 * nyquist);
-      graph.addBorder(labels[from]!, labels[to]!, 1 / gap, step / gap);
+      const weight = 1 / Math.sqrt(gap);
+      graph.addBorder(labels[from]!, labels[to]!, weight, step * weight);
     };
     for (let gate = 0, lastGate = -gates; gate < gates; gate++) {
       const label = labels[start + gate];
@@ -73,6 +74,8 @@ function traceBorders(sweep: FoldedSweep, labels: Int32Array, graph: FoldGraph):
   }
 }
 
+type Merged = ReturnType<FoldGraph['merge']>;
+
 interface Group {
   gates: number;
   foldMs: number;
@@ -80,11 +83,7 @@ interface Group {
 }
 
 /** Sums each group's velocities by sector and by kilometre of height. */
-function surveyGroups(
-  sweep: FoldedSweep,
-  labels: Int32Array,
-  merged: ReturnType<FoldGraph['merge']>,
-) {
+function surveyGroups(sweep: FoldedSweep, labels: Int32Array, merged: Merged) {
   const { rays, gates, velocity, nyquistMs, tiltDeg } = sweep;
   const levels = new Int32Array(gates).map((_, gate) =>
     Math.max(0, gateHeightKm(gate * GATE_KM, tiltDeg)),
@@ -126,20 +125,28 @@ const samplesOf = ({ cells }: Group): WindSample[] =>
  * group of them, largest first, is shifted whole to agree with the wind that the others show.
  */
 export function unfoldVelocity(sweep: FoldedSweep): void {
-  const { rays, gates, velocity, nyquistMs } = sweep;
-  const { labels, count } = labelRegions(bandsOf(sweep), sweep);
-  const graph = new FoldGraph(count);
+  const { labels, sizes } = labelRegions(bandsOf(sweep), sweep);
+  const graph = new FoldGraph(sizes);
   traceBorders(sweep, labels, graph);
   const merged = graph.merge();
 
   const wind = new WindProfile();
-  const shiftsMs = new Float64Array(count);
+  const shiftsMs = new Float64Array(sizes.length);
   const groups = [...surveyGroups(sweep, labels, merged)].sort(([, a], [, b]) => b.gates - a.gates);
   for (const [id, group] of groups) {
     const shifts = TRIED_FOLDS.map((folds) => folds * group.foldMs);
     shiftsMs[id] = wind.absorb(samplesOf(group), shifts);
   }
+  applyFolds(sweep, labels, merged, shiftsMs);
+}
 
+function applyFolds(
+  sweep: FoldedSweep,
+  labels: Int32Array,
+  merged: Merged,
+  shiftsMs: Float64Array,
+): void {
+  const { rays, gates, velocity, nyquistMs } = sweep;
   for (let ray = 0; ray < rays; ray++) {
     const foldMs = 2 * nyquistMs[ray]!;
     for (let at = ray * gates, end = at + gates; at < end; at++) {

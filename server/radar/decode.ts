@@ -4,8 +4,9 @@ import { readRecord, type RecordContent } from '../formats/level2/record';
 import type { Threads } from '../platform/threads';
 import { buildSweepTask } from './buildSweep';
 import { gatherCuts, type Cut } from './cuts';
+import { findDeepEcho } from './deepEcho';
 import type { PackedSweep } from './packedSweep';
-import { readRecordTask } from './recordTask';
+import { buffersOf, readRecordTask } from './recordTask';
 
 // A volume never queues more than this, so a live sweep does not wait behind all of an old one.
 const TASKS_AT_ONCE = 8;
@@ -59,15 +60,18 @@ export async function readCuts(
   };
 }
 
-type Turn = { number: number; tiltDeg: number };
+type Turn = { number: number; tiltDeg: number; hasVelocity: boolean };
 
 /** Low tilts are scanned once for reflectivity and polarimetry, then again for velocity. */
 const isSecondTurn = (cut: Cut, before: Turn) =>
   cut.number === before.number + 1 &&
   Math.abs(cut.tiltDeg - before.tiltDeg) < SECOND_TURN_DEG &&
-  cut.runs.every(({ moments }) => moments.VEL && !moments.RHO);
+  cut.runs.every(({ moments }) => moments.VEL && !(moments.RHO && before.hasVelocity));
 
-/** `stored` is the sweep just before these cuts, when they continue a volume. */
+/**
+ * Uses the cuts up: their gates move to other threads. `stored` is the sweep just before them,
+ * when they continue a volume.
+ */
 export function buildSweeps(
   threads: Threads,
   volumeStart: number,
@@ -75,19 +79,31 @@ export function buildSweeps(
   stored?: PackedSweep,
 ): Promise<PackedSweep[]> {
   const queue = new PQueue({ concurrency: TASKS_AT_ONCE });
+  const lacksPolarimetry = cuts.every(({ runs }) => !runs[0]?.moments.RHO) && !stored;
+  const deepEcho = lacksPolarimetry && cuts.length > 1 ? findDeepEcho(cuts) : undefined;
   let before = stored && {
     number: stored.cut,
     tiltDeg: stored.tiltDeg,
+    hasVelocity: stored.velocity !== null,
     sweep: Promise.resolve(stored),
   };
   return Promise.all(
     cuts.map((cut) => {
       const build = (firstTurn?: PackedSweep) =>
-        queue.add(() => threads.run(buildSweepTask, { volumeStart, cut, firstTurn }), {
-          priority: -cut.number,
-        });
+        queue.add(
+          () =>
+            threads.run(
+              buildSweepTask,
+              { volumeStart, cut, firstTurn, deepEcho },
+              buffersOf(cut.runs),
+            ),
+          {
+            priority: -cut.number,
+          },
+        );
       const sweep = before && isSecondTurn(cut, before) ? before.sweep.then(build) : build();
-      before = { number: cut.number, tiltDeg: cut.tiltDeg, sweep };
+      const hasVelocity = cut.runs.some(({ moments }) => moments.VEL);
+      before = { number: cut.number, tiltDeg: cut.tiltDeg, hasVelocity, sweep };
       return sweep;
     }),
   );

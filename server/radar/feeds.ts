@@ -18,6 +18,8 @@ export interface Feed {
 export interface ChunkCursor extends ChunkVolume {
   /** The first chunk that holds rays of a sweep not yet stored. */
   firstNeeded: number;
+  /** That sweep's number. */
+  openCut?: number;
   lastRead: number;
   hasEnded: boolean;
   plannedTiltsDeg: number[];

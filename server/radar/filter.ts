@@ -1,7 +1,8 @@
-import { gateHeightKm } from '../../core/radar/beam';
+import { gateGroundKm, gateHeightKm, RADAR_RANGE_KM } from '../../core/radar/beam';
 import { codeOfValue, MARKS, SCALES, valueOfCode } from '../../core/radar/codes';
-import { forEachBoxSum, labelRegions } from './neighbourhood';
+import { forEachBoxSum } from './neighbourhood';
 import { PHASE_CODES_PER_DEG, ZDR_CODES_PER_DB, ZDR_ZERO_CODE } from './polar';
+import { labelRegions } from './regions';
 import { GATE_KM, type PolarGrid } from './sweep';
 
 const { FIRST_VALUE } = MARKS;
@@ -9,9 +10,14 @@ const { FIRST_VALUE } = MARKS;
 export interface EchoPlanes extends PolarGrid {
   tiltDeg: number;
   reflectivity: Uint8Array;
-  /** Null before 2012, when texture alone must tell weather from the rest. */
-  polarimetry: { correlation: Uint8Array; zdr: Uint8Array; phase: Uint8Array } | null;
+  /** How many of our gates one measured gate fills: 4 before 2008. */
+  gateStep: number;
+  polarimetry: Polarimetry | null;
+  /** Stands in for polarimetry in recordings from before 2013. */
+  deepEcho?: Uint8Array;
 }
+
+type Polarimetry = Record<'correlation' | 'zdr' | 'phase', Uint8Array>;
 
 // Rain and snow are nearly round and alike, so they depolarise little (Kilambi et al., 2018).
 const MAX_DEPOLARISATION_DB = -12;
@@ -22,7 +28,11 @@ const MAX_REFLECTIVITY_STEP = 9 * SCALES.reflectivity.codesPerUnit;
 const ALOFT_KM = 4.5;
 // Birds and insects stay below this, so stronger echo that joins a storm is hail or debris.
 const STRONG = codeOfValue('reflectivity', 30);
-const MIN_PATCH_KM2 = 8;
+// Hail and wet snow are less alike than rain, but more so than the ground is.
+const STRONG_CORRELATION = codeOfValue('correlation', 0.8);
+// Eddies in clear air look like drizzle, but are fainter than this.
+const PRECIPITATION = codeOfValue('reflectivity', 0);
+const MIN_PATCH_KM2 = 4;
 
 // One integer holds three counts of 10 bits, so that a single box sum gives them all.
 const [ECHO, SMOOTH, PURE] = [1, 1 << 10, 1 << 20];
@@ -40,28 +50,43 @@ const roundTargetTable = () =>
   }));
 
 /** What each gate says of itself, from its values and those just before and behind it. */
-function castVotes({ rays, gates, reflectivity, polarimetry }: EchoPlanes): Int32Array {
+function castVotes({ rays, gates, gateStep, reflectivity }: EchoPlanes): Int32Array {
   const votes = new Int32Array(rays * gates);
-  const isRound = roundTargetTable();
-  for (let ray = 0; ray < rays; ray++) {
-    for (let at = ray * gates + 1, end = at + gates - 2; at < end; at++) {
-      const code = reflectivity[at]!;
-      if (code < FIRST_VALUE) continue;
-      const steps = Math.abs(code - reflectivity[at - 1]!) + Math.abs(code - reflectivity[at + 1]!);
-      let vote = ECHO;
-      if (steps <= 2 * MAX_REFLECTIVITY_STEP) vote += SMOOTH + PURE;
-      if (polarimetry && vote > ECHO) {
-        const { correlation, zdr, phase } = polarimetry;
-        const turns =
-          Math.abs(((phase[at]! - phase[at - 1]!) << 24) >> 24) +
-          Math.abs(((phase[at]! - phase[at + 1]!) << 24) >> 24);
-        if (turns > 2 * MAX_PHASE_STEP || !isRound[(zdr[at]! << 8) | correlation[at]!])
-          vote -= PURE;
-      }
-      votes[at] = vote;
-    }
+  for (let at = gateStep; at < votes.length - gateStep; at++) {
+    const code = reflectivity[at]!;
+    if (code < FIRST_VALUE) continue;
+    const steps =
+      Math.abs(code - reflectivity[at - gateStep]!) + Math.abs(code - reflectivity[at + gateStep]!);
+    votes[at] = steps > 2 * MAX_REFLECTIVITY_STEP ? ECHO : ECHO + SMOOTH + PURE;
   }
   return votes;
+}
+
+function vetoByShape(votes: Int32Array, reflectivity: Uint8Array, polarimetry: Polarimetry): void {
+  const { correlation, zdr, phase } = polarimetry;
+  const isRound = roundTargetTable();
+  for (let at = 0; at < votes.length; at++) {
+    if (votes[at]! < PURE) continue;
+    const turns =
+      Math.abs(((phase[at]! - phase[at - 1]!) << 24) >> 24) +
+      Math.abs(((phase[at]! - phase[at + 1]!) << 24) >> 24);
+    const isAlike =
+      isRound[(zdr[at]! << 8) | correlation[at]!] ||
+      (reflectivity[at]! >= STRONG && correlation[at]! >= STRONG_CORRELATION);
+    if (turns > 2 * MAX_PHASE_STEP || !isAlike) votes[at]! -= PURE;
+  }
+}
+
+function vetoShallow(votes: Int32Array, planes: EchoPlanes, deepEcho: Uint8Array): void {
+  const { rays, gates, tiltDeg, reflectivity } = planes;
+  const kmAt = new Int32Array(gates).map((_, gate) => gateGroundKm(gate * GATE_KM, tiltDeg));
+  for (let ray = 0, at = 0; ray < rays; ray++) {
+    const isDeep = deepEcho.subarray(Math.floor((ray * 360) / rays) * RADAR_RANGE_KM);
+    for (let gate = 0; gate < gates; gate++, at++) {
+      if (votes[at]! >= PURE && reflectivity[at]! < STRONG && !isDeep[kmAt[gate]!])
+        votes[at]! -= PURE;
+    }
+  }
 }
 
 const reachOf = ({ rays }: PolarGrid, degrees: number, km: number): PolarGrid => ({
@@ -69,56 +94,82 @@ const reachOf = ({ rays }: PolarGrid, degrees: number, km: number): PolarGrid =>
   gates: km / GATE_KM,
 });
 
+const shareOfBox = ({ rays, gates }: PolarGrid, share: number) =>
+  Math.floor(share * (2 * rays + 1) * (2 * gates + 1));
+
 /** Echo whose neighbours mostly vote for weather, and fill enough of the space around it. */
 function findCores(planes: EchoPlanes, votes: Int32Array): Uint8Array {
   const { gates, reflectivity, tiltDeg } = planes;
   const cores = new Uint8Array(votes.length);
   const reach = reachOf(planes, 2, 1.5);
-  const quorum = ((2 * reach.rays + 1) * (2 * reach.gates + 1)) / 4;
+  const quorum = shareOfBox(reach, 1 / 4);
   let firstAloft = 0;
   while (firstAloft < gates && gateHeightKm(firstAloft * GATE_KM, tiltDeg) < ALOFT_KM) firstAloft++;
 
   forEachBoxSum(votes, planes, reach, (start, sums) => {
-    for (let gate = 0; gate < gates; gate++) {
-      if (reflectivity[start + gate]! < FIRST_VALUE) continue;
-      const sum = sums[gate]!;
-      const ayes = gate < firstAloft ? sum >> 20 : (sum >> 10) & COUNT;
-      if (ayes > quorum && 2 * ayes > (sum & COUNT)) cores[start + gate] = 1;
-    }
+    countVotes(sums, firstAloft, quorum, reflectivity.subarray(start), cores.subarray(start));
   });
   return cores;
 }
 
-/** Keeps the patches of core and strong echo in which enough is core. */
-function keepPatches(planes: EchoPlanes, cores: Uint8Array): Int32Array {
-  const { rays, gates, reflectivity } = planes;
-  const candidates = new Uint8Array(cores.length);
-  for (let at = 0; at < cores.length; at++) {
-    candidates[at] = cores[at]! | +(reflectivity[at]! >= STRONG);
+function countVotes(
+  sums: Int32Array,
+  firstAloft: number,
+  quorum: number,
+  echo: Uint8Array,
+  cores: Uint8Array,
+): void {
+  for (let gate = 0; gate < sums.length; gate++) {
+    const code = echo[gate]!;
+    if (code < FIRST_VALUE) continue;
+    const sum = sums[gate]!;
+    const ayes = gate < firstAloft ? sum >> 20 : (sum >> 10) & COUNT;
+    if (ayes > quorum && 2 * ayes > (sum & COUNT)) cores[gate] = 1;
   }
-  const { labels, count } = labelRegions(candidates, planes);
-  const coreKm2 = new Float64Array(count);
+}
+
+function withStrongEcho(cores: Uint8Array, reflectivity: Uint8Array): Uint8Array {
+  const joined = cores.slice();
+  for (let at = 0; at < joined.length; at++) if (reflectivity[at]! >= STRONG) joined[at] = 1;
+  return joined;
+}
+
+function keepLabels(labels: Int32Array, isKept: Uint8Array): Int32Array {
+  for (let at = 0; at < labels.length; at++) if (labels[at]) labels[at] = isKept[labels[at]!]!;
+  return labels;
+}
+
+/** Keeps the patches of core and strong echo in which enough is surely precipitation. */
+function keepPatches(planes: EchoPlanes, votes: Int32Array): Int32Array {
+  const { rays, gates, reflectivity } = planes;
+  const cores = findCores(planes, votes);
+  const { labels, sizes } = labelRegions(withStrongEcho(cores, reflectivity), planes);
+  const coreKm2 = new Float64Array(sizes.length);
   const km2PerGateOut = (GATE_KM ** 2 * 2 * Math.PI) / rays;
   for (let ray = 0, at = 0; ray < rays; ray++) {
     for (let gate = 0; gate < gates; gate++, at++) {
-      if (cores[at]) coreKm2[labels[at]!]! += (gate + 0.5) * km2PerGateOut;
+      if (!cores[at] || votes[at]! < PURE || reflectivity[at]! < PRECIPITATION) continue;
+      coreKm2[labels[at]!]! += (gate + 0.5) * km2PerGateOut;
     }
   }
-  for (let at = 0; at < labels.length; at++) {
-    if (labels[at]) labels[at] = +(coreKm2[labels[at]!]! >= MIN_PATCH_KM2);
-  }
-  return labels;
+  return keepLabels(
+    labels,
+    Uint8Array.from(coreKm2, (km2) => +(km2 >= MIN_PATCH_KM2)),
+  );
 }
 
 /** 1 for each gate of one sweep that holds weather; 0 for ground, birds, insects and noise. */
 export function findWeather(planes: EchoPlanes): Uint8Array {
-  const { gates, reflectivity } = planes;
-  const kept = keepPatches(planes, findCores(planes, castVotes(planes)));
+  const { gates, reflectivity, polarimetry, deepEcho } = planes;
+  const votes = castVotes(planes);
+  if (polarimetry) vetoByShape(votes, reflectivity, polarimetry);
+  else if (deepEcho) vetoShallow(votes, planes, deepEcho);
+  const kept = keepPatches(planes, votes);
 
   // Weak signal at a cloud's edge, and melting snow within it, fail the vote but are weather.
   const weather = new Uint8Array(kept.length);
   const reach = reachOf(planes, 2, 3);
-  const quorum = ((2 * reach.rays + 1) * (2 * reach.gates + 1)) / 10;
+  const quorum = shareOfBox(reach, 1 / 10);
   forEachBoxSum(kept, planes, reach, (start, sums) => {
     for (let gate = 0, at = start; gate < gates; gate++, at++) {
       if (kept[at] || (sums[gate]! > quorum && reflectivity[at]! >= FIRST_VALUE)) weather[at] = 1;

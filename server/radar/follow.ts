@@ -23,6 +23,8 @@ const LATE_CHUNK_MS = 20 * SECOND;
 // The slowest scan plan sends a chunk about this often.
 const STALLED_MS = 30 * SECOND;
 const SEARCH_EVERY_MS = MINUTE;
+// Bounds the memory of joining a volume that is nearly over.
+const CHUNKS_AT_ONCE = 18;
 
 /** Saves fetching an unfinished sweep's chunks at each poll. Another worker just fetches them again. */
 const readChunks = perContext(
@@ -51,6 +53,12 @@ function usableChunks(listed: Chunk[], cursor: ChunkCursor, waitsFrom: number): 
   return end < 0 ? needed : needed.slice(0, end);
 }
 
+async function contentsOf(ctx: Context, chunks: Chunk[]) {
+  const contents = await Promise.all(chunks.map(({ key }) => readChunks(ctx).forceFetch(key)));
+  const runsByChunk = contents.map((records) => records.flatMap(({ runs }) => runs));
+  return { runsByChunk, runs: runsByChunk.flat(), plan: planAmong(contents.flat()) };
+}
+
 /** Stores the sweeps that new chunks complete. With `isOver`, it stores whatever has come. */
 async function readOn(
   ctx: Context,
@@ -61,26 +69,43 @@ async function readOn(
   if (cursor.hasEnded) return cursor;
   const now = ctx.clock.now();
   const listed = await listChunks(ctx, siteId, cursor);
-  const chunks = usableChunks(listed, cursor, isOver ? Infinity : now - LATE_CHUNK_MS);
-  const last = chunks.at(-1);
-  if (!last || (last.number <= cursor.lastRead && !isOver)) return cursor;
+  const usable = usableChunks(listed, cursor, isOver ? Infinity : now - LATE_CHUNK_MS);
+  const earlier = usable.filter(({ number }) => number <= cursor.lastRead);
+  const fresh = usable.slice(earlier.length, earlier.length + CHUNKS_AT_ONCE);
+  if (!fresh.length && !isOver) return cursor;
+  const hasMore = earlier.length + fresh.length < usable.length;
 
-  const cache = readChunks(ctx);
-  const contents = await Promise.all(chunks.map(({ key }) => cache.forceFetch(key)));
-  const runsByChunk = contents.map((records) => records.flatMap(({ runs }) => runs));
-  const plannedTiltsDeg = planAmong(contents.flat()) ?? cursor.plannedTiltsDeg;
-  const cuts = gatherCuts(runsByChunk.flat(), plannedTiltsDeg);
-  const hasEnded = isOver || last.isLast || cuts.some(({ endsVolume }) => endsVolume);
-  const unfinished = hasEnded || cuts.at(-1)?.hasEnded ? undefined : cuts.pop();
-  const firstNeeded =
-    chunks.find((_, index) => runsByChunk[index]?.some(({ cut }) => cut === unfinished?.number))
-      ?.number ?? last.number + 1;
+  const { runsByChunk, runs, plan = cursor.plannedTiltsDeg } = await contentsOf(ctx, fresh);
+  const newest = gatherCuts(runs, plan).findLast(({ number }) => number >= (cursor.openCut ?? 0));
+  const hasEnded = Boolean((isOver && !hasMore) || fresh.at(-1)?.isLast || newest?.endsVolume);
+  const openCut = hasEnded || newest?.hasEnded ? undefined : (newest?.number ?? cursor.openCut);
+  const lastRead = fresh.at(-1)?.number ?? cursor.lastRead;
+  const advanced = {
+    ...cursor,
+    openCut,
+    lastRead,
+    hasEnded,
+    advancedAt: now,
+    plannedTiltsDeg: plan,
+  };
 
-  const progress = { firstNeeded, lastRead: last.number, hasEnded, advancedAt: now };
-  const advanced = { ...cursor, ...progress, plannedTiltsDeg };
-  await ingestCuts(ctx, { siteId, ...cursor }, cuts, (tx) => saveCursor(tx, siteId, advanced));
-  for (const { key, number } of chunks) if (number < firstNeeded) cache.delete(key);
-  return advanced;
+  if (openCut !== undefined && openCut === cursor.openCut) {
+    await saveCursor(ctx.db, siteId, advanced);
+  } else {
+    const opening = fresh.find((_, index) =>
+      runsByChunk[index]?.some(({ cut }) => cut === openCut),
+    );
+    advanced.firstNeeded = opening?.number ?? lastRead + 1;
+    const finished = [...(await contentsOf(ctx, earlier)).runs, ...runs].filter(
+      ({ cut }) => cut !== openCut,
+    );
+    // A copy, since the cached chunks must survive a failed attempt.
+    const cuts = gatherCuts(structuredClone(finished), plan);
+    await ingestCuts(ctx, { siteId, ...cursor }, cuts, (tx) => saveCursor(tx, siteId, advanced));
+    for (const { key, number } of usable)
+      if (number < advanced.firstNeeded) readChunks(ctx).delete(key);
+  }
+  return hasMore ? readOn(ctx, siteId, advanced, isOver) : advanced;
 }
 
 async function beginVolume(ctx: Context, siteId: string, volume: ChunkVolume) {

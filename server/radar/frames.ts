@@ -94,6 +94,7 @@ export function frameAt(
     scanTime: toIso(Math.min(time, shown.time)),
     product,
     tiltDeg: shown.tiltDeg,
+    topTiltDeg: Math.max(...sweeps.map((sweep) => sweep.tiltDeg)),
     tileUrl: `/v1/radar/tiles/${siteId}/${scanNameOf(sweeps)}/${product}/${moment}/${slice}`,
     missing: describeMissing(sweeps, !isTilt && scan.lacksTilts),
   };

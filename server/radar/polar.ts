@@ -1,7 +1,7 @@
 import { modulo } from '../../core/numbers';
 import { codeOfValue, FIRST_VALUE, NO_ECHO, UNSEEN } from '../../core/radar/codes';
 import type { MomentData, RayRun } from '../formats/level2/messages';
-import { BAD_DATA, BELOW_THRESHOLD, RANGE_FOLDED, type MomentName } from '../formats/level2/radial';
+import { BAD_DATA, RANGE_FOLDED, type MomentName } from '../formats/level2/radial';
 import { GATE_KM, MAX_GATES, type PolarGrid } from './sweep';
 
 const GATE_M = GATE_KM * 1000;
@@ -61,7 +61,6 @@ function recodingTable(name: keyof typeof ENCODERS, { bits, scale, offset }: Mom
   for (let code = 0; code < table.length; code++) {
     table[code] = ENCODERS[name]((code - offset) / scale);
   }
-  table[BELOW_THRESHOLD] = NO_ECHO;
   table[RANGE_FOLDED] = UNSEEN;
   return table;
 }
@@ -73,13 +72,28 @@ function rayCopier(name: keyof typeof ENCODERS, moment: MomentData, gates: numbe
   );
   const first = sources.findIndex((source) => source >= 0);
   const end = first < 0 ? first : sources.findLastIndex((source) => source < moment.gates) + 1;
-  const { codes } = moment;
-  return (index: number, plane: Uint8Array, to: number) => {
-    const from = index * moment.gates;
-    for (let gate = first; gate < end; gate++) {
-      plane[to + gate] = table[codes[from + sources[gate]!]! & (TABLE_CODES - 1)]!;
-    }
-  };
+  const measured = sources.subarray(first, end);
+  return (index: number, plane: Uint8Array, to: number) =>
+    recode(
+      moment.codes.subarray(index * moment.gates),
+      measured,
+      table,
+      plane.subarray(to + first),
+    );
+}
+
+function recode(
+  codes: MomentData['codes'],
+  sources: Int32Array,
+  table: Uint8Array,
+  ray: Uint8Array,
+): void {
+  const lastCode = table.length - 1;
+  ray.fill(NO_ECHO, 0, sources.length);
+  for (let gate = 0; gate < sources.length; gate++) {
+    const code = codes[sources[gate]!]!;
+    if (code) ray[gate] = table[code & lastCode]!;
+  }
 }
 
 /** One moment of a cut on the polar grid, in our codes; null if the cut did not measure it. */

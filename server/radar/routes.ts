@@ -34,7 +34,7 @@ const recentSweeps = perContext(
 const loopRoute = route(getRadarLoop, async (ctx, { query }) => {
   const { state, site, silentSite, newestAt, feed } = await watchFromMap(ctx, query, query.siteId);
   const now = ctx.clock.now();
-  const key = `${feed?.siteId} ${feed?.revision}`;
+  const key = `${feed?.siteId} ${feed?.revision} ${newestAt}`;
   const sweeps = feed ? await recentSweeps(ctx).forceFetch(key, { context: feed.siteId }) : [];
   const isUnfilled = feed !== undefined && (feed.filledAt ?? -Infinity) < feed.wantedSince;
   return {

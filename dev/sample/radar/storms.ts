@@ -58,11 +58,12 @@ export function stormDbz(storm: SampleStorm, east: number, north: number, upKm: 
     69 - 3.4 * Math.sqrt(0.5 * coreAhead ** 2 + coreLeft ** 2 + 1) - 0.22 * coreLeft ** 2;
   const rear = coreAhead < 0 ? 0.3 * coreAhead ** 2 : 0;
   const flank = 46 - 2.2 * upKm - 0.085 * (ahead - 11) ** 2 - 0.4 * (left - 8 * low - 1) ** 2;
+  const inflow = low * Math.max(0, 24 - 0.5 * (ahead - 3.5) ** 2 - 2 * left ** 2);
   const fromAxis = Math.sqrt(ahead * ahead + left * left);
   const hook = low ? 43 - 2.6 * (fromAxis - 2.6) ** 2 - 3.2 * Math.max(-3, ahead) : -99;
   const anvil =
     29 * vigour - 0.06 * (ahead - 10) ** 2 - 0.11 * left ** 2 - 2 * (upKm - 0.72 * topKm) ** 2;
-  return Math.max(Math.max(core - rear, flank, hook) - loss, anvil);
+  return Math.max(Math.max(core - rear - inflow, flank - inflow, hook) - loss, anvil);
 }
 
 const VORTEX_RADIUS_KM = 1.8;

@@ -3,7 +3,7 @@ import { level2Time } from './container';
 export const MOMENT_NAMES = ['REF', 'VEL', 'SW', 'ZDR', 'PHI', 'RHO', 'CFP'] as const;
 export type MomentName = (typeof MOMENT_NAMES)[number];
 
-export const BELOW_THRESHOLD = 0;
+/** The code of a gate hidden by a farther echo. Code 0 is one below the threshold. */
 export const RANGE_FOLDED = 1;
 
 export const CUT_END = 2;
