@@ -11,8 +11,7 @@ interface TriedDay {
   trials: Trial[];
 }
 
-const ourError = ({ issue, times, observed }: Trial) =>
-  Math.abs(totalAt(issue.start, issue.value, times) - observed);
+const ourError = ({ ours, observed }: Trial) => Math.abs(ours - observed);
 
 const rounded = (value: number) => (Number.isNaN(value) ? null : roundTo(value, 3));
 
@@ -39,10 +38,10 @@ function modelScores(trials: readonly Trial[]): Score['models'] {
     { count: number; theirs: number; ours: number; leadDays: number }
   >();
   for (const trial of trials) {
-    const { start, members } = trial.issue;
+    const { members } = trial.issue;
     const ours = ourError(trial);
     for (const model in members) {
-      const error = Math.abs(totalAt(start, members[model]!, trial.times) - trial.observed);
+      const error = Math.abs(totalAt(members[model]!, trial.rows) - trial.observed);
       if (Number.isNaN(error)) continue;
       let tally = tallies.get(model);
       if (!tally) tallies.set(model, (tally = { count: 0, theirs: 0, ours: 0, leadDays: 0 }));
@@ -76,9 +75,7 @@ function summarise(window: TriedDay[]): Omit<Score, 'field' | 'window'> {
         ? null
         : verdictOf(counting(shown).map((day) => errorsOf(day.trials))),
     leadDays: leadDays.at(-1) ?? 0,
-    bandCover: rounded(
-      total(({ hoursInBand }) => hoursInBand) / total(({ times }) => times.length),
-    ),
+    bandCover: rounded(total(({ hoursInBand }) => hoursInBand) / total(({ rows }) => rows.length)),
     byLead: leadDays.map((leadDay) => ({
       leadDay,
       ...maesOf(trials.filter((trial) => trial.leadDay === leadDay)),

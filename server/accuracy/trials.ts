@@ -13,10 +13,11 @@ export interface ScoredDay {
 /** One frozen forecast held against what happened: an hour's temperature, or a day's rain. */
 export interface Trial {
   issue: FrozenIssue;
-  /** The hours that it adds up. */
-  times: number[];
+  /** The issue's hours that it adds up. */
+  rows: number[];
   leadDay: number;
   observed: number;
+  ours: number;
   /** NaN when ours is scored alone. */
   official: number;
   hoursInBand: number;
@@ -28,9 +29,9 @@ export type Rival = ReadonlyMap<number, OfficialForecast> | null;
 const LONGEST_LEAD = 10 * DAY;
 
 /** NaN if any of the hours is missing. */
-export function totalAt(start: number, values: Values, times: readonly number[]): number {
+export function totalAt(values: Values, rows: readonly number[]): number {
   let total = 0;
-  for (const time of times) total += valueAt(start, values, time);
+  for (const row of rows) total += row < values.length ? values[row]! : NaN;
   return total;
 }
 
@@ -47,16 +48,25 @@ const isVerified = (issue: FrozenIssue, observed: Hourly, time: number) =>
     valueAt(issue.start, issue.value, time) + valueAt(observed.start, observed.values, time),
   );
 
-function trial(issue: FrozenIssue, observed: Hourly, times: number[], official: number): Trial {
-  const { start, p10, p90, issuedAt } = issue;
+function trial(issue: FrozenIssue, reports: Hourly, times: number[], official: number): Trial {
+  const rows = times.map((time) => Math.round((time - issue.start) / HOUR));
+  let observed = 0;
   let hoursInBand = 0;
-  for (const time of times) {
-    const seen = valueAt(observed.start, observed.values, time);
-    if (seen >= valueAt(start, p10, time) && seen <= valueAt(start, p90, time)) hoursInBand++;
+  for (let i = 0; i < rows.length; i++) {
+    const seen = valueAt(reports.start, reports.values, times[i]!);
+    observed += seen;
+    if (seen >= issue.p10[rows[i]!]! && seen <= issue.p90[rows[i]!]!) hoursInBand++;
   }
-  const leadDay = Math.ceil((times[times.length - 1]! - issuedAt) / DAY);
-  const total = totalAt(observed.start, observed.values, times);
-  return { issue, times, leadDay, observed: total, official, hoursInBand };
+  const leadDay = Math.ceil((times[times.length - 1]! - issue.issuedAt) / DAY);
+  return {
+    issue,
+    rows,
+    leadDay,
+    observed,
+    ours: totalAt(issue.value, rows),
+    official,
+    hoursInBand,
+  };
 }
 
 function hourlyTrials(
@@ -112,6 +122,9 @@ export function trialsOfDay(
     if (reaches && (official || !rival)) trials.push(...trialsOf(issue, observed, day, official));
   }
   const hours = new Set<number>();
-  for (const { times } of trials) for (const time of times) hours.add((time - day.from) / HOUR);
-  return hours.size < HOURS_NEEDED ? [] : trials;
+  for (const { issue, rows } of trials) {
+    for (const row of rows) hours.add(issue.start / HOUR + row);
+    if (hours.size >= HOURS_NEEDED) return trials;
+  }
+  return [];
 }

@@ -63,7 +63,8 @@ test('the latest report pulls the next hours, by the miss at the station and not
 });
 
 test('the band holds about 80% of the outcomes', () => {
-  const series = record({ days: 40, models });
+  const report = (truth, hour) => truth + 2 * (noise(hour, 3) + noise(hour, 4));
+  const series = record({ days: 30, models, report });
   const inside = replaySeries(series)
     .slice(10)
     .flatMap(({ start, p10, p90 }) =>

@@ -7,8 +7,8 @@ import type { BandTuning, ByLead, Field, FrozenIssue } from './types';
 type Issued = Pick<FrozenIssue, 'value' | 'p10' | 'p90'>;
 
 const COVER = 0.8;
-/** The 90th percentile of Student's t with 5 degrees of freedom, over its mean absolute value. */
-const REACH_PER_ERROR = 1.555;
+/** The 90th percentile of Student's t with 4 degrees of freedom, over its mean absolute value. */
+const REACH_PER_ERROR = 1.533;
 /** Of the typical error: even a perfect record must not look certain. */
 const LEAST_ERROR = 0.15;
 const RECENCY = recencyTable(BAND.memoryDays);

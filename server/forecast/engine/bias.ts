@@ -16,41 +16,44 @@ interface Sample {
   observed: number;
 }
 
-/** The verified rows of the last 14 days, grouped by the hour that they forecast. */
-export function rowsByHour({ verified, hour, nowHour }: Cases): number[][] {
-  const groups = new Map<number, number[]>();
+/** The rows that forecast one observed hour, and what each counts for. */
+type HourGroup = { rows: number[]; weights: number[] };
+
+/** The verified rows of the last 14 days. */
+export function rowsByHour({ field, verified, hour, lead, nowHour }: Cases): HourGroup[] {
+  const { halfLeadHours } = field === 'precip' ? RAIN : BIAS;
+  const oldest = nowHour - WINDOW_DAYS * 24;
+  const groups = new Map<number, HourGroup>();
   for (const row of verified) {
-    const age = nowHour - hour[row]!;
-    if (age >= WINDOW_DAYS * 24) continue;
-    const group = groups.get(age);
-    if (group) group.push(row);
-    else groups.set(age, [row]);
+    if (hour[row]! <= oldest) continue;
+    let group = groups.get(hour[row]!);
+    if (!group) groups.set(hour[row]!, (group = { rows: [], weights: [] }));
+    group.rows.push(row);
+    group.weights.push(leadWeight(lead[row]!, halfLeadHours));
   }
   return [...groups.values()];
 }
 
-function samplesOf(cases: Cases, groups: number[][], raw: Float64Array): Sample[] {
-  const { halfLeadHours } = cases.field === 'precip' ? RAIN : BIAS;
+function samplesOf(cases: Cases, groups: HourGroup[], raw: Float64Array): Sample[] {
   const samples = [];
-  for (const rows of groups) {
+  for (const { rows, weights } of groups) {
+    let forecast = 0;
+    let lead = 0;
     let total = 0;
-    let leads = 0;
-    let weights = 0;
-    for (const row of rows) {
+    for (let i = 0; i < rows.length; i++) {
+      const row = rows[i]!;
       if (Number.isNaN(raw[row])) continue;
-      const weight = leadWeight(cases.lead[row]!, halfLeadHours);
-      total += weight * raw[row]!;
-      leads += weight * cases.lead[row]!;
-      weights += weight;
+      forecast += weights[i]! * raw[row]!;
+      lead += weights[i]! * cases.lead[row]!;
+      total += weights[i]!;
     }
-    if (!weights) continue;
+    if (!total) continue;
     const hour = cases.hour[rows[0]!]!;
-    const day = Math.floor((cases.nowHour - hour) / 24);
     samples.push({
       hourOfDay: hour % 24,
-      day,
-      lead: leads / weights,
-      forecast: total / weights,
+      day: Math.floor((cases.nowHour - hour) / 24),
+      lead: lead / total,
+      forecast: forecast / total,
       observed: cases.observed[rows[0]!]!,
     });
   }
@@ -117,7 +120,7 @@ function offsetOf(samples: Sample[], excess: number, scale: number): number[] {
 }
 
 /** Null for a model with no verified forecast in the last 14 days. */
-export function learnBias(cases: Cases, groups: number[][], raw: Float64Array): Bias | null {
+export function learnBias(cases: Cases, groups: HourGroup[], raw: Float64Array): Bias | null {
   const samples = samplesOf(cases, groups, raw);
   if (!samples.length) return null;
   // A share of the amount, so that a model's dry hours stay dry.

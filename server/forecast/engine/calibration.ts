@@ -85,12 +85,17 @@ export function learnCalibration(cases: Cases): Calibration | null {
 }
 
 /** Adds the calibration to the rows' values, and returns what it added. */
-export function applyCalibration(rows: Rows, calibration: Calibration | null, trust: number) {
+export function applyCalibration(
+  rows: Rows,
+  calibration: Calibration | null,
+  trust: number,
+  fromHour = 0,
+) {
   const amounts = floats(rows.count);
   if (!calibration) return amounts;
   const termsAt = termsOf(rows, calibration);
   for (let row = 0; row < rows.count; row++) {
-    if (Number.isNaN(rows.value[row])) continue;
+    if (rows.hour[row]! < fromHour || Number.isNaN(rows.value[row])) continue;
     amounts[row] = trust * dot(termsAt(row), calibration.coefficients);
     rows.value[row]! += amounts[row]!;
   }

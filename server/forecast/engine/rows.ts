@@ -38,6 +38,9 @@ export const leadWeight = (lead: number, halfAt: number): number =>
 export const recencyTable = (memoryDays: number): Float64Array =>
   Float64Array.from({ length: HISTORY_DAYS * 24 }, (_, age) => Math.exp(-age / (24 * memoryDays)));
 
+/** As a small integer, whose remainder by 24 costs a tenth of a float's. */
+const wholeHour = (time: number) => Math.round(time / HOUR) | 0;
+
 const emptyMember = (model: string, count: number): BlendMember => ({
   model,
   raw: floats(count, NaN),
@@ -67,11 +70,13 @@ function longest(series: Values[]): number {
 /** A row for every hour of the issue. */
 export function issueRows(field: Field, { issuedAt, start, members }: Issue): Rows {
   const count = longest(Object.values(members));
+  const startHour = wholeHour(start);
+  const firstLead = (start - issuedAt) / HOUR;
   const hour = [];
   const lead = [];
   for (let row = 0; row < count; row++) {
-    hour.push(Math.round(start / HOUR) + row);
-    lead.push((start - issuedAt) / HOUR + row);
+    hour.push(startHour + row);
+    lead.push(firstLead + row);
   }
   const columns = Object.keys(members).map((model) => {
     const member = emptyMember(model, count);
@@ -81,7 +86,10 @@ export function issueRows(field: Field, { issuedAt, start, members }: Issue): Ro
   return toRows(field, hour, lead, columns);
 }
 
-/** A row for every blended hour from `firstHour` to `lastHour`, with the blend as issued. */
+/** Days ahead, neighbouring hours err alike. Only the chance of rain needs them all. */
+const THINNED = { afterLead: 108, step: 5 };
+
+/** Rows for the blended hours from `firstHour` to `lastHour`, with the blend as issued. */
 export function historyRows(
   field: Field,
   issues: readonly FrozenIssue[],
@@ -92,16 +100,18 @@ export function historyRows(
   const lead: number[] = [];
   const issued = { value: [] as number[], p10: [] as number[], p90: [] as number[] };
   const spans = issues.map((issue) => {
-    const startHour = Math.round(issue.start / HOUR);
+    const startHour = wholeHour(issue.start);
+    const firstLead = (issue.start - issue.issuedAt) / HOUR;
     const from = hour.length;
     const end = Math.min(issue.value.length, lastHour - startHour + 1);
     for (let i = Math.max(0, firstHour - startHour); i < end; i++) {
       if (Number.isNaN(issue.value[i])) continue;
-      hour.push(startHour + i);
-      lead.push(startHour + i - issue.issuedAt / HOUR);
+      hour.push((startHour + i) | 0);
+      lead.push(firstLead + i);
       issued.value.push(issue.value[i]!);
       issued.p10.push(issue.p10[i]!);
       issued.p90.push(issue.p90[i]!);
+      if (field !== 'precip' && firstLead + i > THINNED.afterLead) i += THINNED.step - 1;
     }
     return { members: issue.members, startHour, from, to: hour.length };
   });

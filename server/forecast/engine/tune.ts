@@ -45,6 +45,17 @@ function verify(rows: Rows, reports: Hourly, firstHour: number, nowHour: number)
   return { field, count, hour, lead, members, value, spread, nowHour, verified, observed };
 }
 
+function expectedOf(cases: Cases, calibration: Tuning['calibration']): Tuning['expected'] {
+  const { before, after } = EXPECTED_HOURS;
+  const from = cases.nowHour - before;
+  applyCalibration(cases, calibration, 1, from);
+  const values = freshest(cases, cases.value, from, before + after + 1);
+  return {
+    start: from * HOUR,
+    values: values.map((value) => (Number.isNaN(value) ? null : roundTo(value, 2))),
+  };
+}
+
 /** Learns from a station's record up to `now`; anything later in it is ignored. */
 export function tune({ field, issues, observed }: History, now: number): Tuning {
   const nowHour = Math.floor(now / HOUR);
@@ -75,19 +86,8 @@ export function tune({ field, issues, observed }: History, now: number): Tuning 
 
   applyWeights(cases, models);
   const calibration = learnCalibration(cases);
-  applyCalibration(cases, calibration, 1);
-  const from = nowHour - EXPECTED_HOURS.before;
-  const values = freshest(
-    cases,
-    cases.value,
-    from,
-    EXPECTED_HOURS.before + EXPECTED_HOURS.after + 1,
-  );
-  const expected = {
-    start: from * HOUR,
-    values: values.map((value) => (Number.isNaN(value) ? null : roundTo(value, 2))),
-  };
-  return { ...blank, models, calibration, band: learnBand(cases, issued), expected };
+  const band = learnBand(cases, issued);
+  return { ...blank, models, calibration, band, expected: expectedOf(cases, calibration) };
 }
 
 /** The record's observations without those that tuning would refuse. */

@@ -33,22 +33,26 @@ export function normaliseWithFloor(shares: Float64Array): void {
 /** Each member's 14-day MAE by lead, after its bias. A short record leans on the others' mean. */
 export function learnErrors(cases: Cases): ByLead[] {
   const { hour, lead, observed, nowHour } = cases;
-  const recent = cases.verified.filter((row) => nowHour - hour[row]! < WINDOW_DAYS * 24);
-  // Two weeks hold too few wet hours to tell the leads apart.
-  const bucketOf = (row: number) => (cases.field === 'precip' ? 0 : leadBucket(lead[row]!));
   const leads = new Bins(LEAD_BUCKETS);
-  for (const row of recent) leads.add(bucketOf(row), lead[row]!);
+  const recent: { row: number; bucket: number; bucketDay: number }[] = [];
+  for (const row of cases.verified) {
+    const day = Math.floor((nowHour - hour[row]!) / 24);
+    if (day >= WINDOW_DAYS) continue;
+    // Two weeks hold too few wet hours to tell the leads apart.
+    const bucket = cases.field === 'precip' ? 0 : leadBucket(lead[row]!);
+    leads.add(bucket, lead[row]!);
+    recent.push({ row, bucket, bucketDay: bucket * WINDOW_DAYS + day });
+  }
 
   const overall = new Bins(LEAD_BUCKETS);
   const records = cases.members.map(({ raw, bias }) => {
     const errors = new Bins(LEAD_BUCKETS);
     const seen = floats(LEAD_BUCKETS * WINDOW_DAYS);
     const days = floats(LEAD_BUCKETS);
-    for (const row of recent) {
+    for (const { row, bucket, bucketDay } of recent) {
       if (Number.isNaN(raw[row])) continue;
-      const bucket = bucketOf(row);
       errors.add(bucket, Math.abs(raw[row]! - bias[row]! - observed[row]!));
-      if (!seen[bucket * WINDOW_DAYS + Math.floor((nowHour - hour[row]!) / 24)]!++) days[bucket]!++;
+      if (!seen[bucketDay]!++) days[bucket]!++;
     }
     for (let bucket = 0; bucket < LEAD_BUCKETS; bucket++) {
       if (days[bucket]) overall.add(bucket, errors.mean(bucket), days[bucket]);
@@ -79,47 +83,64 @@ export function earlyEnds({ members }: Rows): number[] {
   return lastRows.map((last, m) => (last < end && isLine(m, last) ? last + 1 : Infinity));
 }
 
-/** Sets each member's weight, 1 / MAE², and the rows' weighted mean and spread. */
+/** A row's weights, 1 / MAE². A model with no record gets the mean of the others' MAE. */
+function weightsAt(rows: Rows, row: number, lines: ByLead[], ends?: number[]): Float64Array {
+  const { members } = rows;
+  const shares = floats(members.length);
+  let known = 0;
+  let knownTotal = 0;
+  for (let m = 0; m < members.length; m++) {
+    if (Number.isNaN(members[m]!.raw[row])) continue;
+    shares[m] = Math.max(LEAST_MAE, atLead(lines[m]!, Math.round(rows.lead[row]!)));
+    if (Number.isNaN(shares[m])) continue;
+    known++;
+    knownTotal += shares[m]!;
+  }
+  for (let m = 0; m < members.length; m++) {
+    if (shares[m] === 0) continue;
+    const mae = shares[m] || knownTotal / known || 1;
+    shares[m] = (ends ? Math.min(1, (ends[m]! - row) / (FADE_HOURS + 1)) : 1) / (mae * mae);
+  }
+  normaliseWithFloor(shares);
+  return shares;
+}
+
+function hasSameMembers({ members }: Rows, row: number, weights: Float64Array): boolean {
+  for (let m = 0; m < members.length; m++) {
+    if (Number.isNaN(members[m]!.raw[row]) !== (weights[m] === 0)) return false;
+  }
+  return true;
+}
+
+/** Sets each member's weight, and the rows' weighted mean and spread. */
 export function applyWeights(rows: Rows, models: readonly ModelTuning[], ends?: number[]): void {
   const { members, count } = rows;
-  const size = members.length;
   const lines = members.map(
     ({ model }) => models.find((tuned) => tuned.model === model)?.mae ?? [],
   );
-  const shares = floats(size);
+  const none = floats(members.length);
+  // A record has each lead many times over, nearly always with the same members.
+  const byLead = new Map<number, Float64Array>();
   for (let row = 0; row < count; row++) {
-    let present = 0;
-    let known = 0;
-    let knownTotal = 0;
-    for (let m = 0; m < size; m++) {
-      shares[m] = 0;
-      if (Number.isNaN(members[m]!.raw[row])) continue;
-      present++;
-      const mae = (shares[m] = Math.max(LEAST_MAE, atLead(lines[m]!, rows.lead[row]!)));
-      if (Number.isNaN(mae)) continue;
-      known++;
-      knownTotal += mae;
-    }
-    if (!present) {
+    if (hasSameMembers(rows, row, none)) {
       rows.value[row] = rows.spread[row] = NaN;
       continue;
     }
-    for (let m = 0; m < size; m++) {
-      if (shares[m] === 0) continue;
-      const mae = shares[m] || knownTotal / known || 1;
-      shares[m] = (ends ? Math.min(1, (ends[m]! - row) / (FADE_HOURS + 1)) : 1) / (mae * mae);
+    const lead = Math.round(rows.lead[row]!);
+    let weights = byLead.get(lead);
+    if (!weights || !hasSameMembers(rows, row, weights)) {
+      byLead.set(lead, (weights = weightsAt(rows, row, lines, ends)));
     }
-    normaliseWithFloor(shares);
 
     let mean = 0;
     let squares = 0;
-    for (let m = 0; m < size; m++) {
-      if (!shares[m]) continue;
+    for (let m = 0; m < members.length; m++) {
+      if (!weights[m]) continue;
       const { raw, bias, weight } = members[m]!;
       const corrected = raw[row]! - bias[row]!;
-      weight[row] = shares[m]!;
-      mean += shares[m]! * corrected;
-      squares += shares[m]! * corrected * corrected;
+      weight[row] = weights[m]!;
+      mean += weights[m]! * corrected;
+      squares += weights[m]! * corrected * corrected;
     }
     rows.value[row] = mean;
     rows.spread[row] = Math.sqrt(Math.max(0, squares - mean * mean));
