@@ -1,7 +1,8 @@
 import type { Forecast, LearningStation } from '../api/forecast';
 import { daysFromToday, formatAge, type Times } from '../localTime';
+import { sum } from '../numbers';
 import type { Units } from '../units';
-import { modelLabel } from '../weather';
+import { modelLabel, WET_MM } from '../weather';
 import { CONDITION_LABELS, conditionLabel, isWetCondition, precipitationKind } from './conditions';
 import { LIKELY, NOTABLE_CHANCE, type Day, type Hour } from './outlook';
 
@@ -31,7 +32,8 @@ export function headline(upcoming: readonly Hour[], { times }: Format): string |
   if (!current || hours.some((hour) => !hour.precip)) return null;
   const when = ({ validTime }: Hour) => {
     if (validTime.includes('T00:00')) return 'midnight';
-    return times.hour(validTime) + (daysFromToday(validTime, current.validTime) ? ' tomorrow' : '');
+    const unbroken = times.hour(validTime).replace(' ', '\u00a0');
+    return unbroken + (daysFromToday(validTime, current.validTime) ? ' tomorrow' : '');
   };
   const span = hours.length > 1 ? `the next ${hours.length} hours` : 'this hour';
 
@@ -46,7 +48,8 @@ export function headline(upcoming: readonly Hour[], { times }: Format): string |
   }
   const likeliest = hours.reduce((a, b) => ((b.precipChance ?? 0) > (a.precipChance ?? 0) ? b : a));
   const chance = likeliest.precipChance ?? 0;
-  if (chance < NOTABLE_CHANCE) return `Dry for ${span}.`;
+  const amount = sum(hours.map(({ precip }) => precip?.value ?? 0));
+  if (chance < NOTABLE_CHANCE) return `${amount < WET_MM ? 'Dry' : 'Mostly dry'} for ${span}.`;
   return `${chanceText(chance)} chance of ${kindOf(likeliest).toLowerCase()} around ${when(likeliest)}.`;
 }
 

@@ -31,7 +31,11 @@ async function storeSeries(db: Queryable, series: ArchiveSeries, now: number): P
     db,
     observations.filter(({ time, value }) => isKept(time) && !Number.isNaN(value)),
   );
-  const issues = replaySeries(series).filter(({ issuedAt }) => isKept(issuedAt));
+  // The kept issues, and those that the first of them learned from.
+  const recent = series.issues.filter(({ issuedAt }) => issuedAt > now - 2 * ISSUE_RETENTION);
+  const issues = replaySeries({ ...series, issues: recent }).filter(({ issuedAt }) =>
+    isKept(issuedAt),
+  );
   await saveIssues(
     db,
     stationId,

@@ -120,6 +120,7 @@ export function NowCard({ forecast, outlook }: ForecastCardProps) {
   const { figure } = useFieldText('temp');
   const { current } = outlook;
   const modelCount = forecast.models.length;
+  const sky = current.condition === 'dry' ? null : current.condition;
   const ahead = headline(outlook.hours, format);
   return (
     <Card testID="now-card" className="gap-3">
@@ -135,14 +136,16 @@ export function NowCard({ forecast, outlook }: ForecastCardProps) {
       </View>
       <View className="gap-0.5">
         <Text variant="label">
-          {current.condition && `${conditionLabel(current.condition, current.isNight)}. `}
+          {sky && `${conditionLabel(sky, current.isNight)}. `}
           <Text variant="label" tone="ink" className="font-normal">
             {ahead}
           </Text>
         </Text>
-        <Text variant="note">
-          Feels like {figure(current.feelsLike)} · Dew point {figure(current.dewPoint)}
-        </Text>
+        {current.dewPoint !== null && (
+          <Text variant="note">
+            Feels like {figure(current.feelsLike)} · Dew point {figure(current.dewPoint)}
+          </Text>
+        )}
       </View>
       <Divider />
       <Cells {...outlook} />
