@@ -1,14 +1,14 @@
-/** `land` is laid over the satellite colours by its alpha, so that weather stands out from them. */
+/** `land` is ordinary grassland, and its alpha how far the satellite's colours depart from that. */
 export const MAP_COLORS = {
   light: {
     zenith: '#8FBBE3',
     haze: '#E9EFF1',
-    land: '#F1EDDD8C',
+    land: '#BCC08EF0',
     lit: '#FFFBEE',
     shaded: '#4C5A66',
     water: '#A5CBE0',
     shore: '#7FB0CC',
-    town: '#EEE8E299',
+    town: '#E6DFD8B0',
     county: '#5B665A45',
     river: '#7FB4D6E6',
     minorRoad: '#FFFFFF73',
@@ -23,7 +23,7 @@ export const MAP_COLORS = {
   dark: {
     zenith: '#050D20',
     haze: '#1B365C',
-    land: '#0A1830C2',
+    land: '#19263242',
     lit: '#5C7794',
     shaded: '#01040C',
     water: '#071429',

@@ -38,7 +38,7 @@ export function hillshade(metres: Int16Array | Float32Array, tile: TileId): Uint
   const size = Math.sqrt(metres.length);
   const cellM = (1000 * worldKmAt((tile.y + 0.5) / 2 ** tile.z)) / (size * 2 ** tile.z);
   // Slopes steepen as cells shrink. Allowing for that keeps every zoom equally shaded.
-  const gentleRiseM = 0.3 * Math.sqrt(cellM);
+  const gentleRiseM = 0.16 * Math.sqrt(cellM);
   const shade = new Uint8Array(metres.length).fill(128);
   for (let row = 0, i = 0; row < size; row++) {
     const above = row > 0 ? 1 : 0;
@@ -50,7 +50,7 @@ export function hillshade(metres: Int16Array | Float32Array, tile: TileId): Uint
       const south = (metres[i + below * size]! - metres[i - above * size]!) / (above + below);
       const rise = Math.sqrt(east * east + south * south);
       if (!rise) continue;
-      const strength = Math.min(1, Math.log1p(rise / gentleRiseM) / 4.4);
+      const strength = Math.min(1, Math.log1p(rise / gentleRiseM) / 5);
       shade[i] = 128.5 + 108 * strength * ((east + south) / (rise * Math.SQRT2) - 0.12);
     }
   }

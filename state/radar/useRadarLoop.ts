@@ -4,7 +4,7 @@ import { SECOND } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { Product } from '../../core/radar/codes';
 import { useEndpoint } from '../useEndpoint';
-import type { Slice } from './slice';
+import type { Slice } from './picture';
 
 /** The radar nearest a point, or the one named while it is in range. */
 export interface RadarChoice extends LatLon {

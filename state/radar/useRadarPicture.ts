@@ -1,24 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { RadarFrame, RadarLoop, RadarSite } from '../../core/api/radar';
+import type { RadarFrame, RadarLoop } from '../../core/api/radar';
 import { tileUrlFor, type TileWindow } from '../../core/radar/tileWindow';
 import { queryClient } from '../queryClient';
 import { useServices } from '../services';
-import type { Slice } from './slice';
+import { RadarTile, type RadarPicture, type Slice } from './picture';
 import type { Windows } from './windows';
-
-export interface RadarTile {
-  window: TileWindow;
-  codes: Uint8Array;
-}
-
-export interface RadarPicture {
-  site: RadarSite;
-  frame: RadarFrame;
-  slice: Slice;
-  wide: RadarTile;
-  near: RadarTile | null;
-}
 
 interface Wanted {
   /** The frames of `slice`, once they are known. */
@@ -75,7 +62,7 @@ export function useRadarPicture({ loop, slice, index, windows, sharper, isPlayin
     if (!choice || !frame || !loop?.site) return null;
     const tileIn = (window: TileWindow | null) => {
       const codes = window && results[urls.indexOf(tileUrlFor(frame, window))]?.data;
-      return window && codes ? { window, codes } : null;
+      return window && codes ? new RadarTile(window, codes) : null;
     };
     const [wide, near] = [tileIn(choice.wide), tileIn(choice.near)];
     return wide && (near || !choice.near) ? { site: loop.site, frame, slice, wide, near } : null;

@@ -19,7 +19,6 @@ const styles = StyleSheet.create({
     height: FRAME,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
 });
 
@@ -38,5 +37,9 @@ export function MapMarker({ at, children }: { at: MapPoint; children: ReactNode 
     const point = project(sharedView.get(), { x, y }, heightKm) ?? OFF_SCREEN;
     return { transform: [{ translateX: point.x }, { translateY: point.y }] };
   });
-  return <Animated.View style={[styles.frame, placement]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.frame, placement]}>
+      {children}
+    </Animated.View>
+  );
 }

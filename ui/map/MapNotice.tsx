@@ -24,7 +24,7 @@ export function NoticePill({ title, detail, kind = 'info', icon, action }: MapNo
       style={SHADOWS.floating}
     >
       {kind === 'loading' ? (
-        <ActivityIndicator size={18} color={colors.control} />
+        <ActivityIndicator aria-hidden size={18} color={colors.control} />
       ) : (
         <Icon
           name={icon ?? (isCaution ? 'alert-circle' : 'information-circle')}

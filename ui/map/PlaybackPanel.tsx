@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../../state/theme';
@@ -8,6 +8,9 @@ import { IconButton } from '../Button';
 import { Slider } from '../Slider';
 import { Text } from '../Text';
 import { Fill } from './slots';
+
+/** On a shorter screen the panel starts folded, to leave room for the map. */
+const ROOMY_HEIGHT = 660;
 
 interface Props {
   /** Names the slider, such as "Radar time". */
@@ -58,7 +61,7 @@ function Grabber({ isOpen, onOpen }: { isOpen: boolean; onOpen(isOpen: boolean):
 function Panel(props: Props) {
   const { label, count, index, onIndex, isPlaying, onPlaying, times, ticks = [], children } = props;
   const { colors } = useTheme();
-  const [isOpen, setOpen] = useState(true);
+  const [isOpen, setOpen] = useState(useWindowDimensions().height >= ROOMY_HEIGHT);
   const last = Math.max(1, count - 1);
   return (
     <View pointerEvents="box-none" className="-mt-4 pt-6">

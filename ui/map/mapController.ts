@@ -4,6 +4,7 @@ import type { LatLon } from '../../core/geo';
 import type { FineTile } from '../../core/map/fineTile';
 import type { GroundTile } from '../../core/map/groundTile';
 import { fromWorld, toWorld } from '../../core/mercator';
+import { MOTION } from '../../theme/metrics';
 import { aimed, between, constrained, type Aim, type Camera } from './camera';
 import type { Loaded } from './ground/heightField';
 import { Terrain } from './ground/terrain';
@@ -34,7 +35,7 @@ export interface MapState {
 export class MapController {
   readonly stage = new Stage();
   readonly terrain = new Terrain(this.stage);
-  readonly frames = new FrameLoop((time) => this.prepareFrame(time));
+  readonly frames;
   readonly store;
   /** The view last drawn, for worklets. */
   readonly sharedView: SharedValue<MapView>;
@@ -46,6 +47,10 @@ export class MapController {
     readonly isMotionReduced: boolean,
   ) {
     const view = viewOf(constrained(aimed(WHOLE_WORLD, aim), viewport), viewport);
+    this.frames = new FrameLoop(
+      (time) => this.prepareFrame(time),
+      isMotionReduced ? 0 : MOTION.panelMs,
+    );
     this.sharedView = makeMutable(view);
     this.store = createStore<MapState>(() => ({
       view,

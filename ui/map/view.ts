@@ -1,5 +1,6 @@
 import { toRadians } from '../../core/geo';
 import { worldKmAt, type WorldPoint } from '../../core/mercator';
+import { clamp } from '../../core/numbers';
 import type { Camera, Size } from './camera';
 
 /** In the scene: kilometres east and north of the camera's target, and above sea level. */
@@ -59,6 +60,9 @@ export function viewOf(camera: Camera, viewport: Viewport, groundKm = 0): MapVie
     forward: [east * ahead, north * ahead, -down],
   };
 }
+
+/** 1 from straight above, where weather is drawn as a flat map, and 0 once the view is tilted. */
+export const flatnessOf = ({ camera }: MapView): number => clamp((16 - camera.pitchDeg) / 10, 0, 1);
 
 /** Where a point shows, or null when it is behind the camera or lost in the haze. */
 export function project(view: MapView, point: WorldPoint, heightKm: number): ScreenPoint | null {

@@ -25,7 +25,7 @@ function facing({ from, to }: Section): Aim {
   const [lengthKm, heading] = [distanceKm(from, to), bearingDeg(from, to)];
   return {
     center: destination(from, heading, lengthKm / 2),
-    spanKm: Math.max(40, 1.3 * lengthKm),
+    spanKm: Math.max(36, 1.25 * lengthKm),
     bearingDeg: heading - 90,
     pitchDeg: 74,
   };

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import type { Place } from '../../core/api/places';
 import { useFormat } from '../../state/preferences';
-import { WHOLE_VOLUME } from '../../state/radar/slice';
+import { WHOLE_VOLUME } from '../../state/radar/picture';
 import { IconButton } from '../Button';
 import { TownLabels } from '../map/ground/TownLabels';
 import { MapCanvas } from '../map/MapCanvas';

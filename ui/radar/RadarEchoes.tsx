@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
-import type { RadarPicture } from '../../state/radar/useRadarPicture';
+import type { RadarPicture } from '../../state/radar/picture';
 import { useMap } from '../map/useMap';
-import { flatnessOf, RadarScene } from './radarScene';
+import { flatnessOf } from '../map/view';
+import { RadarScene } from './radarScene';
 import { pickInAir, type Section } from './sampling';
 
 export function RadarEchoes({

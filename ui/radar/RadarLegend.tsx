@@ -15,9 +15,7 @@ export const RadarLegend = memo(function RadarLegend({ moment }: { moment: Momen
   const values = RAMPS[moment].map(([value]) => value);
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const label = (value: number) =>
-    moment === 'velocity' && value
-      ? `${units.number('wind', Math.abs(value))} ${value > 0 ? 'away' : 'toward'}`
-      : String(value);
+    moment === 'velocity' ? units.number('wind', value, { signed: true }) : String(value);
   return (
     <Legend
       name={MOMENT_NAMES[moment]}
@@ -25,6 +23,11 @@ export const RadarLegend = memo(function RadarLegend({ moment }: { moment: Momen
       ramp={RAMPS[moment]}
       labels={[label(low), label((low + high) / 2), label(high)]}
     >
+      {moment === 'velocity' && (
+        <Text variant="tiny" maxFontSizeMultiplier={1.2}>
+          + is away
+        </Text>
+      )}
       <View className="flex-row items-center gap-1.5">
         <Svg width={8} height={12}>
           <Path d="M0 4l4-4M0 8l8-8M0 12l8-8M4 12l4-4" stroke={colors.quiet} />

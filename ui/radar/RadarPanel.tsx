@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { distanceKm } from '../../core/geo';
 import { useFormat } from '../../state/preferences';
-import { useRadarProduct } from '../../state/radar/slice';
+import { useRadarProduct } from '../../state/radar/product';
 import { Button } from '../Button';
 import { PlaybackPanel } from '../map/PlaybackPanel';
 import { Segments } from '../Segments';

@@ -1,5 +1,5 @@
 import { useFormat } from '../../state/preferences';
-import type { RadarPicture } from '../../state/radar/useRadarPicture';
+import type { RadarPicture } from '../../state/radar/picture';
 import { Reading } from '../map/Reading';
 import { useTappedPoint } from '../map/useMap';
 import { readingsAt } from './readings';

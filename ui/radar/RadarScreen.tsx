@@ -43,7 +43,7 @@ function WeatherMap({ place }: { place: Place }) {
   const choice = useLayers(focus);
   const device = usePlaces().data?.find(({ isCurrent }) => isCurrent);
   return (
-    <MapCanvas aim={aimAt(focus)} targetShare={0.45}>
+    <MapCanvas aim={aimAt(focus)} targetShare={0.41}>
       <SlotsProvider>
         <MapGestures />
         <FlyTo focus={focus} />

@@ -5,6 +5,7 @@ import {
   PlaneGeometry,
   RedFormat,
   RingGeometry,
+  Vector2,
   Vector3,
   Vector4,
   WebGLRenderTarget,
@@ -12,15 +13,13 @@ import {
 } from 'three';
 import { toRadians } from '../../core/geo';
 import { shorterWay, toWorld, worldKmAt } from '../../core/mercator';
-import { clamp } from '../../core/numbers';
-import { offsetFrom, RADAR_RANGE_KM } from '../../core/radar/beam';
-import { layersOf } from '../../core/radar/tileWindow';
-import { momentOf } from '../../state/radar/slice';
-import type { RadarPicture, RadarTile } from '../../state/radar/useRadarPicture';
+import { BEAM_WIDTH_DEG, beamHeightKm, offsetFrom, RADAR_RANGE_KM } from '../../core/radar/beam';
+import { layerKmOf, layersOf } from '../../core/radar/tileWindow';
+import { momentOf, type RadarPicture, type RadarTile } from '../../state/radar/picture';
 import type { MapController } from '../map/mapController';
 import { blendedMaterial, discard, screenMesh, unculledMesh } from '../map/render/meshes';
 import { byteTexture, replaceTexture, textureSlot } from '../map/render/textures';
-import type { MapView } from '../map/view';
+import { flatnessOf } from '../map/view';
 import { paletteFor } from './ramps';
 import { sheetHeightKm, type Section } from './sampling';
 import { COLUMN_FRAGMENT } from './shaders/column';
@@ -30,10 +29,7 @@ import { SHEET_FRAGMENT, SHEET_VERTEX } from './shaders/sheet';
 import { VOLUME_FRAGMENT } from './shaders/volume';
 
 /** The light stands behind the viewer's left shoulder, so a storm reads from every side. */
-const SUN = { fromBearingDeg: -115, heightDeg: 48 };
-
-/** 1 from straight above, where radar is drawn as a flat map, and 0 once the view is tilted. */
-export const flatnessOf = ({ camera }: MapView): number => clamp((16 - camera.pitchDeg) / 10, 0, 1);
+const SUN = { fromBearingDeg: -105, heightDeg: 42 };
 
 function volumeTexture({ codes, window }: RadarTile) {
   const texture = new Data3DTexture(codes, window.cells, window.cells, layersOf(window));
@@ -41,6 +37,17 @@ function volumeTexture({ codes, window }: RadarTile) {
   texture.minFilter = texture.magFilter = LinearFilter;
   texture.needsUpdate = true;
   return texture;
+}
+
+/** The upper edge of the highest beam, as a + b·km + c·km². */
+function ceilingOf({ site, frame }: RadarPicture): Vector3 {
+  const tiltDeg = frame.topTiltDeg + BEAM_WIDTH_DEG / 2;
+  const slope = Math.tan(toRadians(tiltDeg));
+  return new Vector3(
+    site.altitudeM / 1000,
+    slope,
+    (beamHeightKm(100, tiltDeg) - 100 * slope) / 100 ** 2,
+  );
 }
 
 /** Draws one radar picture on a map. */
@@ -60,13 +67,15 @@ export class RadarScene {
       site: { value: new Vector4() },
       sun: { value: new Vector3() },
       section: { value: new Vector4() },
-      flatness: { value: 0 },
       targetKm: { value: 0 },
-      blendsValues: { value: true },
+      blending: { value: 1 },
       palette: textureSlot(),
       plan: { value: this.planTarget.texture },
       wideWindow: { value: new Vector3() },
       nearWindow: { value: new Vector3() },
+      wideCell: { value: new Vector2() },
+      nearCell: { value: new Vector2() },
+      ceiling: { value: new Vector3() },
       wideVolume: textureSlot(),
       nearVolume: textureSlot(),
       wideSheet: textureSlot(),
@@ -112,6 +121,7 @@ export class RadarScene {
       const { eastKm = 1e6, northKm = 1e6, cells = 1, cellKm = 1 } = tile?.window ?? {};
       const side = cells * cellKm;
       uniforms[`${name}Window`].value.set(eastKm - side / 2, northKm - side / 2, side);
+      uniforms[`${name}Cell`].value.set(cellKm, layerKmOf({ cellKm }));
       if (tile?.codes === this.picture?.[name]?.codes) continue;
       replaceTexture(uniforms[`${name}Volume`], tile && isVolume ? volumeTexture(tile) : null);
       replaceTexture(
@@ -121,11 +131,13 @@ export class RadarScene {
     }
     const moment = picture && momentOf(picture.slice);
     replaceTexture(uniforms.palette, moment && byteTexture(paletteFor(moment), 256, 4));
-    uniforms.blendsValues.value = moment === 'reflectivity';
-    if (picture && !isVolume) this.shapeSheet(picture);
+    uniforms.blending.value = Number(moment === 'reflectivity');
+    if (picture && isVolume) uniforms.ceiling.value = ceilingOf(picture);
+    else if (picture) this.shapeSheet(picture);
+    const isNextFrame = this.picture && picture?.frame.tileUrl !== this.picture.frame.tileUrl;
+    map.frames.report(isNextFrame ? 'frame' : 'weather');
     this.picture = picture;
     this.plannedBy = null;
-    map.frames.report(map.isMotionReduced ? 'weather' : 'frame');
   }
 
   cut(section: Section | null): void {
@@ -142,8 +154,10 @@ export class RadarScene {
   }
 
   private prepare(renderer: WebGLRenderer) {
-    const { picture, section, uniforms, meshes } = this;
-    const { view } = this.map;
+    const { section, uniforms, meshes } = this;
+    const { view, base } = this.map.store.getState();
+    // Echoes are placed by the ground's depth, so they wait for it.
+    const picture = base && this.picture;
     const flatness = flatnessOf(view);
     const isVolume = picture?.slice.kind === 'volume';
     meshes.column.visible = isVolume && flatness > 0;
@@ -166,7 +180,6 @@ export class RadarScene {
     const from = offsetFrom(picture.site, section?.from ?? picture.site);
     const to = offsetFrom(picture.site, section?.to ?? picture.site);
     uniforms.section.value.set(from.eastKm, from.northKm, to.eastKm, to.northKm);
-    uniforms.flatness.value = flatness;
     uniforms.targetKm.value = view.groundKm;
 
     if (isVolume && this.plannedBy !== renderer) {

@@ -3,9 +3,9 @@ import { paletteOf, type Ramp } from '../map/ramp';
 
 export const RAMPS: Record<Moment, Ramp> = {
   reflectivity: [
-    [0, '#9DBBD870'],
-    [10, '#72B4E6B8'],
-    [18, '#3FA9DEE6'],
+    [0, '#9DBBD860'],
+    [10, '#72B4E6A0'],
+    [18, '#3FA9DED0'],
     [24, '#25B8A4'],
     [30, '#3FBF5F'],
     [36, '#A9D63B'],

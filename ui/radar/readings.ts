@@ -1,7 +1,7 @@
 import { offsetFrom } from '../../core/radar/beam';
 import { codeOfValue, UNSEEN, valueOfCode, type Moment } from '../../core/radar/codes';
 import { formatNumber, type Units } from '../../core/units';
-import type { RadarPicture } from '../../state/radar/useRadarPicture';
+import type { RadarPicture } from '../../state/radar/picture';
 import type { MapPoint } from '../map/mapController';
 import { codeAt, columnAt, sheetHeightKm } from './sampling';
 

@@ -3,7 +3,7 @@ import { fromWorld } from '../../core/mercator';
 import { beamHeightKm, offsetFrom, RADAR_RANGE_KM, type Offset } from '../../core/radar/beam';
 import { codeOfValue, FIRST_VALUE, UNSEEN } from '../../core/radar/codes';
 import { cellIndexAt, layerKmOf, VOLUME_TOP_KM } from '../../core/radar/tileWindow';
-import type { RadarPicture } from '../../state/radar/useRadarPicture';
+import type { RadarPicture } from '../../state/radar/picture';
 import type { MapPoint } from '../map/mapController';
 import { rayThrough, sceneToWorld, type MapView, type ScreenPoint } from '../map/view';
 import { CORE_DBZ } from './shaders/volume';

@@ -1,5 +1,5 @@
 import type { Moment } from '../../core/radar/codes';
-import { WHOLE_VOLUME, type Slice } from '../../state/radar/slice';
+import { WHOLE_VOLUME, type Slice } from '../../state/radar/picture';
 import type { Section } from './sampling';
 
 export const MODES = [

@@ -12,7 +12,7 @@ export interface Focus extends RadarChoice {
 
 export const aimAt = (focus: Focus): Aim => ({
   center: focus,
-  spanKm: focus.isStorm ? 70 : 150,
+  spanKm: focus.isStorm ? 60 : 120,
   pitchDeg: TILTED_PITCH_DEG,
   bearingDeg: 0,
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { RadarSite } from '../../core/api/radar';
 import type { Product } from '../../core/radar/codes';
 import { useOnline } from '../../state/connection';
-import type { Slice } from '../../state/radar/slice';
+import type { Slice } from '../../state/radar/picture';
 import { useRadarLoop, type RadarChoice } from '../../state/radar/useRadarLoop';
 import { useRadarPicture } from '../../state/radar/useRadarPicture';
 import { OVERVIEW, type Windows } from '../../state/radar/windows';

@@ -1,25 +1,34 @@
-import { useEffect } from 'react';
-import { useOnline } from '../../../state/connection';
-import { showError } from '../../../state/toast';
+import { useEffect, useState } from 'react';
+import { SECOND } from '../../../core/clock';
+import { MapNotice } from '../MapNotice';
 import { tilesOf } from '../tileRange';
-import { useMap, useMapState } from '../useMap';
+import { useMap, useMapActive, useMapState } from '../useMap';
 import { groundRangeFor, loadGroundTile } from './groundTiles';
 
-/** Keeps the bundled tiles under the camera loaded. */
+const RETRY_MS = 3 * SECOND;
+
+/** Keeps the bundled tiles under the camera loaded. A browser fetches them, so that can fail. */
 export function BaseMap() {
   const map = useMap();
+  const isActive = useMapActive();
   const range = useMapState(({ view }) => groundRangeFor(view));
-  // A browser fetches the bundled files, so it may have to wait for a connection.
-  const isOnline = useOnline();
+  const [hasFailed, setFailed] = useState(false);
+
   useEffect(() => {
-    let isWanted = true;
-    Promise.all(tilesOf(range).map(loadGroundTile)).then(
-      (tiles) => isWanted && map.showBase({ range, tiles }),
-      () => isWanted && isOnline && showError('This part of the map did not load.'),
-    );
+    let isWanted = isActive && map.store.getState().base?.range !== range;
+    async function load() {
+      if (!isWanted) return;
+      const tiles = await Promise.all(tilesOf(range).map(loadGroundTile)).catch(() => null);
+      if (!isWanted) return;
+      setFailed(!tiles);
+      if (tiles) map.showBase({ range, tiles });
+      else setTimeout(load, RETRY_MS);
+    }
+    void load();
     return () => {
       isWanted = false;
     };
-  }, [map, range, isOnline]);
-  return null;
+  }, [map, range, isActive]);
+
+  return hasFailed && <MapNotice kind="loading" title="Waiting for the map…" />;
 }

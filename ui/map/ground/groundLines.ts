@@ -1,4 +1,4 @@
-import { Group, Vector4 } from 'three';
+import { CustomBlending, Group, OneFactor, Vector4, ZeroFactor } from 'three';
 import {
   LINE_EXTENT,
   LINE_KINDS,
@@ -54,7 +54,12 @@ export class GroundLines {
         dashPoints: { value: 0 },
       },
     });
-    this.material.depthTest = true;
+    this.material.setValues({
+      depthTest: true,
+      blending: CustomBlending,
+      blendSrc: OneFactor,
+      blendSrcAlpha: ZeroFactor,
+    });
   }
 
   show({ range, tiles }: Loaded<GroundTile>): void {

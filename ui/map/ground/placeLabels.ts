@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../core/geo';
 import type { GroundTile } from '../../../core/map/groundTile';
-import { toWorld, type WorldPoint } from '../../../core/mercator';
+import { shorterWay, toWorld, type WorldPoint } from '../../../core/mercator';
 import { project, type MapView } from '../view';
 
 export interface TownLabel extends LatLon {
@@ -10,11 +10,14 @@ export interface TownLabel extends LatLon {
   world: WorldPoint;
 }
 
+const CITY = 30_000;
+/** Farther from the target than this many view widths, only cities are named. */
+const VILLAGE_SPANS = 1.2;
 const POINTS_PER_LABEL = 13_000;
 const GAP = { x: 22, y: 34 };
 
 export const labelSizeOf = ({ population }: TownLabel): number =>
-  population >= 250_000 ? 14 : population >= 30_000 ? 12.5 : 11;
+  population >= 250_000 ? 14 : population >= CITY ? 12.5 : 11;
 
 /** Generous for Figtree, whose letters average half their height. */
 export const labelWidthOf = (town: TownLabel): number => 0.6 * labelSizeOf(town) * town.name.length;
@@ -40,9 +43,12 @@ export function placeLabels(
   heightKmAt: (point: WorldPoint) => number,
 ): TownLabel[] {
   const placed: { town: TownLabel; x: number; y: number; half: number }[] = [];
+  const { camera } = view;
   const limit = (view.width * view.height) / POINTS_PER_LABEL;
   for (const town of towns) {
     if (placed.length >= limit) break;
+    const reach = Math.hypot(shorterWay(town.world.x - camera.x), town.world.y - camera.y);
+    if (town.population < CITY && reach > VILLAGE_SPANS * camera.span) continue;
     const rough = project(view, town.world, view.groundKm);
     const half = labelWidthOf(town) / 2;
     if (!rough || rough.x < half || rough.x > view.width - half) continue;

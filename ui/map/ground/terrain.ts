@@ -1,7 +1,7 @@
 import { PlaneGeometry, ShaderMaterial, Vector4 } from 'three';
 import { FINE_RASTERS, type FineTile } from '../../../core/map/fineTile';
 import { GROUND_RASTERS, type GroundRaster, type GroundTile } from '../../../core/map/groundTile';
-import type { WorldPoint } from '../../../core/mercator';
+import { fromWorld, tileAt, type WorldPoint } from '../../../core/mercator';
 import { screenMesh, unculledMesh } from '../render/meshes';
 import { sceneRect, type Stage } from '../render/stage';
 import { byteTexture, mosaicTexture, replaceTexture, textureSlot } from '../render/textures';
@@ -9,6 +9,7 @@ import { SKY_FRAGMENT } from '../shaders/sky';
 import { TERRAIN_FRAGMENT, TERRAIN_VERTEX } from '../shaders/terrain';
 import { boundsOf, type TileRange } from '../tileRange';
 import type { MapView } from '../view';
+import { GRAIN_ZOOM, grainTexture } from './grain';
 import { GroundLines } from './groundLines';
 import { heightWithin, type Loaded } from './heightField';
 
@@ -41,6 +42,8 @@ export class Terrain {
       colour: textureSlot(),
       cover: textureSlot(),
       groundRect: { value: NOWHERE },
+      grain: { value: grainTexture() },
+      grainRect: { value: NOWHERE },
       fineHeights: textureSlot(),
       fineShade: textureSlot(),
       fineRect: { value: NOWHERE },
@@ -118,6 +121,11 @@ export class Terrain {
     const rectOf = (range?: TileRange) => (range ? sceneRect(view, boundsOf(range)) : NOWHERE);
     const ground = rectOf(this.base?.range);
     this.uniforms.groundRect.value = ground;
+    this.uniforms.grainRect.value = rectOf({
+      ...tileAt(fromWorld(view.camera), GRAIN_ZOOM),
+      columns: 1,
+      rows: 1,
+    });
     this.uniforms.fineRect.value = rectOf(this.fine?.range);
     this.uniforms.drapeRect.value = rectOf(this.drapeRange);
     const { columns = 1, rows = 1 } = this.base?.range ?? {};

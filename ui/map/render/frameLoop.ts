@@ -3,30 +3,51 @@ import type { Size } from '../camera';
 import { Pace } from './pace';
 import type { Renderer } from './renderer';
 
-/** What changed. `frame` is weather that fades in over the last; `camera` is everything. */
+/** What changed. `frame` is a step of a timelapse; `camera` is everything. */
 export type Change = 'camera' | 'ground' | 'weather' | 'frame' | 'overlay';
 
-const SETTLE_MS = 180;
+/** A run of frames, which is over once none has come for a while. */
+class Motion {
+  private readonly pace;
+  private endsAt = -Infinity;
+  private drawnAt: number | null = null;
+
+  constructor(
+    lateMs: number,
+    private readonly restMs: number,
+  ) {
+    this.pace = new Pace(lateMs);
+  }
+
+  /** The resolution to draw at, or null at rest. */
+  tick(time: number, hasMoved: boolean): number | null {
+    if (this.drawnAt !== null) this.pace.record(time - this.drawnAt);
+    if (hasMoved || this.drawnAt !== null) this.endsAt = time + this.restMs;
+    this.drawnAt = hasMoved ? time : null;
+    return time < this.endsAt ? this.pace.resolution : null;
+  }
+}
 
 /** Draws only when something changed and the map is on screen. */
 export class FrameLoop {
   private renderer: Pick<Renderer, 'draw' | 'holdWeather'> | null = null;
   private readonly changes = new Set<Change>();
-  private readonly pace = new Pace();
+  private readonly camera = new Motion(36, 180);
+  private readonly timelapse = new Motion(MOTION.radarFrameMs / 2, 4 * MOTION.radarFrameMs);
   private request: number | null = null;
-  private movedAt = -Infinity;
-  private wasMoving = false;
-  private isCoarse = false;
+  private drawn = { ground: 1, weather: 1 };
   private fadeEndsAt = 0;
 
   /** `prepare` runs before each frame, may report more changes, and gives the map's size. */
-  constructor(private readonly prepare: (time: number) => Size) {}
+  constructor(
+    private readonly prepare: (time: number) => Size,
+    private readonly fadeMs: number,
+  ) {}
 
   /** Null stops all drawing. */
   drawWith(renderer: FrameLoop['renderer']): void {
     if (this.request !== null) cancelAnimationFrame(this.request);
     this.request = null;
-    this.wasMoving = false;
     this.renderer = renderer;
     this.report('ground');
   }
@@ -41,31 +62,36 @@ export class FrameLoop {
   }
 
   private tick(time: number) {
-    const { changes, renderer, pace } = this;
+    const { changes, renderer, drawn } = this;
     const size = this.prepare(time);
     this.request = null;
 
-    if (this.wasMoving) pace.record(time - this.movedAt);
-    this.wasMoving = changes.has('camera');
-    if (this.wasMoving) this.movedAt = time;
-    const isSettled = time - this.movedAt > SETTLE_MS;
-    const resolution = isSettled ? 1 : pace.resolution;
+    const moving = this.camera.tick(time, changes.has('camera'));
+    const playing = this.timelapse.tick(time, changes.has('frame'));
+    const wanted = { ground: moving ?? 1, weather: Math.min(moving ?? 1, playing ?? 1) };
+    const ground = changes.has('camera') || changes.has('ground') || wanted.ground > drawn.ground;
+    const weather =
+      ground || changes.has('weather') || changes.has('frame') || wanted.weather > drawn.weather;
 
-    const ground = this.wasMoving || changes.has('ground') || (isSettled && this.isCoarse);
     if (ground) {
-      this.isCoarse = resolution < 1;
+      drawn.ground = wanted.ground;
       this.fadeEndsAt = 0;
     } else if (changes.has('frame')) {
       renderer?.holdWeather();
-      // A fade still running means that frames come faster than they can fade.
-      this.fadeEndsAt = changes.has('overlay') ? 0 : time + MOTION.panelMs;
+      this.fadeEndsAt = time + this.fadeMs;
     }
-    const weather = ground || changes.has('weather') || changes.has('frame');
-    const fade = Math.max(0, (this.fadeEndsAt - time) / MOTION.panelMs);
-    if (ground || changes.size) renderer?.draw(size, { ground, weather, resolution, fade });
+    if (weather) drawn.weather = wanted.weather;
+    const fade = time < this.fadeEndsAt ? (this.fadeEndsAt - time) / this.fadeMs : 0;
+    if (weather || changes.size) {
+      renderer?.draw(size, {
+        ground: ground ? drawn.ground : null,
+        weather: weather ? drawn.weather : null,
+        fade,
+      });
+    }
 
     changes.clear();
     if (fade) changes.add('overlay');
-    if (fade || !isSettled) this.wake();
+    if (fade || moving || playing) this.wake();
   }
 }

@@ -10,10 +10,9 @@ import { textureSlot } from './textures';
 const SHARPEST = { ground: 2.5, weather: 2 };
 
 export interface Redraw {
-  ground: boolean;
-  weather: boolean;
-  /** The share of the full resolution. */
-  resolution: number;
+  /** The share of the full resolution to draw each picture at, or null to keep it. */
+  ground: number | null;
+  weather: number | null;
   /** How much of the earlier weather picture still shows. */
   fade: number;
 }
@@ -40,6 +39,7 @@ export class Renderer {
     weather: textureSlot(),
     earlierWeather: textureSlot(),
     fade: { value: 0 },
+    flatness: { value: 0 },
   };
   private readonly composite = screenMesh(COMPOSITE_FRAGMENT, this.pictures);
 
@@ -64,24 +64,25 @@ export class Renderer {
     gl.flushEXP?.();
     const native = gl.drawingBufferWidth / size.width;
 
-    const drawInto = (target: WebGLRenderTarget, scene: Scene, sharpest: number) => {
-      const density = Math.min(native, sharpest) * redraw.resolution;
+    const drawInto = (target: WebGLRenderTarget, scene: Scene, sharpest: number, share: number) => {
+      const density = Math.min(native, sharpest) * share;
       target.setSize(Math.ceil(size.width * density), Math.ceil(size.height * density));
       stage.uniforms.pixelsPerPoint.value = density;
       three.setRenderTarget(target);
       three.clear();
       three.render(scene, this.camera);
     };
-    if (redraw.ground) drawInto(this.ground, stage.ground, SHARPEST.ground);
+    if (redraw.ground) drawInto(this.ground, stage.ground, SHARPEST.ground, redraw.ground);
     if (redraw.weather) {
       stage.uniforms.groundDepth.value = this.ground.depthTexture;
       stage.preparations.forEach((prepare) => prepare(three));
-      drawInto(this.weather, stage.weather, SHARPEST.weather);
+      drawInto(this.weather, stage.weather, SHARPEST.weather, redraw.weather);
     }
 
     pictures.weather.value = this.weather.texture;
     pictures.earlierWeather.value = (redraw.fade ? this.earlierWeather : this.weather).texture;
     pictures.fade.value = redraw.fade;
+    pictures.flatness.value = stage.uniforms.flatness.value;
     stage.uniforms.pixelsPerPoint.value = native;
     three.setRenderTarget(null);
     three.setViewport(0, 0, gl.drawingBufferWidth, gl.drawingBufferHeight);

@@ -12,7 +12,7 @@ import type { Scheme } from '../../../theme/colors';
 import { MAP_COLORS, type MapColor } from '../../../theme/mapColors';
 import { rgbaOf } from '../ramp';
 import type { WorldBounds } from '../tileRange';
-import type { MapView } from '../view';
+import { flatnessOf, type MapView } from '../view';
 import { textureSlot } from './textures';
 
 const COLOR_NAMES = Object.keys(MAP_COLORS.light) as MapColor[];
@@ -42,6 +42,7 @@ export class Stage {
     screenPoints: { value: new Vector2() },
     pixelsPerPoint: { value: 1 },
     hazeKm: { value: 1 },
+    flatness: { value: 0 },
     groundDepth: textureSlot(),
   };
 
@@ -64,6 +65,7 @@ export class Stage {
     uniforms.depthRange.value.set(distanceKm / 20, distanceKm + 2 * hazeKm);
     uniforms.screenPoints.value.set(width, height);
     uniforms.hazeKm.value = hazeKm;
+    uniforms.flatness.value = flatnessOf(view);
   }
 }
 

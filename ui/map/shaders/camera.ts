@@ -21,7 +21,7 @@ vec3 rayThrough(vec2 clip) {
 }
 
 float clearness(vec2 point) {
-  return 1.0 - smoothstep(0.42, 1.0, length(point) / hazeKm);
+  return 1.0 - smoothstep(0.5, 1.0, length(point) / hazeKm);
 }
 `;
 

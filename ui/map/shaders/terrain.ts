@@ -24,9 +24,12 @@ ${SAMPLING}
 ${HEIGHTS}
 ${SKY}
 ${DRAPE}
-uniform sampler2D colour, shade, cover;
+uniform sampler2D colour, shade, cover, grain;
+uniform vec4 grainRect;
 uniform vec4 landColor, litColor, shadedColor, waterColor, shoreColor, townColor, countryColor;
 varying vec3 point;
+
+const vec3 USUAL_LAND = vec3(0.46, 0.46, 0.28), LAND_CONTRAST = vec3(1.15, 0.85, 0.95);
 
 // From -1, facing away from the light, to 1.
 float reliefAt(vec2 at) {
@@ -51,8 +54,11 @@ void main() {
   float shore = 1.0 - smoothstep(0.0, 1.2 * max(pixelsPerPoint, 1.0), abs(pixelsFromShore));
   float relief = reliefAt(at) * (1.0 - water);
 
-  vec3 color = mix(textureLod(colour, at, 0.0).rgb, landColor.rgb, landColor.a);
-  color = mix(color, townColor.rgb, townColor.a * smoothstep(-0.12, 0.12, inside.g));
+  vec3 color = landColor.rgb + landColor.a * (textureLod(colour, at, 0.0).rgb - USUAL_LAND) * LAND_CONTRAST;
+  vec2 grainAt = within(grainRect, point.xy);
+  float mottle = texture(grain, grainAt, -1.0).r + texture(grain, mat2(3, 2, -2, 3) * grainAt, -1.0).r - 1.0;
+  color *= 1.0 + mottle * vec3(0.065, 0.04, 0.055);
+  color = mix(color, townColor.rgb, townColor.a * smoothstep(-0.1, 0.1, inside.g + 0.12 * mottle));
   vec3 sea = mix(shoreColor.rgb, waterColor.rgb, 0.6 + 0.4 * smoothstep(0.0, 0.45, inside.r));
   color = mix(mix(lit(color, relief), sea, water), shoreColor.rgb, 0.7 * shore);
 

@@ -27,9 +27,9 @@ void main() {
   vec3 aside = vec3(0.3, -0.3, 0.0) * cell.x;
   float top = echoTopKm(ground.xy), most = 0.0;
   for (vec3 spot = vec3(ground.xy, 0.5 * cell.y); spot.z < top; spot.z += cell.y) {
-    if (codeAt(spot) <= max(most - 6.0, FIRST_VALUE)) continue;
-    most = max(most, 0.25 * (codeAt(spot + aside.xxz) + codeAt(spot + aside.xyz)
-      + codeAt(spot + aside.yxz) + codeAt(spot + aside.yyz)));
+    if (storedCodeAt(spot) <= max(most - 6.0, FIRST_VALUE)) continue;
+    most = max(most, 0.25 * (storedCodeAt(spot + aside.xxz) + storedCodeAt(spot + aside.xyz)
+      + storedCodeAt(spot + aside.yxz) + storedCodeAt(spot + aside.yyz)));
   }
   float edge = smoothstep(codeOfDbz(-22.0), codeOfDbz(-4.0), most);
   gl_FragColor = premultiplied(paletteColor(palette, most)) * edge * 0.82 * flatness;

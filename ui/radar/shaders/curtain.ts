@@ -27,7 +27,7 @@ ${SAMPLING}
 ${RADAR_PLANE}
 ${VOLUME_FIELD}
 uniform sampler2D palette;
-uniform vec4 haloColor, labelColor;
+uniform vec4 section, haloColor, labelColor;
 varying vec2 onFace;
 varying vec4 seen;
 
@@ -46,6 +46,6 @@ void main() {
   vec4 air = code < 0.5
     ? unseenAt(gl_FragCoord.xy / pixelsPerPoint)
     : premultiplied(paletteColor(palette, code)) * smoothstep(codeOfDbz(-22.0), codeOfDbz(-4.0), code);
-  gl_FragColor = over(labelColor * 0.3 * rule, over(air, haloColor * 0.84));
+  gl_FragColor = over(labelColor * 0.3 * rule, over(air, haloColor * 0.9));
 }
 `;

@@ -24,8 +24,8 @@ void main() {
   vec3 spot = vec3(clip * RANGE_KM, TOP_KM - 0.5);
   for (; spot.z > 0.0; spot.z -= 1.0) {
     float most = max(
-      max(codeAt(spot + aside.xxz), codeAt(spot + aside.xyz)),
-      max(codeAt(spot + aside.yxz), codeAt(spot + aside.yyz)));
+      max(storedCodeAt(spot + aside.xxz), storedCodeAt(spot + aside.xyz)),
+      max(storedCodeAt(spot + aside.yxz), storedCodeAt(spot + aside.yyz)));
     // Low, as a lone cell is diluted by its empty neighbours.
     if (most > 8.0) break;
   }

@@ -48,6 +48,6 @@ vec4 premultiplied(vec4 color) {
 // The hatching of air that no beam reached.
 vec4 unseenAt(vec2 screenPoint) {
   float stripe = abs(fract((screenPoint.x - screenPoint.y) / 9.0) - 0.5);
-  return vec4(unseenColor.rgb, 1.0) * mix(0.3, 0.1, smoothstep(0.03, 0.17, stripe));
+  return vec4(unseenColor.rgb, 1.0) * mix(0.2, 0.08, smoothstep(0.03, 0.17, stripe));
 }
 `;

@@ -24,8 +24,7 @@ ${GROUND_DEPTH}
 ${SAMPLING}
 ${RADAR_PLANE}
 uniform sampler2D wideSheet, nearSheet, palette;
-uniform float flatness;
-uniform bool blendsValues;
+uniform float flatness, blending;
 varying vec3 spot;
 varying vec4 seen;
 
@@ -39,7 +38,7 @@ vec4 colorIn(sampler2D sheet, vec2 at) {
     texelFetch(sheet, ivec2(low.x, high.y), 0).r,
     texelFetch(sheet, high, 0).r);
   // Blending opposite winds would paint calm into the middle of a tornado.
-  if (!blendsValues) t = step(0.5, t);
+  t = mix(step(0.5, t), t, blending);
   vec4 weights = vec4(1.0 - t.x, t.x, 1.0 - t.x, t.x) * vec4(1.0 - t.yy, t.yy);
   vec4 echoes = weights * step(FIRST_VALUE - 0.5, codes);
   float echo = dot(echoes, vec4(1.0)), unseen = dot(weights, step(codes, vec4(0.5)));

@@ -27,10 +27,11 @@ uniform float flatness;
 uniform vec4 section; // a cross-section's ends: all on the camera's side of it is cut away
 varying vec2 clip;
 
-const int SKINS = 4, MAX_STEPS = 420;
+const int SKINS = 4;
 const vec4 SKIN_DBZ = vec4(18.0, 30.0, 40.0, float(${CORE_DBZ}));
-const vec4 SKIN_FACING = vec4(0.1, 0.1, 0.24, 1.0), SKIN_EDGE_ON = vec4(0.5, 0.5, 0.75, 1.0);
-const float LONGEST_SKIP_KM = 2.5;
+const vec4 SKIN_FACING = vec4(0.3, 0.4, 0.56, 1.0), SKIN_EDGE_ON = vec4(0.62, 0.8, 0.95, 1.0);
+const vec4 SKIN_SOFTNESS = vec4(11.0, 8.0, 5.0, 0.8), SKIN_THINNING = vec4(0.55, 0.68, 0.72, 0.0);
+const float STRIDE_KM = 0.45, PLAN_STRIDE_KM = 9.0 * STRIDE_KM;
 
 // Where a ray is both in range and under the top, along the camera's axis.
 vec2 spanOf(vec3 ray) {
@@ -47,58 +48,70 @@ float sideOfSection(vec2 spot) {
   return dot(spot - section.xy, vec2(-along.y, along.x));
 }
 
+// The light on a skin, and how opaque it is from this side.
 vec4 skinAt(int skin, vec3 spot, vec3 way) {
-  float code = codeOfDbz(SKIN_DBZ[skin]);
   vec3 normal = normalAt(spot);
-  // A core takes the colour of what lies just inside, so that hail shows on its face.
-  float inside = skin < SKINS - 1 ? code
-    : max(code, max(codeAt(spot - 0.9 * normal), codeAt(spot - 2.0 * normal)));
-  vec3 color = paletteColor(palette, inside).rgb;
-  if (skin == 0) color = mix(color, vec3(1.0), 0.62);
   float edgeOn = pow(1.0 - min(1.0, abs(dot(normal, way))), 2.0);
-  return vec4(shaded(color, spot, normal, way, code), 1.0) * mix(SKIN_FACING[skin], SKIN_EDGE_ON[skin], edgeOn);
-}
-
-// Narrows down where the echo reaches \`code\`, between a spot under it and one over it.
-vec3 crossing(vec3 under, vec3 over, float code) {
-  for (int i = 0; i < 4; i++) {
-    vec3 middle = 0.5 * (under + over);
-    if (codeAt(middle) < code) under = middle; else over = middle;
-  }
-  return 0.5 * (under + over);
+  vec3 light = lightOn(spot, normal, way, codeOfDbz(SKIN_DBZ[skin]));
+  return vec4(light, mix(SKIN_FACING[skin], SKIN_EDGE_ON[skin], edgeOn));
 }
 
 vec4 march(vec3 from, vec3 to) {
   float total = distance(from, to);
-  vec3 way = (to - from) / total;
-  float stride = clamp(0.9 * cellAt(to.xy).x, 0.45, 1.1);
-  float travelled = 0.0, last = 0.0;
-  int depth = 0; // how many skins the ray is inside
-  vec4 sum = vec4(0.0);
+  vec3 way = (to - from) / max(total, 1e-6);
+  float travelled = 0.0, peak = 0.0;
+  vec4 here = vec4(from, 0.0), before = here; // a spot and its code
+  vec3 surface = from;
+  mat4 skins = mat4(0.0);
 
-  for (int i = 0; i < MAX_STEPS && travelled < total && sum.a < 0.985; i++) {
-    vec3 spot = from + way * travelled;
-    float clearance = spot.z - echoTopKm(spot.xy);
-    // A ray that is short of steps takes longer ones, so far storms are never dropped.
-    float advance = max(stride, (total - travelled) / float(MAX_STEPS - i) * step(300.0, float(i)));
-    if (clearance > 0.0) {
-      advance = max(advance, min(clearance / max(-way.z, 0.01), LONGEST_SKIP_KM));
-      depth = 0;
-    } else {
-      float code = codeAt(spot);
-      for (; depth < SKINS && code >= codeOfDbz(SKIN_DBZ[depth]); depth++) {
-        vec3 surface = crossing(spot - way * last, spot, codeOfDbz(SKIN_DBZ[depth]));
-        sum += (1.0 - sum.a) * skinAt(depth, surface, way);
-      }
-      // Leaving takes a clear fall, or a ragged echo would stack skin on skin.
-      while (depth > 0 && code < codeOfDbz(SKIN_DBZ[depth - 1] - 4.0)) depth--;
-      float mist = 0.012 * smoothstep(codeOfDbz(-12.0), codeOfDbz(14.0), code) * advance;
-      sum += (1.0 - sum.a) * vec4(paletteColor(palette, code).rgb, 1.0) * mist;
+  // Searching and shading are separate loops, so that rays do not wait on each other's shading.
+  for (int skin = 0; skin < SKINS && travelled < total; skin++) {
+    float wanted = codeOfDbz(SKIN_DBZ[skin]);
+    while (here.w < wanted && travelled < total) {
+      before = here;
+      here.xyz = from + way * travelled;
+      here.w = roundedCodeAt(here.xyz, skin < 2 ? 255.0 : wanted - 7.0);
+      peak = max(peak, here.w);
+      // Whole strides keep neighbouring rays in step, which keeps edges clean.
+      travelled += STRIDE_KM * clamp(ceil((wanted - here.w) / 14.0), 1.0, 3.0);
     }
-    last = advance;
-    travelled += advance;
+    if (here.w < wanted) break;
+    surface = mix(before.xyz, here.xyz, (wanted - before.w) / (here.w - before.w));
+    skins[skin] = skinAt(skin, surface, way);
   }
-  return sum;
+  // A core takes the colour of what lies just inside, so that hail shows on its face.
+  if (skins[SKINS - 1].a > 0.0) peak = codeOfDbz(SKIN_DBZ[SKINS - 1]);
+  for (float on = 0.25; on < 3.0 * skins[SKINS - 1].a; on *= 2.0) {
+    peak = max(peak, roundedCodeAt(surface + way * on, 0.0));
+  }
+
+  // A skin fades in as the ray's strongest echo passes it, which gives it a soft edge, and thins
+  // in front of the skins inside it, which keeps their colours true to the legend.
+  vec4 sum = vec4(0.0);
+  float inner = 0.0, clear = 1.0;
+  for (int skin = SKINS - 1; skin >= 0; skin--) {
+    float code = codeOfDbz(SKIN_DBZ[skin]);
+    clear *= 1.0 - SKIN_THINNING[skin] * inner;
+    inner = smoothstep(code, code + SKIN_SOFTNESS[skin], peak);
+    vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.55) : peak).rgb;
+    if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.68);
+    vec4 color = vec4(litColor(tint, skins[skin].rgb), 1.0) * skins[skin].a * inner * clear;
+    sum = color + (1.0 - color.a) * sum;
+  }
+  float mist = 0.2 * smoothstep(codeOfDbz(-8.0), codeOfDbz(20.0), peak);
+  return sum + (1.0 - sum.a) * vec4(mix(paletteColor(palette, peak).rgb, vec3(1.0), 0.2), 1.0) * mist;
+}
+
+// The part of a ray that passes under echo tops, as shares of its length.
+vec2 stormySpan(vec3 from, vec3 to) {
+  vec2 span = vec2(1.0, 0.0);
+  float stride = PLAN_STRIDE_KM / max(distance(from, to), 1e-3);
+  for (float share = 0.0; share < 1.0 && from != to; share += stride) {
+    vec3 spot = mix(from, to, share);
+    float lowest = min(spot.z, spot.z + (to.z - from.z) * stride);
+    if (max(lowest, 0.0) < echoTopKm(spot.xy)) span = vec2(min(span.x, share - stride), share + stride);
+  }
+  return span.y > span.x ? clamp(span, 0.0, 1.0) : vec2(0.0);
 }
 
 void main() {
@@ -114,14 +127,15 @@ void main() {
     if (after >= 0.0) isOpen = false;
     else if (before > 0.0) from = mix(from, to, before / (before - after));
   }
-  vec4 sum = isOpen ? march(from, to) : vec4(0.0);
+  vec2 stormy = stormySpan(from, isOpen ? to : from);
+  vec4 sum = march(mix(from, to, stormy.x), mix(from, to, stormy.y));
 
   vec3 ground = eye + ray * depth, spot = toSpot(ground);
   float clear = clearness(ground.xy);
   if (sum.a < 0.985 && clear > 0.0) {
     vec4 shade = length(spot.xy) > RANGE_KM
       ? unseenAt(gl_FragCoord.xy / pixelsPerPoint)
-      : vec4(0.02, 0.05, 0.13, 1.0) * 0.42 * shadowOn(spot);
+      : vec4(0.02, 0.05, 0.13, 1.0) * 0.5 * shadowOn(spot);
     sum += (1.0 - sum.a) * shade * clear;
   }
   gl_FragColor = sum * (1.0 - flatness);
