@@ -16,15 +16,21 @@ export function partsOfDay(day: number) {
 
 export const padded = (value: number, width = 2): string => String(value).padStart(width, '0');
 
-/** "-01-07" at index 1 × 32 + 7, since a result writes up to 10,000 dates. */
-const DATE_ENDINGS = Array.from(
-  { length: 13 * 32 },
-  (_, i) => `-${padded(Math.floor(i / 32))}-${padded(i % 32)}`,
-);
+const TWO_DIGITS = Array.from({ length: 31 }, (_, i) => padded(i + 1));
+// A result writes up to 10,000 dates in a row, so the month last written is remembered.
+let lastMonth = { first: 0, end: 0, prefix: '' };
 
 export function dateOfDay(day: number): string {
-  const { year, month, date } = partsOfDay(day);
-  return padded(year, 4) + DATE_ENDINGS[month * 32 + date];
+  if (!(day >= lastMonth.first && day < lastMonth.end)) {
+    const { year, month, date } = partsOfDay(day);
+    const first = Math.floor(day) - date + 1;
+    lastMonth = {
+      first,
+      end: first + Math.max(28, date),
+      prefix: `${padded(year, 4)}-${TWO_DIGITS[month - 1]}-`,
+    };
+  }
+  return lastMonth.prefix + TWO_DIGITS[Math.floor(day) - lastMonth.first];
 }
 
 export const daysInMonth = (year: number, month: number): number =>

@@ -28,23 +28,26 @@ const STEPS_PER_UNIT = 20;
 const ZERO_CODE = 100 * STEPS_PER_UNIT;
 const MISSING_CODE = 0;
 
+const codesIn = (bytes: Buffer) =>
+  new DataView(bytes.buffer, bytes.byteOffset + 4, bytes.length - 4);
+
 /** The first index in four bytes, then each column in two bytes a value. */
 const asCodes = <Name extends string>(names: readonly Name[]) => ({
   pack({ first, length, columns }: Series<Name>): Buffer {
     const bytes = Buffer.alloc(4 + 2 * names.length * length);
-    let at = bytes.writeInt32LE(first);
-    for (const name of names) {
-      for (const value of columns[name]) {
-        at = bytes.writeUInt16LE(
-          Number.isNaN(value) ? MISSING_CODE : Math.round(value * STEPS_PER_UNIT) + ZERO_CODE,
-          at,
-        );
+    bytes.writeInt32LE(first);
+    const view = codesIn(bytes);
+    names.forEach((name, column) => {
+      const values = columns[name];
+      for (let i = 0; i < length; i++) {
+        const code = Math.round(values[i]! * STEPS_PER_UNIT) + ZERO_CODE || MISSING_CODE;
+        view.setUint16(2 * (column * length + i), code, true);
       }
-    }
+    });
     return bytes;
   },
   unpack(bytes: Buffer): Series<Name> {
-    const view = new DataView(bytes.buffer, bytes.byteOffset + 4, bytes.length - 4);
+    const view = codesIn(bytes);
     const series = emptySeries(names, bytes.readInt32LE(), view.byteLength / 2 / names.length);
     names.forEach((name, column) => {
       const values = series.columns[name];

@@ -145,7 +145,8 @@ export async function executeQuery(
       `Observed values end and the forecast begins on ${periodLabel(present, formats.times)}.`,
     );
   }
-  const partialRows = findPartialRows(run, table, rows);
+  const mayBePartial = isLongStep(every) || grid.shortDays?.some(({ size }) => size);
+  const partialRows = findPartialRows(run, table, mayBePartial ? rows : []);
 
   const result = {
     columns: columnNames(every, query.fields, STORED_UNITS),

@@ -14,7 +14,7 @@ import type { Layer } from './hourLayers';
 import { awaited, nameStation, type Run, type Stretch } from './run';
 import { utcYearOf } from './zoneHours';
 
-export type LiveForecast = SiteForecast & { hourly: HourlyForecast };
+export type LiveForecast = SiteForecast & { hourly: HourlyForecast; blend: Layer };
 
 const REUSE_PERIOD = 30 * SECOND;
 
@@ -25,7 +25,9 @@ const recentForecasts = perContext(
       ignoreFetchAbort: true,
       async fetchMethod(_key, _stale, { context: site }) {
         const forecast = await forecastSite(db, site, clock.now());
-        return forecast ? { ...forecast, hourly: hourlyOf(forecast) } : undefined;
+        if (!forecast) return undefined;
+        const hourly = hourlyOf(forecast);
+        return { ...forecast, hourly, blend: layerOf(hourly, null) };
       },
     }),
 );
@@ -36,7 +38,10 @@ export const forecastFor = ({ ctx, site }: Run) =>
   });
 
 /** The blend, an edge of its band, or one model. */
-export const forecastLayer = ({ hourly }: LiveForecast, variant: Variant | null): Layer => ({
+export const forecastLayer = ({ hourly, blend }: LiveForecast, variant: Variant | null): Layer =>
+  variant ? layerOf(hourly, variant) : blend;
+
+const layerOf = (hourly: HourlyForecast, variant: Variant | null): Layer => ({
   first: hourly.start / HOUR,
   columns: byField((field) => {
     const lines = hourly.fields[field];

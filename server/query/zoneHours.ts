@@ -1,7 +1,16 @@
+import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
 import { DAY, HOUR, MINUTE } from '../../core/clock';
 import { toLocalIso } from '../../core/localTime';
 import { partsOfDay } from '../../core/query/days';
+
+const midnights = new LRUCache<string, number, { zone: IANAZone; day: number }>({
+  max: 20_000,
+  memoMethod(_key, _stale, { context: { zone, day } }) {
+    const { year, month, date } = partsOfDay(day);
+    return Math.ceil(DateTime.fromObject({ year, month, day: date }, { zone }).toMillis() / HOUR);
+  },
+});
 
 /** Converts between a zone's days and whole UTC hours, both counted from 1970. */
 export function zoneHours(name: string) {
@@ -22,8 +31,7 @@ export function zoneHours(name: string) {
     timeOf: (hour: number) => toLocalIso(hour * HOUR, offsetAt(hour)),
     dayOf: (instant: number) => Math.floor((instant + zone.offset(instant) * MINUTE) / DAY),
     firstHourOf(day: number): number {
-      const { year, month, date } = partsOfDay(day);
-      return Math.ceil(DateTime.fromObject({ year, month, day: date }, { zone }).toMillis() / HOUR);
+      return midnights.memo(`${name} ${day}`, { context: { zone, day } });
     },
   };
 }

@@ -124,9 +124,12 @@ function readFixedLine(bytes: Buffer, start: number, end: number, readings: Read
 export function readDaily(bytes: Buffer): DailySeries {
   const readings = new Readings();
   for (let start = 0, end = 0; start < bytes.length; start = ++end) {
+    const isCsv = bytes[start + 11] === COMMA && bytes[start + 25] === COMMA;
+    if (isCsv) end += 26;
     while (end < bytes.length && bytes[end] !== NEWLINE) end++;
     if (end - start < 28) continue;
-    (bytes[start + 11] === COMMA ? readCsvLine : readFixedLine)(bytes, start, end, readings);
+    if (isCsv) readCsvLine(bytes, start, end, readings);
+    else readFixedLine(bytes, start, end, readings);
   }
   return readings.toSeries();
 }
