@@ -32,7 +32,8 @@ const components = plugin(({ addComponents }) => {
 });
 
 export default {
-  content: { relative: true, files: ['./{app,ui}/**/*.{ts,tsx}'] },
+  // One pattern for both folders would make Tailwind watch the whole repository.
+  content: { relative: true, files: ['./app/**/*.tsx', './ui/**/*.{ts,tsx}'] },
   safelist: Object.keys(TYPE_SCALE).map((variant) => `type-${variant}`),
   presets: [nativewind],
   darkMode: 'class',

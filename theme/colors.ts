@@ -4,7 +4,7 @@ const ROLES = {
   card: ['#FFFFFF', '#0C2547'],
   well: ['#FBF8F3', '#0A1F3D'],
   raised: ['#FFFFFF', '#1A3C66'],
-  glass: ['#FCFAF6F0', '#121824F0'],
+  glass: ['#FCFAF6F0', '#101F3AF0'],
   floating: ['#FFFFFFF0', '#142034E6'],
   scrim: ['#00000059', '#00000099'],
 

@@ -41,7 +41,7 @@ export function Button(props: ButtonProps) {
     >
       {kind === 'primary' && <ActionFill />}
       {busy ? (
-        <ActivityIndicator color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} size={small ? 16 : 19} tone={tone} />
       )}

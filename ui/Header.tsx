@@ -56,7 +56,7 @@ export function Header() {
           <View className="h-5 w-px bg-divider" />
           <Pressable
             role="button"
-            aria-label="Switch place"
+            aria-label="Switch places"
             onPress={() => router.push('/switch-place')}
             className="h-11 flex-row items-center justify-center gap-2 px-[15px] active:opacity-60"
           >

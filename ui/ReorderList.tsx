@@ -73,6 +73,7 @@ function DraggableRow({ item: { id, name, content, controls }, height, order, on
         <GestureDetector gesture={drag().minDistance(2)}>
           <View
             accessible
+            role="button"
             collapsable={false}
             aria-label={`Move ${name}`}
             accessibilityActions={[

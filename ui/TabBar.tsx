@@ -22,7 +22,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center px-4"
+      className="absolute inset-x-0 items-center px-4 max-[359px]:px-1"
       style={{ bottom: belowTabBar }}
     >
       <View

@@ -1,5 +1,5 @@
 import type { Browser, BrowserContextOptions, Page, Request } from 'playwright-core';
-import { afterAll, afterEach, beforeEach, expect } from 'vitest';
+import { afterAll, afterEach, beforeEach, expect, inject } from 'vitest';
 import { serveSite } from './browserSite';
 import { launchChromium } from '../../scripts/chromium';
 
@@ -37,7 +37,7 @@ afterAll(async () => {
  */
 export async function openApp(backend: { url: string }, options: AppOptions = {}) {
   const { user, path = '/', prepare, ...contextOptions } = options;
-  const { origin, close: closeSite } = await serveSite(backend.url);
+  const { origin, close: closeSite } = await serveSite(backend.url, inject('webApp'));
   const localStorage = user ? [{ name: 'skyweft.token', value: user.token }] : [];
   const context = await (
     await (browser ??= launchChromium())

@@ -43,7 +43,12 @@ function Offer({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoo
             filled={chosen}
           />
         </View>
-        <Text variant="price" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="price"
+          className="max-[359px]:text-[28px]"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {price}
         </Text>
         <Text tone="quiet">{period}</Text>

@@ -12,4 +12,6 @@ export const marksOnly = (width: number, height: number) => ({
   yAxisExtraHeight: 0,
   initialSpacing: 0,
   endSpacing: 0,
+  // Its animations run, unseen, even when it is not animated.
+  animationDuration: 0,
 });

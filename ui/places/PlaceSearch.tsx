@@ -67,7 +67,7 @@ export function PlaceSearch({ autoFocus, action, onChosen }: Props) {
             className="min-w-0 flex-1 py-2.5 font-normal text-[16px] text-strong web:outline-none"
           />
           {(matches.isFetching || addPlace.isPending) && (
-            <ActivityIndicator color={colors.control} />
+            <ActivityIndicator aria-label="Searching" color={colors.control} />
           )}
         </View>
         {action}

@@ -1,0 +1,60 @@
+import axe from 'axe-core';
+import { expect, onTestFinished, test } from 'vitest';
+import { startBackend } from '../support/backend';
+import { openApp } from '../support/browser';
+
+/** Each step is a tap, and then a text that shows once its screen is ready. */
+const TOUR = [
+  ['Models', 'button', /weights/i],
+  ['Close'],
+  ['Alerts', 'tab', /radius/i],
+  ['Terminal', 'tab', 'Presets'],
+  ['More', 'tab', 'More data'],
+  ['Settings', 'button', 'Theme'],
+  ['Home cards', 'button', 'Drag them'],
+  ['Done'],
+  [/^Saved places/, 'button', 'Use my location'],
+  ['Back'],
+  ['Account', 'button', 'Your plan'],
+  ['See plans', 'button', 'Choose a plan'],
+  ['Not now'],
+  ['Sign out', 'button', 'Sign out?'],
+  ['Sign out', 'button', 'Create an account'],
+];
+
+test('on a small phone, axe finds nothing serious and nothing spills sideways', async () => {
+  const backend = await startBackend();
+  onTestFinished(backend.close);
+  const user = await backend.signUp();
+  await backend.seed('forecast');
+  const viewport = { width: 320, height: 640 };
+  const app = await openApp(backend, { user, viewport, reducedMotion: 'reduce' });
+  await app.page.evaluate(axe.source);
+
+  const problems = [];
+  async function inspect(screen) {
+    await app.see(screen);
+    const found = await app.page.evaluate(async () => {
+      // Contrast is checked on the palette itself, where a fade cannot be caught halfway.
+      const options = {
+        resultTypes: ['violations'],
+        rules: { 'color-contrast': { enabled: false } },
+      };
+      const { violations } = await window.axe.run(options);
+      return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(
+          ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`,
+        )
+        .concat(document.body.scrollWidth > innerWidth ? ['wider than the screen'] : []);
+    });
+    problems.push(...found.map((problem) => `${screen}: ${problem}`));
+  }
+
+  await inspect('Next 48 hours');
+  for (const [name, role, screen] of TOUR) {
+    await app.tap(name, role);
+    if (screen) await inspect(screen);
+  }
+  expect(problems).toEqual([]);
+});
