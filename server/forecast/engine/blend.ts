@@ -92,7 +92,3 @@ export function freeze({ issuedAt, start, members, value, p10, p90 }: Blend): Fr
   const raws = Object.fromEntries(members.map(({ model, raw }) => [model, raw]));
   return { issuedAt, start, members: raws, value, p10, p90 };
 }
-
-/** How much of what a station taught holds at a place: 1 beside it, fading to 0. */
-export const stationTrust = (distanceKm: number, heightDifferenceM: number): number =>
-  Math.exp(-((distanceKm / 50) ** 2) - (heightDifferenceM / 400) ** 2);

@@ -30,7 +30,7 @@ export const BIAS = {
   levelSignal: 0.16,
   cycleSignal: 0.25,
   /** The lead at which a large early level is half as telling: it may be a bad run, not the site. */
-  signalHalfLeadHours: 15,
+  signalHalfLeadHours: 12,
   /** How many days the typical error counts for in estimating a station's noise. */
   noiseDays: 0.4,
   hourWidth: 1,
@@ -44,7 +44,7 @@ export const CALIBRATION = {
   /** The e-folding age of the reports that make a station's usual value. */
   usualDays: 15,
   /** With this many days of record it has half its effect. */
-  halfDays: 7,
+  halfDays: 9,
 };
 
 /** Each term's expected coefficient, and how far a station may differ from it. */
@@ -74,7 +74,7 @@ export const PULL = {
 };
 
 export const BAND = {
-  memoryDays: 6,
+  memoryDays: 5,
   /** How many days of record each default counts for: overall size, by lead and by hour. */
   sizeDays: 1,
   leadDays: 5,
