@@ -24,7 +24,9 @@ export interface Threads {
 
 /** Threads start when first needed, and end when idle so that their memory is returned. */
 export function createThreads(maxThreads: number): Threads {
-  const pool = new Piscina({ minThreads: 0, maxThreads, idleTimeout: MINUTE });
+  // A small nursery is swept more often, which frees spent typed arrays sooner.
+  const resourceLimits = { maxYoungGenerationSizeMb: 6 };
+  const pool = new Piscina({ minThreads: 0, maxThreads, idleTimeout: MINUTE, resourceLimits });
   return {
     run: ({ filename, work }, input, transferList) =>
       pool.run(input, { filename, name: work.name, transferList: transferList as never }),
