@@ -16,6 +16,7 @@ import { refreshWarnings, warningsCheckedAt } from './warnings';
 
 export const alerts: Feature = {
   routes: alertRoutes,
+  refetchableTables: ['official_warnings', 'official_warnings_check', 'storm_scans'],
   commands: addInspectRadar,
   jobs: [alertOnRadar, deliverAlerts, refreshWarnings, pruneAlerts],
   onPlaceSaved: (ctx, { userId }) => raiseAlertsFor(ctx, userId),

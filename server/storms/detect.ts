@@ -55,8 +55,12 @@ export function detectStorms({
 }): RadarDetection[] {
   const { site, sweeps } = volume;
   const motionAt = motionField(sweeps);
-  const newest = sweeps.at(-1)?.time ?? 0;
-  const recent = sweeps.filter(({ time }) => newest - time <= VOLUME_SPAN);
+  const newest = sweeps.at(-1);
+  if (!newest) return [];
+  const recent = sweeps.filter(
+    ({ time, volumeStart }) =>
+      volumeStart === newest.volumeStart || newest.time - time <= VOLUME_SPAN,
+  );
 
   function located(found: Offset & { time: number }) {
     const { lat, lon } = pointAt(site, found);

@@ -29,7 +29,7 @@ const STRONG_MS = 46;
 const LOW_LEVEL_KM = 2.5;
 
 const LEAST_TILTS = 3;
-/** From here out, the third tilt of the sparser scan patterns passes over a mesocyclone. */
+/** From here out a sparse scan's third tilt passes over the storm, so two separate beams will do. */
 const TWO_TILT_RANGE_KM = 150;
 const LEAN_KM = { least: 2.5, most: 6 };
 const CIRCULATION_SPACING_KM = 8;
@@ -109,11 +109,13 @@ export function findRotation(
     const stack = stackOn(base, levels.slice(level + 1), (seen) =>
       movedTo(seen, motion, base.time),
     );
-    if (stack.length < (rangeOf(base) < TWO_TILT_RANGE_KM ? LEAST_TILTS : 2)) return [];
-
     const { eastKm, northKm, heightKm: baseKm, time } = base;
     const beamKm = rangeOf(base) * toRadians(BEAM_WIDTH_DEG);
-    const depthKm = Math.max(...stack.map(({ heightKm }) => heightKm)) - baseKm + beamKm;
+    const riseKm = Math.max(...stack.map(({ heightKm }) => heightKm)) - baseKm;
+    if (stack.length < LEAST_TILTS && (rangeOf(base) < TWO_TILT_RANGE_KM || riseKm < 0.8 * beamKm))
+      return [];
+
+    const depthKm = riseKm + beamKm;
     const severity = severityOf(stack, baseKm, depthKm);
     // Clutter can be as strong as a storm, but not on as many tilts.
     const stormTilts = tilts.filter((sweep) => hasStormAt(sweep, base)).length;

@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { listAlerts } from '../../core/api/alerts';
-import type { Api } from '../../core/api/client';
+import { ApiError, type Api } from '../../core/api/client';
 import { addPlace } from '../../core/api/places';
 import { MINUTE, SECOND } from '../../core/clock';
 import { distanceKm, type LatLon } from '../../core/geo';
@@ -52,7 +52,11 @@ function define(api: Api) {
   const resultOf = (work: Promise<void>) =>
     work.then(
       () => Success,
-      () => Failed,
+      async (error: unknown) => {
+        // The plan has ended, and the user may never open the app again to stop the updates.
+        if (error instanceof ApiError && error.status === 402) await switchTo('off');
+        return Failed;
+      },
     );
   TaskManager.defineTask(PERIODIC_TASK, () => resultOf(check()));
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(

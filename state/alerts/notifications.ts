@@ -1,8 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { stormAlertSchema } from '../../core/api/alerts';
 import type { Permission } from '../location';
-import type { Notifier } from './notifier';
+import { tapTarget, type Notifier } from './notifier';
 
 const { AndroidImportance } = Notifications;
 
@@ -50,17 +49,17 @@ export const notifier: Notifier = {
     const interruptionLevel = isSevere ? 'timeSensitive' : 'active';
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { alert }, sound: true, interruptionLevel },
+      content: { title, body, data: tapTarget.parse(alert), sound: true, interruptionLevel },
       trigger: Platform.OS === 'android' ? { channelId: isSevere ? 'severe' : 'storms' } : null,
     });
   },
 
   onTap(open) {
     function handle(response: Notifications.NotificationResponse | null) {
-      const alert = stormAlertSchema.safeParse(response?.notification.request.content.data?.alert);
-      if (!alert.success) return;
+      const target = tapTarget.safeParse(response?.notification.request.content.data);
+      if (!target.success) return;
       Notifications.clearLastNotificationResponse();
-      open(alert.data);
+      open(target.data);
     }
     // The tap that launched the app came before any listener.
     handle(Notifications.getLastNotificationResponse());

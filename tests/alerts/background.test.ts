@@ -1,5 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createApi } from '../../core/api/client';
+import { DAY } from '../../core/clock';
 import { backgroundChecks } from '../../state/alerts/background';
 import { notifier } from '../../state/alerts/notifications';
 import { useSession } from '../../state/session';
@@ -103,6 +104,14 @@ it('keeps an alert that it may not show, until it may', async () => {
   phone.granted = true;
   await wake('periodic');
   expect(phone.shown).toHaveLength(1);
+});
+
+it('stops by itself once the trial has ended', async () => {
+  await signedIn();
+  await backgroundChecks.switchTo('located');
+  scene.backend.clock.advance(30 * DAY);
+  await wake('periodic');
+  expect(phone.running.size).toBe(0);
 });
 
 it('starts and stops the system’s tasks, and none in Expo Go', async () => {

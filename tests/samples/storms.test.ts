@@ -1,5 +1,7 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { distanceKm, type LatLon } from '../../core/geo';
+import { openRadarRecording } from '../../dev/replay/radarRecording';
+import { alertOnRadar } from '../../server/alerts/jobs';
 import { createThreads } from '../../server/platform/threads';
 import { activeAlertsSchema, warningsIn } from '../../server/providers/nws/warnings';
 import { buildSweeps } from '../../server/radar/decode';
@@ -10,6 +12,7 @@ import { detectStorms } from '../../server/storms/detect';
 import type { Detection } from '../../server/storms/detection';
 import { seasonalIsotherms } from '../../server/storms/isotherms';
 import { motionField } from '../../server/storms/motion';
+import { startBackend } from '../support/backend';
 import { runOps } from '../support/ops';
 import { readSampleJson, samplePath } from '../support/samples';
 import { LEVEL3_INDEX, level3Volume } from './level3Volume';
@@ -80,6 +83,23 @@ it('finds the 1999 tornado within 3 km, at high severity, by the third of its 14
   const [tornado] = expected.volumes[MOORE_1999].modelLabelled.rotation;
   const found = detect({ site, sweeps: sweeps.filter(({ tiltDeg }) => tiltDeg < 3) });
   expect(near(found, 'rotation', tornado, 3)).toMatchObject([{ severity: 'high' }]);
+});
+
+it('replays 1999 to a user in Moore as a strong rotation alert, with no model heights', async () => {
+  const recording = (await openRadarRecording(samplePath('radar', MOORE_1999)))!;
+  const backend = await startBackend({ now: recording.endsAt, answer: recording.answer });
+  onTestFinished(() => backend.close());
+  const user = await backend.signUp([{ name: 'Moore', lat: 35.34, lon: -97.49 }]);
+  await recording.load(backend.ctx, user.places);
+  await backend.drain(alertOnRadar);
+  expect((await user.get('/alerts')).body).toMatchObject([
+    {
+      type: 'rotation',
+      severity: 'high',
+      notification: { title: expect.stringContaining('of Moore') },
+    },
+    { type: 'hail' },
+  ]);
 });
 
 it('finds the 2013 tornado, and sizes the far hail within 30% of the official figure', () => {

@@ -16,6 +16,8 @@ import { MapText } from '../map/MapText';
 import { SEVERITY_TONES } from './severity';
 
 const PATH_AHEAD = 30 * MINUTE;
+/** Keeps a storm's two badges off each other, and off its hook. */
+const BADGE_SHIFT = { hail: -20, rotation: 20 };
 
 interface Props {
   cell: StormCell;
@@ -49,11 +51,13 @@ export function CellMarker({ cell, offsetMin, isChosen, onPress }: Props) {
         </MapMarker>
       )}
       <MapMarker at={cell}>
+        <View className="absolute h-2.5 w-2.5 rounded-full border-2 border-card bg-strong" />
         <Pressable
           role="button"
           aria-label={`${titleOf(cell)} on the map`}
           aria-expanded={isChosen}
           onPress={onPress}
+          style={{ transform: [{ translateY: BADGE_SHIFT[cell.type] }] }}
           className="h-11 w-11 items-center justify-center active:opacity-60"
         >
           <View

@@ -18,7 +18,7 @@ const IN_BACKGROUND: Record<BackgroundMode, string> = {
       : 'This device doesn’t let Skyweft check in the background.',
 };
 const WHEN_CLOSED =
-  'Don’t count on a notification. E-mail is still sent at once. Keep your phone’s emergency alerts on to be woken.';
+  'Don’t count on a notification. E-mail, if switched on, is still sent at once. Keep your phone’s emergency alerts on to be woken.';
 const PUSHED = 'Sent at once as a push notification.';
 
 /** Says plainly how soon an alert reaches this device. */

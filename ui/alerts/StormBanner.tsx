@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   adviceFor,
   arrivalOf,
@@ -22,11 +22,13 @@ import { openOnMap } from './openOnMap';
 import { SEVERITY_TONES } from './severity';
 
 const ON_NIGHT = PALETTES.dark;
+const LEAST_WIDTH_FOR_DIAL = 350;
 
 export function StormBanner({ alert }: { alert: StormAlert }) {
   const { units } = useFormat();
   const { scheme } = useTheme();
   const now = useNow(ALERT_CHECK_PERIOD);
+  const { width, fontScale } = useWindowDimensions();
   const accent = alert.severity === 'low' ? NIGHT.accent : ON_NIGHT[SEVERITY_TONES[alert.severity]];
   return (
     <Pressable
@@ -64,7 +66,7 @@ export function StormBanner({ alert }: { alert: StormAlert }) {
             {arrivalOf(alert, now)}
           </Text>
         </View>
-        <BearingDial alert={alert} color={accent} />
+        {width / fontScale >= LEAST_WIDTH_FOR_DIAL && <BearingDial alert={alert} color={accent} />}
       </View>
       <Text style={{ color: ON_NIGHT.ink }}>
         {[hailSizeOf(alert, units), adviceFor(alert)].filter(Boolean).join('. ')}

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Fragment } from 'react';
+import { View } from 'react-native';
 import { GROUPING_WINDOW } from '../../core/alerts/rules';
 import { getStorms } from '../../core/api/alerts';
 import type { Place } from '../../core/api/places';
@@ -10,9 +11,9 @@ import { useTheme } from '../../state/theme';
 import { useEndpoint } from '../../state/useEndpoint';
 import { useNow } from '../../state/useNow';
 import type { ColorRole } from '../../theme/colors';
+import { Badge } from '../Badge';
 import { MapLine } from '../map/MapLine';
 import { MapMarker } from '../map/MapMarker';
-import { MapText } from '../map/MapText';
 import { useMapActive } from '../map/useMap';
 import { CellMarker, CellNotice } from './CellMarker';
 
@@ -50,7 +51,9 @@ export function StormOverlay({ place, around = place }: { place: Place; around?:
           <Fragment key={`${id} ${index}`}>
             <MapLine points={ring} color={colors[WARNING_TONES[event] ?? 'violet']} width={3} />
             <MapMarker at={northmost(ring)}>
-              <MapText text={`NWS ${event}`} dotted />
+              <View pointerEvents="none" className="mb-7">
+                <Badge label={`NWS ${event}`} tone="strong" />
+              </View>
             </MapMarker>
           </Fragment>
         )),

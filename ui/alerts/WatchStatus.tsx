@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { areWarningsCurrent, coverageStateAt } from '../../core/alerts/coverage';
 import { THREAT_TYPES } from '../../core/alerts/rules';
-import type { Coverage } from '../../core/api/alerts';
-import { HOUR } from '../../core/clock';
 import { ALERT_CHECK_PERIOD, useAlerts, useWarnings, useWatch } from '../../state/alerts/alerts';
 import { useAlertSettings } from '../../state/alerts/settings';
 import { useOnline } from '../../state/connection';
@@ -13,41 +11,8 @@ import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { LoadingState } from '../States';
 import { Text } from '../Text';
+import { BlindSpot } from './BlindSpot';
 import { radarLineOf } from './radarLine';
-
-function BlindSpot({ place, now }: { place: Coverage; now: number }) {
-  const { times } = useFormat();
-  const { placeName, radar } = place;
-  switch (coverageStateAt(place, now)) {
-    case 'watching':
-      return null;
-    case 'starting':
-      return (
-        <Notice kind="info" icon="hourglass" title={`Not watching ${placeName} yet`}>
-          Waiting for a first scan from the {radar?.name} radar.
-        </Notice>
-      );
-    case 'outOfRange':
-      return (
-        <Notice icon="eye-off" title="Alerts are not covered here">
-          {placeName} is out of range of the US radar network, so Skyweft can’t see storms there.
-        </Notice>
-      );
-    case 'silent': {
-      const at = radar?.scannedAt;
-      const write = at && now - Date.parse(at) > 12 * HOUR ? times.dateClock : times.clock;
-      return (
-        <Notice
-          kind="danger"
-          icon="eye-off"
-          title={`Alerts unavailable${at ? ` since ${write(at)}` : ''}`}
-        >
-          No radar data is arriving for {placeName}. There may be storms that Skyweft can’t see.
-        </Notice>
-      );
-    }
-  }
-}
 
 function NothingFound({ title, lines }: { title: string; lines: string[] }) {
   return (
