@@ -3,11 +3,12 @@ import type { Feature } from '../platform/feature';
 import { followedStations } from '../stations/store';
 import { backtestCommand } from './backtest/command';
 import { issueJob, retentionJob, tuneJob, tuneStationJob } from './jobs';
-import { forecastRoutes } from './routes';
+import { forecastRoutes, warmUp } from './routes';
 import { newestWork } from './store';
 
 export const forecast: Feature = {
   routes: forecastRoutes,
+  warmUp,
   jobs: [issueJob, tuneJob, tuneStationJob, retentionJob],
   commands: backtestCommand,
 

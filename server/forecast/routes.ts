@@ -3,7 +3,7 @@ import { getConfidence, getForecast } from '../../core/api/forecast';
 import { floorTo, SECOND } from '../../core/clock';
 import { modulo } from '../../core/numbers';
 import { expectedModels } from '../models/read';
-import { requirePlace, type SavedPlace } from '../places/store';
+import { requirePlace } from '../places/store';
 import { perContext, type Context } from '../platform/context';
 import { HttpProblem } from '../platform/errors';
 import { GzippedReply } from '../platform/gzippedReply';
@@ -12,16 +12,18 @@ import type { Settings } from '../platform/settings';
 import { confidenceReply, forecastReply, type PlaceForecast } from './replies';
 import { forecastSite } from './siteForecast';
 
+type Place = PlaceForecast['place'];
+
 /** A reply made again from the same data has the same ETag, so this only bounds how stale one is. */
 const REUSE_PERIOD = 30 * SECOND;
 
-function isInKeptArea({ MODEL_AREA: area }: Settings, { lat, lon }: SavedPlace): boolean {
+function isInKeptArea({ MODEL_AREA: area }: Settings, { lat, lon }: Place): boolean {
   if (!area) return true;
   const width = modulo(area.east - area.west, 360) || 360;
   return lat >= area.south && lat <= area.north && modulo(lon - area.west, 360) <= width;
 }
 
-async function forecastPlace(ctx: Context, place: SavedPlace): Promise<PlaceForecast> {
+async function forecastPlace(ctx: Context, place: Place): Promise<PlaceForecast> {
   const forecast = await forecastSite(ctx.db, place, ctx.clock.now());
   if (forecast) {
     const expected = forecast.isFromGrids ? expectedModels(ctx.settings, place) : [];
@@ -36,9 +38,19 @@ async function forecastPlace(ctx: Context, place: SavedPlace): Promise<PlaceFore
       });
 }
 
+const ANY_PLACE = { id: '', lat: 39, lon: -95, elevationM: 300, timeZone: 'America/Chicago' };
+
+/** Loads the model catalogue and the zone tables, and compiles the blend, before a user waits on it. */
+export async function warmUp(ctx: Context): Promise<void> {
+  // With no model stored yet there is nothing to warm, and a real failure shows on a real request.
+  await forecastPlace(ctx, ANY_PLACE)
+    .then(forecastReply)
+    .catch(() => {});
+}
+
 const recentReplies = perContext(
   (ctx) =>
-    new LRUCache<string, GzippedReply, SavedPlace>({
+    new LRUCache<string, GzippedReply, Place>({
       max: 2000,
       ignoreFetchAbort: true,
       fetchMethod: async (_key, _stale, { context: place }) =>

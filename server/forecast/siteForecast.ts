@@ -4,8 +4,7 @@ import type { Queryable } from '../platform/database';
 import { stationOf, type NearbyStation, type Site } from '../stations/choice';
 import type { Observed } from '../stations/observations';
 import { blendFields, blendWindDirection, type Blends } from './blendFields';
-import { stationTrust, type Hourly } from './engine';
-import { screened } from './engine/screening';
+import { screened, stationLikeness, stationTrust, type Hourly } from './engine';
 import { readGuidance, stationToSite, type Guidance } from './guidance';
 import { readTruth } from './truth';
 import { readTunings } from './store';
@@ -28,8 +27,8 @@ export interface SiteForecast {
 /** Back to the start of the longest day, and on past the tenth so that no model fades before it. */
 const PAST_HOURS = 25;
 export const FUTURE_HOURS = 288;
-/** From this trust on, the station's weather stands for the site's. */
-const CLOSE_TRUST = 0.7;
+/** From this likeness on, the station's weather stands for the site's. */
+const CLOSE_LIKENESS = 0.7;
 
 /**
  * Models and gauges date an amount by the end of its hour, but to a reader "rain at 3" is from 3
@@ -38,7 +37,8 @@ const CLOSE_TRUST = 0.7;
 export const hoursLater = (field: Field): number => (field === 'precip' ? 1 : 0);
 
 /** A close station's reports replace the models' past. A far one's only fill in where they lack it. */
-function passedHours(blends: Blends, observed: Observed, nearby: NearbyStation, trust: number) {
+function passedHours(blends: Blends, observed: Observed, nearby: NearbyStation) {
+  const isClose = stationLikeness(nearby.distanceKm, nearby.heightDifferenceM) >= CLOSE_LIKENESS;
   return byField((field) => {
     const { start, value, adjustments } = blends[field];
     const skipped = (start - observed[field].start) / HOUR;
@@ -48,7 +48,7 @@ function passedHours(blends: Blends, observed: Observed, nearby: NearbyStation, 
     const modelled = reported.map((_, i) => (value[i] ?? NaN) - (adjustments.observation[i] ?? 0));
     const values = screened(field, reported, modelled)
       .subarray(0, PAST_HOURS + hoursLater(field))
-      .map((reading, i) => (trust >= CLOSE_TRUST || Number.isNaN(modelled[i]) ? reading : NaN));
+      .map((reading, i) => (isClose || Number.isNaN(modelled[i]) ? reading : NaN));
     return { start, values };
   });
 }
@@ -82,7 +82,7 @@ export async function forecastSite(
     start,
     blends,
     windDirection: blendWindDirection(blends.wind, guidance.series),
-    passed: nearby && observed && passedHours(blends, observed, nearby, trust),
+    passed: nearby && observed && passedHours(blends, observed, nearby),
     runs: guidance.runs,
     isFromGrids: guidance.series.length > 0,
     learnedAt: nearby && { ...nearby, trust, tunedAt: tuned?.tunedAt ?? null },

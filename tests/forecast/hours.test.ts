@@ -124,12 +124,9 @@ test('an issue comes back from storage as it went in', () => {
     noNullPrototype: true,
   });
   fc.assert(
-    fc.property(
-      fc.record({ members, value: values, spread: values, p10: values, p90: values }),
-      (arrays) => {
-        const issue = { issuedAt: 1, start: 0, ...arrays };
-        expect(unpackIssue(packIssue(issue, 20))).toEqual(issue);
-      },
-    ),
+    fc.property(fc.record({ members, value: values, p10: values, p90: values }), (arrays) => {
+      const issue = { issuedAt: 1, start: 0, ...arrays };
+      expect(unpackIssue(packIssue(issue, 20))).toEqual(issue);
+    }),
   );
 });
