@@ -89,7 +89,7 @@ const SENTENCES: { [Kind in keyof Facts]: (fact: Facts[Kind], phrases: Phrases) 
       return `No ${lowerFirst(label)} ${tense('was recorded', 'has fallen or is expected', 'is expected')}${hasGaps ? ', though the data has gaps' : ''}.`;
     const total = `${hasGaps ? 'at least ' : ''}${amount(measure, value)}`;
     const most = highest.value >= value ? 'all' : amount(measure, highest.value);
-    return `${label} ${tense('came', 'comes', 'should come')} to ${total}, ${most} of it ${briefly(highest.time)}.`;
+    return `${label} ${tense('came', 'comes', 'should come')} to ${total}, with ${most} of it ${briefly(highest.time)}.`;
   },
 
   departure({ measure, difference }, { amount }) {

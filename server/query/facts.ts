@@ -4,6 +4,7 @@ import { roundTo } from '../../core/numbers';
 import { isAmount, statOf, type Step } from '../../core/query/language';
 import { normalsOf } from '../history/normals';
 import { recordColumnOf } from './dailyGrid';
+import { reduce } from './reduce';
 import type { Grid, Run } from './run';
 import { columnOf, LEAST_RANKED_COVERAGE } from './selectRows';
 import { isLongStep, type Table, type TableColumn } from './table';
@@ -35,12 +36,16 @@ function rowFact(
     : [{ kind: 'row', measure, rank, value, time: table.timeAt(row) }];
 }
 
-function spanFact(
-  { table, rows, every }: Selection,
-  { measure, values, hasGapAt }: TableColumn,
-): Fact[] {
+function spanFact({ grid, table, rows, every }: Selection, column: TableColumn): Fact[] {
+  const { measure, values, hasGapAt, coverageAt } = column;
+  const isTotal = statOf(measure) === 'sum' || (every === '1h' && isAmount(measure.field));
+  // A year that has had only its winter is not the coldest.
+  const wholeYears =
+    every === '1y' && !isTotal
+      ? rows.filter((row) => coverageAt(row) >= LEAST_RANKED_COVERAGE)
+      : [];
   let [lowest, highest, total, count] = [-1, -1, 0, 0];
-  for (const row of rows) {
+  for (const row of wholeYears.length > 1 ? wholeYears : rows) {
     const value = values[row]!;
     if (Number.isNaN(value)) continue;
     if (!count || value < values[lowest]!) lowest = row;
@@ -50,19 +55,24 @@ function spanFact(
   }
   if (!count) return [];
   const reading = (row: number) => ({ value: values[row]!, time: table.timeAt(row) });
-  if (statOf(measure) === 'sum' || (every === '1h' && isAmount(measure.field))) {
+  if (isTotal) {
     const hasGaps = count < rows.length || rows.some(hasGapAt);
     return [
       { kind: 'total', measure, value: roundTo(total, 2), highest: reading(highest), hasGaps },
     ];
   }
+  const days = grid.columns[table.columns.indexOf(column)]!;
+  // Months differ in length, so their mean is taken over their days.
+  const isMeanOfMonths =
+    every === '1mo' && statOf(measure) === 'mean' && rows.length === table.length;
+  const average = isMeanOfMonths ? reduce(days, 0, days.length, 'mean').value : total / count;
   return [
     {
       kind: 'extremes',
       measure,
       lowest: reading(lowest),
       highest: reading(highest),
-      mean: roundTo(total / count, 2),
+      mean: roundTo(average, 2),
     },
   ];
 }

@@ -111,10 +111,11 @@ describe('the record', () => {
     );
   });
 
-  test('a year that has barely begun is not the driest', async () => {
+  test('a year that has barely begun is not the driest or coldest', async () => {
     const result = await ask('get precip from start to 2026-01 every 1y bottom 1 by precip');
     expect(result.rows[0][0]).not.toBe('2026');
     expect(notices(result)).toMatch(/leaves out 1 incomplete year/);
+    expect((await ask('get temp from 2020 to 2026-01 every 1y')).summary).not.toContain('2026');
   });
 
   test('hours come from only the years asked for, and the repeated hour in autumn is two rows', async () => {
