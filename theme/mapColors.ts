@@ -3,9 +3,9 @@ export const MAP_COLORS = {
   light: {
     zenith: '#8FBBE3',
     haze: '#E9EFF1',
-    land: '#BCC08EF0',
+    land: '#C2C09AD8',
     lit: '#FFFBEE',
-    shaded: '#4C5A66',
+    shaded: '#394756',
     water: '#A5CBE0',
     shore: '#7FB0CC',
     town: '#E6DFD8B0',
@@ -23,7 +23,7 @@ export const MAP_COLORS = {
   dark: {
     zenith: '#050D20',
     haze: '#1B365C',
-    land: '#19263242',
+    land: '#21324242',
     lit: '#5C7794',
     shaded: '#01040C',
     water: '#071429',

@@ -50,8 +50,8 @@ export function hillshade(metres: Int16Array | Float32Array, tile: TileId): Uint
       const south = (metres[i + below * size]! - metres[i - above * size]!) / (above + below);
       const rise = Math.sqrt(east * east + south * south);
       if (!rise) continue;
-      const strength = Math.min(1, Math.log1p(rise / gentleRiseM) / 5);
-      shade[i] = 128.5 + 108 * strength * ((east + south) / (rise * Math.SQRT2) - 0.12);
+      const strength = Math.min(1, Math.log1p(rise / gentleRiseM) / 4.4);
+      shade[i] = 128.5 + 94 * strength * ((east + south) / (rise * Math.SQRT2) - 0.34 * strength);
     }
   }
   return shade;

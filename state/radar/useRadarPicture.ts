@@ -5,7 +5,7 @@ import { tileUrlFor, type TileWindow } from '../../core/radar/tileWindow';
 import { queryClient } from '../queryClient';
 import { useServices } from '../services';
 import { RadarTile, type RadarPicture, type Slice } from './picture';
-import type { Windows } from './windows';
+import { OVERVIEW, type Windows } from './windows';
 
 interface Wanted {
   /** The frames of `slice`, once they are known. */
@@ -37,12 +37,15 @@ export function useRadarPicture({ loop, slice, index, windows, sharper, isPlayin
   const frame = frames[index];
   const isOnScreen = !!frame && shown?.frame.tileUrl === frame.tileUrl;
 
+  // The very first picture is the coarse one, which arrives soonest.
+  const whilePaused = isOnScreen ? sharper : shown ? windows : OVERVIEW;
+  const wanted = isPlaying ? windows : whilePaused;
   const ahead = Array.from(
     { length: isPlaying ? FRAMES_AHEAD : 0 },
     (_, i) => frames[(index + 1 + i) % frames.length],
   );
   const needed = new Set([
-    ...urlsOf(frame, isOnScreen && !isPlaying ? sharper : windows),
+    ...urlsOf(frame, wanted),
     ...ahead.flatMap((next) => urlsOf(next, windows)),
   ]);
   // A tile lives only while it is listed here, which bounds memory to one loop and one still.
@@ -68,7 +71,7 @@ export function useRadarPicture({ loop, slice, index, windows, sharper, isPlayin
     return wide && (near || !choice.near) ? { site: loop.site, frame, slice, wide, near } : null;
   }
 
-  const next = pictureIn(isOnScreen && !isPlaying ? sharper : windows);
+  const next = pictureIn(wanted);
   const isNew =
     next &&
     (!isOnScreen ||

@@ -19,7 +19,9 @@ export async function findPixels(page: Page, passes: (...rgb: number[]) => boole
   return found;
 }
 
+const THUMB = 20;
+
 export async function slideTo(page: Page, name: string, share: number) {
   const { x, y, width, height } = await page.getByRole('slider', { name }).boundingBox();
-  await page.mouse.click(x + 1 + share * (width - 2), y + height / 2);
+  await page.mouse.click(x + THUMB / 2 + share * (width - THUMB), y + height / 2);
 }

@@ -94,13 +94,14 @@ function Panel(props: Props) {
               <Text variant="tiny">{times.end}</Text>
             </View>
             <View pointerEvents="none" className="absolute inset-x-2.5 bottom-4">
-              {ticks.map((tick) => (
-                <View
-                  key={tick}
-                  className="absolute -ml-px h-1.5 w-0.5 rounded-full bg-outline"
-                  style={{ left: `${(100 * tick) / last}%` }}
-                />
-              ))}
+              {count > 1 &&
+                ticks.map((tick) => (
+                  <View
+                    key={tick}
+                    className="absolute -ml-px h-1.5 w-0.5 rounded-full bg-outline"
+                    style={{ left: `${(100 * tick) / last}%` }}
+                  />
+                ))}
             </View>
             <Slider
               label={label}

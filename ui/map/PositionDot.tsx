@@ -1,10 +1,17 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import type { LatLon } from '../../core/geo';
 import { SHADOWS } from '../../theme/metrics';
 import { MapMarker } from './MapMarker';
+import { useMap } from './useMap';
 
 /** The device's own position is blue; a saved place is violet. */
 export function PositionDot({ place }: { place: LatLon & { name: string; isCurrent: boolean } }) {
+  const { store } = useMap();
+  useEffect(() => {
+    store.setState(({ pins }) => ({ pins: [...pins, place] }));
+    return () => store.setState(({ pins }) => ({ pins: pins.filter((pin) => pin !== place) }));
+  }, [store, place]);
   return (
     <MapMarker at={place}>
       <View

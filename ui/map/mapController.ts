@@ -25,8 +25,12 @@ export interface MapState {
   base: Loaded<GroundTile> | null;
   fine: Loaded<FineTile | null> | null;
   tapped: MapPoint | null;
+  /** Markers that no town's name may run under. */
+  pins: readonly LatLon[];
   /** Finds what a layer shows in the air under a screen point. */
   pickInAir: ((point: ScreenPoint) => MapPoint | null) | null;
+  /** Says which ground stands behind something opaque, so that its towns go unnamed. */
+  isCovered: ((point: LatLon) => boolean) | null;
   /** While set, a drag draws a line and leaves the camera alone. */
   onDraw: ((from: LatLon, to: LatLon, isDone: boolean) => void) | null;
 }
@@ -57,7 +61,9 @@ export class MapController {
       base: null,
       fine: null,
       tapped: null,
+      pins: [],
       pickInAir: null,
+      isCovered: null,
       onDraw: null,
     }));
   }

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { bearingDeg, destination, distanceKm } from '../../core/geo';
+import { bearingDeg, destination, distanceKm, type LatLon } from '../../core/geo';
 import { modulo } from '../../core/numbers';
 import { VOLUME_TOP_KM } from '../../core/radar/tileWindow';
 import { useFormat } from '../../state/preferences';
@@ -11,7 +11,7 @@ import { MapNotice } from '../map/MapNotice';
 import { MapText } from '../map/MapText';
 import { useMap } from '../map/useMap';
 import { altitudeText } from './readings';
-import type { Section } from './sampling';
+import { measure, type Section } from './section';
 import { SECTION_RULE_KM } from './shaders/curtain';
 
 const SHORTEST_KM = 2;
@@ -21,13 +21,16 @@ const RULES_KM = Array.from(
 );
 
 /** Square on to a section, with its start on the left. */
-function facing({ from, to }: Section): Aim {
-  const [lengthKm, heading] = [distanceKm(from, to), bearingDeg(from, to)];
+function facing(section: Section): Aim {
+  const { middle, lengthKm, headingDeg } = measure(section);
+  const spanKm = Math.max(36, 1.25 * lengthKm);
+  const across = headingDeg - 90;
+  // Aimed at ground beyond the face, which brings the face's middle to the middle of the map.
   return {
-    center: destination(from, heading, lengthKm / 2),
-    spanKm: Math.max(36, 1.25 * lengthKm),
-    bearingDeg: heading - 90,
-    pitchDeg: 74,
+    center: destination(middle, across, 28),
+    spanKm: spanKm + 12,
+    bearingDeg: across,
+    pitchDeg: 72,
   };
 }
 
@@ -64,6 +67,14 @@ export function SectionPen({ onDrawn }: { onDrawn(section: Section): void }) {
 export function SectionScale({ section: { from, to } }: { section: Section }) {
   const { colors } = useTheme();
   const { units } = useFormat();
+  const map = useMap();
+  useEffect(() => {
+    const isBehind = (point: LatLon) =>
+      modulo(bearingDeg(from, point) - bearingDeg(from, to), 360) > 180;
+    map.store.setState({ isCovered: isBehind });
+    return () => map.store.setState({ isCovered: null });
+  }, [map, from, to]);
+
   return (
     <>
       <MapLine points={[from, to]} color={colors.strong} />

@@ -1,7 +1,9 @@
 import { Pressable, View } from 'react-native';
 import type { Place } from '../../core/api/places';
+import { RADAR_RANGE_KM } from '../../core/radar/beam';
 import { useFormat } from '../../state/preferences';
-import { WHOLE_VOLUME } from '../../state/radar/picture';
+import type { Slice } from '../../state/radar/picture';
+import { windowsFor } from '../../state/radar/windows';
 import { IconButton } from '../Button';
 import { TownLabels } from '../map/ground/TownLabels';
 import { MapCanvas } from '../map/MapCanvas';
@@ -12,6 +14,15 @@ import { RadarEchoes } from './RadarEchoes';
 import { useTimelapse } from './useTimelapse';
 
 const SPAN_KM = 240;
+/** Nearest to what reaches the ground, and far lighter than a volume. */
+const LOWEST_TILT: Slice = { kind: 'tilt', tiltDeg: 0.5, moment: 'reflectivity' };
+const WINDOWS = windowsFor({
+  eastKm: 0,
+  northKm: 0,
+  spanKm: 2 * RADAR_RANGE_KM,
+  isVolume: false,
+  isPlaying: true,
+});
 
 interface Props {
   place: Place;
@@ -23,7 +34,8 @@ function Preview({ place, onOpen }: Props) {
   const { picture, notice, isPlaying, setPlaying } = useTimelapse({
     radar: place,
     product: 'filtered',
-    slice: WHOLE_VOLUME,
+    slice: LOWEST_TILT,
+    windowsAround: () => WINDOWS,
     playsOnce: true,
   });
   return (

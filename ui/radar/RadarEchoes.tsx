@@ -3,7 +3,8 @@ import type { RadarPicture } from '../../state/radar/picture';
 import { useMap } from '../map/useMap';
 import { flatnessOf } from '../map/view';
 import { RadarScene } from './radarScene';
-import { pickInAir, type Section } from './sampling';
+import { pickInAir } from './sampling';
+import type { Section } from './section';
 
 export function RadarEchoes({
   picture,

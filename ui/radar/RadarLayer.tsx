@@ -14,6 +14,7 @@ import { RadarEchoes } from './RadarEchoes';
 import { RadarLegend } from './RadarLegend';
 import { RadarPanel } from './RadarPanel';
 import { RadarReadings } from './RadarReadings';
+import { measure } from './section';
 import { FIRST_TOOLS, sliceOf, type Tools } from './tools';
 import { useTimelapse } from './useTimelapse';
 
@@ -39,6 +40,8 @@ export function RadarLayer({ start, offsetMin }: Props) {
 
   const view = useDebounced(useMapView(150), 350);
   const center = fromWorld(view.camera);
+  const section = tools.mode === 'section' ? tools.section : null;
+  const detailed = section ? measure(section) : { middle: center, lengthKm: view.spanKm };
   const [choice, setChoice] = useState({ start, radar: start, view });
   const timelapse = useTimelapse({
     radar: choice.radar,
@@ -46,8 +49,8 @@ export function RadarLayer({ start, offsetMin }: Props) {
     slice,
     windowsAround: (site, isPlaying) =>
       windowsFor({
-        ...offsetFrom(site, center),
-        spanKm: DETAIL_SPANS * view.spanKm,
+        ...offsetFrom(site, detailed.middle),
+        spanKm: DETAIL_SPANS * detailed.lengthKm,
         isVolume: slice.kind === 'volume',
         isPlaying,
       }),
@@ -61,7 +64,6 @@ export function RadarLayer({ start, offsetMin }: Props) {
       setChoice({ start, radar, view });
   }
 
-  const section = tools.mode === 'section' ? tools.section : null;
   return (
     <>
       <RadarEchoes picture={picture} section={section} />

@@ -33,7 +33,7 @@ export function RadarPanel({ timelapse, offsetMin, tools, onTools }: Props) {
   return (
     <PlaybackPanel
       label="Radar time"
-      count={slots.length}
+      count={slots.some(({ frame }) => frame) ? slots.length : 0}
       index={index}
       onIndex={timelapse.scrubTo}
       isPlaying={timelapse.isPlaying}

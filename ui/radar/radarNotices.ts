@@ -34,9 +34,9 @@ export function radarNotice(condition: RadarCondition): MapNoticeProps | null {
   if (!loop) return { kind: 'loading', title: 'Loading radar…' };
   const { state, site, silentSite, newestScanTime } = loop;
   if (state === 'uncovered' || !site) {
-    return { title: 'Radar: not covered here', detail: 'No US weather radar reaches this area.' };
+    return { title: 'Radar: not covered here', detail: 'No US radar reaches this area.' };
   }
-  if (state === 'loading') return { kind: 'loading', title: `Fetching ${site.id}’s newest scan…` };
+  if (state === 'loading') return { kind: 'loading', title: `Loading radar ${site.id}…` };
   if (state === 'stale' || (newestScanTime && now - Date.parse(newestScanTime) > SILENT_AFTER_MS)) {
     const last = newestScanTime ? `Its last scan was ${ageOf(newestScanTime)}. ` : '';
     return {

@@ -21,7 +21,8 @@ import { blendedMaterial, discard, screenMesh, unculledMesh } from '../map/rende
 import { byteTexture, replaceTexture, textureSlot } from '../map/render/textures';
 import { flatnessOf } from '../map/view';
 import { paletteFor } from './ramps';
-import { sheetHeightKm, type Section } from './sampling';
+import { sheetHeightKm, storminessOf } from './sampling';
+import type { Section } from './section';
 import { COLUMN_FRAGMENT } from './shaders/column';
 import { CURTAIN_FRAGMENT, CURTAIN_VERTEX } from './shaders/curtain';
 import { PLAN_CELLS, PLAN_FRAGMENT } from './shaders/plan';
@@ -68,6 +69,7 @@ export class RadarScene {
       sun: { value: new Vector3() },
       section: { value: new Vector4() },
       targetKm: { value: 0 },
+      storminess: { value: 1 },
       blending: { value: 1 },
       palette: textureSlot(),
       plan: { value: this.planTarget.texture },
@@ -132,8 +134,10 @@ export class RadarScene {
     const moment = picture && momentOf(picture.slice);
     replaceTexture(uniforms.palette, moment && byteTexture(paletteFor(moment), 256, 4));
     uniforms.blending.value = Number(moment === 'reflectivity');
-    if (picture && isVolume) uniforms.ceiling.value = ceilingOf(picture);
-    else if (picture) this.shapeSheet(picture);
+    if (picture && isVolume) {
+      uniforms.ceiling.value = ceilingOf(picture);
+      uniforms.storminess.value = storminessOf(picture);
+    } else if (picture) this.shapeSheet(picture);
     const isNextFrame = this.picture && picture?.frame.tileUrl !== this.picture.frame.tileUrl;
     map.frames.report(isNextFrame ? 'frame' : 'weather');
     this.picture = picture;

@@ -6,14 +6,11 @@ import { cellIndexAt, layerKmOf, VOLUME_TOP_KM } from '../../core/radar/tileWind
 import type { RadarPicture } from '../../state/radar/picture';
 import type { MapPoint } from '../map/mapController';
 import { rayThrough, sceneToWorld, type MapView, type ScreenPoint } from '../map/view';
+import type { Section } from './section';
 import { CORE_DBZ } from './shaders/volume';
 
-export interface Section {
-  from: LatLon;
-  to: LatLon;
-}
-
 const STEP_KM = 0.25;
+const STORMY_SHARE = 0.05;
 
 /** The code at a spot. A slice or a tilt has one layer, so it takes no height. */
 export function codeAt({ wide, near }: RadarPicture, offset: Offset, heightKm = 0): number {
@@ -32,6 +29,20 @@ export const columnAt = (picture: RadarPicture, offset: Offset) =>
     topKm: (i + 1) * STEP_KM,
     code: codeAt(picture, offset, i * STEP_KM),
   }));
+
+/**
+ * From 0, in snow or drizzle, to 1 among storms. Faint echo must stay out of a storm's way, yet
+ * show plainly when it is all the weather there is.
+ */
+export function storminessOf({ wide: { codes } }: RadarPicture): number {
+  const [faint, strong] = [codeOfValue('reflectivity', 0), codeOfValue('reflectivity', 30)];
+  let [echoes, strongEchoes] = [1, 0];
+  for (let i = 0; i < codes.length; i += 23) {
+    if (codes[i]! >= faint) echoes++;
+    if (codes[i]! >= strong) strongEchoes++;
+  }
+  return Math.min(1, strongEchoes / echoes / STORMY_SHARE);
+}
 
 /** Above sea level, for a slice or a tilt at a distance from the radar. */
 export const sheetHeightKm = ({ slice, site, frame }: RadarPicture, groundKm: number): number =>

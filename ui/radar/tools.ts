@@ -1,6 +1,6 @@
 import type { Moment } from '../../core/radar/codes';
 import { WHOLE_VOLUME, type Slice } from '../../state/radar/picture';
-import type { Section } from './sampling';
+import type { Section } from './section';
 
 export const MODES = [
   { value: 'volume', label: 'Volume' },

@@ -30,12 +30,6 @@ export function ViewButton() {
       <Animated.View style={[StyleSheet.absoluteFill, needle]}>
         <Svg aria-hidden width={44} height={44}>
           <Path d="M22 2.5l4 7h-8z" fill={colors.danger} />
-          <Path
-            d="M22 38v3M3 22h3M38 22h3"
-            stroke={colors.outline}
-            strokeWidth={1.5}
-            strokeLinecap="round"
-          />
         </Svg>
       </Animated.View>
       <Text variant="control" tone="strong" className="font-bold" maxFontSizeMultiplier={1}>

@@ -41,7 +41,9 @@ export function placeLabels(
   towns: readonly TownLabel[],
   view: MapView,
   heightKmAt: (point: WorldPoint) => number,
+  pins: readonly LatLon[] = [],
 ): TownLabel[] {
+  const pinned = pins.map(toWorld).flatMap((pin) => project(view, pin, heightKmAt(pin)) ?? []);
   const placed: { town: TownLabel; x: number; y: number; half: number }[] = [];
   const { camera } = view;
   const limit = (view.width * view.height) / POINTS_PER_LABEL;
@@ -57,7 +59,11 @@ export function placeLabels(
     const collides = placed.some(
       (other) => Math.abs(other.y - y) < GAP.y && Math.abs(other.x - x) < other.half + half + GAP.x,
     );
-    if (!collides) placed.push({ town, x, y, half });
+    // A name sits above its dot, so a pin on the dot itself leaves it readable.
+    const isPinned = pinned.some(
+      (pin) => Math.abs(pin.x - x) < half + 4 && Math.abs(y - 14 - pin.y) < 11,
+    );
+    if (!collides && !isPinned) placed.push({ town, x, y, half });
   }
   return placed.map(({ town }) => town);
 }

@@ -7,9 +7,14 @@ export function useShownTowns(): TownLabel[] {
   const { terrain } = useMap();
   const view = useMapView();
   const tiles = useMapState(({ base }) => base?.tiles);
-  const towns = useMemo(() => townsOf(tiles ?? []), [tiles]);
+  const pins = useMapState((state) => state.pins);
+  const isCovered = useMapState((state) => state.isCovered);
+  const towns = useMemo(
+    () => townsOf(tiles ?? []).filter((town) => !isCovered?.(town)),
+    [tiles, isCovered],
+  );
   return useMemo(
-    () => placeLabels(towns, view, (point) => (terrain.heightM(point) ?? 0) / 1000),
-    [towns, view, terrain],
+    () => placeLabels(towns, view, (point) => (terrain.heightM(point) ?? 0) / 1000, pins),
+    [towns, view, terrain, pins],
   );
 }

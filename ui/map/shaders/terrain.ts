@@ -42,8 +42,8 @@ float reliefAt(vec2 at) {
 
 vec3 lit(vec3 color, float relief) {
   return relief > 0.0
-    ? mix(color, litColor.rgb, 0.55 * relief)
-    : mix(color, shadedColor.rgb, -0.62 * relief);
+    ? mix(color, litColor.rgb, 0.5 * relief)
+    : mix(color, shadedColor.rgb, -0.72 * relief);
 }
 
 void main() {
@@ -54,7 +54,9 @@ void main() {
   float shore = 1.0 - smoothstep(0.0, 1.2 * max(pixelsPerPoint, 1.0), abs(pixelsFromShore));
   float relief = reliefAt(at) * (1.0 - water);
 
-  vec3 color = landColor.rgb + landColor.a * (textureLod(colour, at, 0.0).rgb - USUAL_LAND) * LAND_CONTRAST;
+  vec3 departure = (textureLod(colour, at, 0.0).rgb - USUAL_LAND) * LAND_CONTRAST;
+  // Eased toward the bright end, so that deserts keep room for sunlit slopes.
+  vec3 color = landColor.rgb + landColor.a * departure / (1.0 + 2.2 * max(departure, 0.0));
   vec2 grainAt = within(grainRect, point.xy);
   float mottle = texture(grain, grainAt, -1.0).r + texture(grain, mat2(3, 2, -2, 3) * grainAt, -1.0).r - 1.0;
   color *= 1.0 + mottle * vec3(0.065, 0.04, 0.055);

@@ -27,7 +27,7 @@ vec3 lightOn(vec3 spot, vec3 normal, vec3 ray, float code) {
   float enclosed = thicknessAt(spot + 1.6 * normal, code) + thicknessAt(spot + 3.6 * normal, code);
   float sunlit = exp(-0.8 * blocked);
   float direct = smoothstep(-0.3, 1.0, dot(normal, sun)) * sunlit;
-  float ambient = (0.68 + 0.12 * normal.z) * (1.0 - 0.17 * enclosed);
+  float ambient = (0.58 + 0.12 * normal.z - 0.12 * dot(normal, ray)) * (1.0 - 0.2 * enclosed);
   float gloss = pow(max(dot(normal, normalize(sun - ray)), 0.0), 26.0) * sunlit;
   return vec3(ambient, direct, gloss);
 }

@@ -1,6 +1,5 @@
 import { CAMERA, GROUND_DEPTH } from '../../map/shaders/camera';
 import { SAMPLING } from '../../map/shaders/sampling';
-import { SKY } from '../../map/shaders/sky';
 import { PLAN } from './plan';
 import { RADAR_PLANE } from './radarPlane';
 import { STORM_LIGHT } from './stormLight';
@@ -17,19 +16,18 @@ export const VOLUME_FRAGMENT = /* glsl */ `
 ${CAMERA}
 ${GROUND_DEPTH}
 ${SAMPLING}
-${SKY}
 ${RADAR_PLANE}
 ${VOLUME_FIELD}
 ${PLAN}
 ${STORM_LIGHT}
 uniform sampler2D palette;
-uniform float flatness;
+uniform float flatness, storminess;
 uniform vec4 section; // a cross-section's ends: all on the camera's side of it is cut away
 varying vec2 clip;
 
 const int SKINS = 4;
 const vec4 SKIN_DBZ = vec4(18.0, 30.0, 40.0, float(${CORE_DBZ}));
-const vec4 SKIN_FACING = vec4(0.3, 0.4, 0.56, 1.0), SKIN_EDGE_ON = vec4(0.62, 0.8, 0.95, 1.0);
+const vec4 SKIN_FACING = vec4(0.32, 0.48, 0.52, 1.0), SKIN_EDGE_ON = vec4(0.62, 0.8, 0.95, 1.0);
 const vec4 SKIN_SOFTNESS = vec4(11.0, 8.0, 5.0, 0.8), SKIN_THINNING = vec4(0.55, 0.68, 0.72, 0.0);
 const float STRIDE_KM = 0.45, PLAN_STRIDE_KM = 9.0 * STRIDE_KM;
 
@@ -80,7 +78,7 @@ vec4 march(vec3 from, vec3 to) {
     skins[skin] = skinAt(skin, surface, way);
   }
   // A core takes the colour of what lies just inside, so that hail shows on its face.
-  if (skins[SKINS - 1].a > 0.0) peak = codeOfDbz(SKIN_DBZ[SKINS - 1]);
+  if (skins[SKINS - 1].a > 0.0) peak = codeOfDbz(SKIN_DBZ[SKINS - 1]) + SKIN_SOFTNESS[SKINS - 1];
   for (float on = 0.25; on < 3.0 * skins[SKINS - 1].a; on *= 2.0) {
     peak = max(peak, roundedCodeAt(surface + way * on, 0.0));
   }
@@ -93,13 +91,14 @@ vec4 march(vec3 from, vec3 to) {
     float code = codeOfDbz(SKIN_DBZ[skin]);
     clear *= 1.0 - SKIN_THINNING[skin] * inner;
     inner = smoothstep(code, code + SKIN_SOFTNESS[skin], peak);
-    vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.55) : peak).rgb;
-    if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.68);
+    vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.3) : peak).rgb;
+    if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.48 * storminess);
     vec4 color = vec4(litColor(tint, skins[skin].rgb), 1.0) * skins[skin].a * inner * clear;
     sum = color + (1.0 - color.a) * sum;
   }
-  float mist = 0.2 * smoothstep(codeOfDbz(-8.0), codeOfDbz(20.0), peak);
-  return sum + (1.0 - sum.a) * vec4(mix(paletteColor(palette, peak).rgb, vec3(1.0), 0.2), 1.0) * mist;
+  float mist = mix(0.5, 0.05, storminess) * smoothstep(codeOfDbz(-14.0), codeOfDbz(12.0), peak)
+    + 0.19 * smoothstep(codeOfDbz(9.0), codeOfDbz(22.0), peak);
+  return sum + (1.0 - sum.a) * vec4(paletteColor(palette, peak).rgb, 1.0) * mist;
 }
 
 // The part of a ray that passes under echo tops, as shares of its length.
