@@ -98,36 +98,41 @@ export function patchesUnder({ grid, columns, rows }: Footprint): number[] {
 /** Catmull-Rom, held between the two middle values so that no rain or heat is invented. */
 function cubic(a: number, b: number, c: number, d: number, t: number): number {
   const value = b + 0.5 * t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
-  return b < c ? Math.min(c, Math.max(b, value)) : Math.min(b, Math.max(c, value));
+  const low = b < c ? b : c;
+  const high = b + c - low;
+  return value < low ? low : value > high ? high : value;
+}
+
+const lines = new Float64Array(4);
+
+/** Between the middle four of 4×4 cells. Beside a missing cell it takes the nearest. */
+function between(near: Float64Array, x: number, y: number): number {
+  for (let n = 0; n < 16; n += 4)
+    lines[n >> 2] = cubic(near[n]!, near[n + 1]!, near[n + 2]!, near[n + 3]!, x);
+  const smooth = cubic(lines[0]!, lines[1]!, lines[2]!, lines[3]!, y);
+  return Number.isNaN(smooth) ? near[5 + Math.round(x) + 4 * Math.round(y)]! : smooth;
 }
 
 /** Smooth, and equal to the model's own value at each of its grid points. */
 export function resample({ grid, columns, rows }: Footprint, patches: Int16Array[]): Int16Array {
   const { across, up, patchBits } = addressesOf(grid);
   const missing = MISSING;
-  const at = (column: number, row: number) => {
-    const address = across[column]! + up[row]!;
-    const stored = patches[address >> patchBits]?.[address & ~(-1 << patchBits)] ?? missing;
-    return stored === missing ? NaN : stored;
-  };
   const values = new Int16Array(columns.length).fill(missing);
-  const lines = new Float64Array(4);
-  for (let i = 0; i < values.length; i++) {
+  const near = new Float64Array(16);
+  for (let i = 0, west = -1, south = -1; i < values.length; i++) {
     if (Number.isNaN(columns[i])) continue;
-    const x = columns[i]! + REACH;
-    const y = rows[i]! + REACH;
-    const column = x | 0;
-    for (let line = 0, row = (y | 0) - 1; line < 4; line++, row++) {
-      lines[line] = cubic(
-        at(column - 1, row),
-        at(column, row),
-        at(column + 1, row),
-        at(column + 2, row),
-        x - column,
-      );
+    const x = columns[i]! + REACH - 1;
+    const y = rows[i]! + REACH - 1;
+    if (west !== (x | 0) || south !== (y | 0)) {
+      west = x | 0;
+      south = y | 0;
+      for (let n = 0; n < 16; n++) {
+        const address = across[west + (n & 3)]! + up[south + (n >> 2)]!;
+        const stored = patches[address >> patchBits]![address & ~(-1 << patchBits)]!;
+        near[n] = stored === missing ? NaN : stored;
+      }
     }
-    const smooth = cubic(lines[0]!, lines[1]!, lines[2]!, lines[3]!, y - (y | 0));
-    const value = Number.isNaN(smooth) ? at(Math.round(x), Math.round(y)) : smooth;
+    const value = between(near, x - west, y - south);
     if (!Number.isNaN(value)) values[i] = Math.floor(value + 0.5);
   }
   return values;

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { RequestOf } from '../../core/api/endpoint';
 import type { getValueTile } from '../../core/api/maps';
@@ -15,6 +16,8 @@ import { mappedSteps, runName } from './runs';
 
 type TileRequest = RequestOf<typeof getValueTile>['params'];
 
+/** Differences hold runs but no phrases, so searching for phrases only costs time. */
+const RUNS_ONLY = { strategy: constants.Z_RLE };
 const CACHE_BYTES = 64_000_000;
 const ENTRY_OVERHEAD_BYTES = 500;
 
@@ -63,7 +66,7 @@ export async function valueTile(ctx: Context, request: TileRequest): Promise<Gzi
   const key = Object.values(request).join('/');
   const reply =
     drawn(ctx).get(key) ??
-    GzippedReply.immutable(await gzip(packValueTile(await drawTile(ctx.db, request))));
+    GzippedReply.immutable(await gzip(packValueTile(await drawTile(ctx.db, request)), RUNS_ONLY));
   drawn(ctx).set(key, reply);
   return reply;
 }

@@ -91,8 +91,12 @@ const RECIPES: Recipe[] = [
   },
 ];
 
-function arrange(values: Float32Array, sources: Int32Array, { factor, offset }: Conversion) {
-  const arranged = new Float32Array(sources.length);
+function arrange(
+  values: Float32Array,
+  sources: Int32Array,
+  { factor, offset }: Conversion,
+  arranged: Float32Array,
+) {
   for (let i = 0; i < sources.length; i++) {
     const source = sources[i]!;
     arranged[i] = source < 0 ? NaN : values[source]! * factor + offset;
@@ -100,11 +104,10 @@ function arrange(values: Float32Array, sources: Int32Array, { factor, offset }: 
   return arranged;
 }
 
-function quantise(field: StoredField, values: Float32Array): Int16Array {
+function quantise(field: StoredField, values: Float32Array, stored: Int16Array): Int16Array {
   const { perUnit, min, max } = STORED_FIELDS[field];
   const lowest = min * perUnit;
   const highest = max * perUnit;
-  const stored = new Int16Array(values.length);
   let impossible = 0;
   for (let i = 0; i < values.length; i++) {
     const units = Math.floor(values[i]! * perUnit + 0.5);
@@ -120,9 +123,9 @@ function quantise(field: StoredField, values: Float32Array): Int16Array {
   return stored;
 }
 
-function encodeField(field: StoredField, values: Float32Array, input: StepInput): EncodedField {
+function encodeField(field: StoredField, values: Int16Array, input: StepInput): EncodedField {
   const { grid } = input.layout;
-  let plane = { columns: grid.columns, rows: grid.rows, values: quantise(field, values) };
+  let plane = { columns: grid.columns, rows: grid.rows, values };
   const areas = cutIntoTiles(plane, AREA_SIDE);
   const levels = input.isMapped && isMapField(field) ? mapLevels(grid) : [];
   const patches = levels.map((_, level) => {
@@ -134,20 +137,30 @@ function encodeField(field: StoredField, values: Float32Array, input: StepInput)
 
 /** Takes one step's GRIB messages to stored tiles. A faulty message costs only its own field. */
 export async function encodeStep(input: StepInput) {
-  const read: Read = (field, bytes = input.messages[field] ?? new Uint8Array()) => {
+  const { sources } = input.layout;
+  // Each recipe reuses the arrays of the one before: a grid takes up to 16 MB.
+  const planes: Float32Array[] = [];
+  const stored = new Int16Array(sources.length);
+  let decoded: Float32Array | undefined;
+  let planesInUse = 0;
+  const read: Read = async (field, bytes = input.messages[field] ?? new Uint8Array()) => {
     const [message] = readMessages(bytes);
-    const conversion = conversionFor(field, message.parameter);
-    return decodeValues(message).then((values) =>
-      arrange(values, input.layout.sources, conversion),
-    );
+    decoded = await decodeValues(message, decoded);
+    const plane = (planes[planesInUse++] ??= new Float32Array(sources.length));
+    return arrange(decoded, sources, conversionFor(field, message.parameter), plane);
   };
   const fields: EncodedField[] = [];
   const failures: string[] = [];
   for (const { needs, make } of RECIPES) {
     if (!needs.every((field) => input.messages[field])) continue;
+    planesInUse = 0;
     try {
       const made = Object.entries(await make(read, input)) as [StoredField, Float32Array][];
-      fields.push(...made.map(([field, values]) => encodeField(field, values, input)));
+      fields.push(
+        ...made.map(([field, values]) =>
+          encodeField(field, quantise(field, values, stored), input),
+        ),
+      );
     } catch (error) {
       failures.push(`${needs.join(', ')}: ${messageOf(error)}`);
     }

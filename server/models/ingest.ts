@@ -1,5 +1,6 @@
+import PQueue from 'p-queue';
 import { toIso } from '../../core/clock';
-import type { Context } from '../platform/context';
+import { perContext, type Context } from '../platform/context';
 import { codeOf, messageOf } from '../platform/errors';
 import { ProviderError } from '../platform/httpClient';
 import { createModelClient } from '../providers/models/client';
@@ -13,6 +14,9 @@ import { dropShelf, listBlocks, listShelves } from './store';
 const LOCK_NOT_AVAILABLE = '55P03';
 /** One bad block does not hold back the hours after it, but a bad run is not downloaded whole. */
 const MOST_FAILED_BLOCKS = 2;
+
+/** Models take turns, a block each, so that a process holds only one. */
+const blocksInMemory = perContext(() => new PQueue({ concurrency: 1 }));
 
 interface IngestOptions {
   signal?: AbortSignal;
@@ -54,7 +58,7 @@ async function catchUp(ingest: Ingest, { signal, carryOn }: IngestOptions): Prom
     if (earlier && (earlier.retryAt ?? Infinity) > now) continue;
     const details = { model: model.id, run: toIso(plan.runTime), part: plan.part };
     try {
-      await ingestBlock(ingest, plan, (earlier?.attempts ?? 0) + 1);
+      await blocksInMemory(ctx).add(() => ingestBlock(ingest, plan, (earlier?.attempts ?? 0) + 1));
     } catch (error) {
       const isOutage = error instanceof ProviderError || signal?.aborted;
       if (isOutage || ++failedBlocks > MOST_FAILED_BLOCKS) throw error;
@@ -83,17 +87,14 @@ export async function ingestModel(ctx: Context, model: WeatherModel, options: In
 
 /** Brings every chosen model up to date without the queue. */
 export async function ingestModels(ctx: Context): Promise<void> {
-  const waiting = chosenModels(ctx.settings).values();
-  const work = async () => {
-    for (const model of waiting) await ingestModel(ctx, model);
-  };
-  await Promise.all([work(), work()]);
+  for (const model of chosenModels(ctx.settings)) await ingestModel(ctx, model);
 }
 
-export async function dropUnusedRuns({ db, clock }: Context): Promise<void> {
+export async function dropUnusedRuns({ db, clock, settings }: Context): Promise<void> {
   // In this order, a shelf that is being created is either not listed or has its block.
   const shelves = await listShelves(db);
-  const inUse = shelvesInUse(await listBlocks(db), clock.now());
+  const blocks = (await listBlocks(db)).filter(({ model }) => settings.MODELS.includes(model));
+  const inUse = shelvesInUse(blocks, clock.now());
   try {
     for (const shelf of shelves) if (!inUse.has(shelf)) await dropShelf(db, shelf);
   } catch (error) {

@@ -35,8 +35,8 @@ const MOST_ATTEMPTS = 3;
 const RETRY_AFTER = 10 * MINUTE;
 
 const layouts = perContext(() => new Map<string, Promise<Layout>>());
-/** Bounds the memory of decoding, and leaves threads free for radar. */
-const decoding = perContext(() => new PQueue({ concurrency: 2 }));
+/** One thread keeps up with every model. That bounds memory, and leaves the others to radar. */
+const decoding = perContext(() => new PQueue({ concurrency: 1 }));
 
 function layoutOf({ ctx, model, client }: Ingest, runTime: number, gribGrid: GribGrid) {
   async function build(): Promise<Layout> {
@@ -67,11 +67,14 @@ async function encodeSteps(ingest: Ingest, { runTime, part, steps }: BlockPlan) 
   const faults: string[] = [];
   let blockGrid: GribGrid | undefined;
   let failedSteps = 0;
+  // A field that a published step lacks is not worth downloading the block again for.
+  let mayMend = false;
 
   async function take(step: number): Promise<void> {
     const { messages, failures, earlierPrecip, precipHours } = await fetchStep(step);
     faults.push(...new Set(failures.map(({ message }) => message)));
     const sample = messages.temp ?? Object.values(messages)[0];
+    mayMend ||= !sample || !failures.every(isAbsent);
     if (!sample) {
       const outage = failures.find((failure) => !isAbsent(failure));
       if (outage && ++failedSteps >= MOST_FAILED_STEPS) throw outage;
@@ -94,6 +97,7 @@ async function encodeSteps(ingest: Ingest, { runTime, part, steps }: BlockPlan) 
     };
     const result = await decoding(ctx).add(() => ctx.threads.run(encodeStepTask, input));
     faults.push(...result.failures.map((failure) => `hour ${step}, ${failure}`));
+    mayMend ||= result.failures.length > 0;
     const { fields } = result;
     const hasPrecip = fields.some(({ field }) => field === 'precip');
     if (fields.length) {
@@ -113,7 +117,7 @@ async function encodeSteps(ingest: Ingest, { runTime, part, steps }: BlockPlan) 
     queue.clear();
     await queue.onIdle();
   }
-  return { encoded: encoded.sort((a, b) => a.step - b.step), faults };
+  return { encoded: encoded.sort((a, b) => a.step - b.step), faults, mayMend };
 }
 
 /**
@@ -127,7 +131,7 @@ export async function ingestBlock(
 ): Promise<void> {
   const { ctx, model } = ingest;
   const { runTime, part, lastPart } = plan;
-  const { encoded, faults } = await encodeSteps(ingest, plan);
+  const { encoded, faults, mayMend } = await encodeSteps(ingest, plan);
   if (!encoded[0]) throw new Error(faults[0] ?? 'No field is complete');
   if (faults.length) {
     const details = { model: model.id, run: toIso(runTime), faults: faults.slice(0, 20) };
@@ -139,7 +143,7 @@ export async function ingestBlock(
     precipHours,
     fields: fields.map(({ field }) => field),
   }));
-  const retryAt = faults.length && attempts < MOST_ATTEMPTS ? ctx.clock.now() + RETRY_AFTER : null;
+  const retryAt = mayMend && attempts < MOST_ATTEMPTS ? ctx.clock.now() + RETRY_AFTER : null;
   const shelf = areasShelf(model.id, runTime, part);
   const planes = encoded.flatMap(({ step, fields }) => fields.map((field) => ({ step, ...field })));
   await saveBlock(

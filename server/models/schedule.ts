@@ -23,7 +23,7 @@ export interface BlockPlan {
 /** A run's blocks: nearest hours first, and its ground as soon as there is weather to put on it. */
 export function planRun(model: WeatherModel, runTime: number): BlockPlan[] {
   const steps = model.steps(runTime);
-  const perBlock = Math.ceil(BLOCK_MEGABYTES / model.megabytesPerStep.stored);
+  const perBlock = Math.floor(BLOCK_MEGABYTES / model.megabytesPerStep.stored);
   const opening = steps.filter((step, i) => i === 0 || step <= model.runEveryHours);
   const groups = [opening];
   for (let i = opening.length; i < steps.length; i += perBlock)

@@ -3,11 +3,11 @@ import { formatNumber } from '../../core/units';
 import { useFormat } from '../../state/preferences';
 import { useTheme } from '../../state/theme';
 import { Legend } from '../map/Legend';
-import { MapDrape } from '../map/MapDrape';
 import { Reading } from '../map/Reading';
 import { useTappedPoint } from '../map/useMap';
 import { periodOf, scaleOf, textOf, type FieldLayer } from './fieldLayers';
 import { TownTemperatures } from './TownTemperatures';
+import { useDrape } from './useDrape';
 import { modelValueAt, type Frame } from './values';
 
 /** One field on the terrain, with its legend and its row in the tap bubble. */
@@ -18,6 +18,7 @@ export function FieldColors({ layer, frame }: { layer: FieldLayer; frame: Frame 
   const tapped = useTappedPoint();
   const { ramp, coloring, valueOf } = useMemo(() => scaleOf(layer, scheme), [layer, scheme]);
   const picture = frame.fields[field];
+  useDrape(picture, coloring);
   if (!picture) return null;
 
   const period = field === 'precip' ? periodOf(frame.hour) : null;
@@ -28,11 +29,10 @@ export function FieldColors({ layer, frame }: { layer: FieldLayer; frame: Frame 
       : formatNumber(valueOf(share));
   return (
     <>
-      <MapDrape {...picture} coloring={coloring} />
       {field === 'temp' && <TownTemperatures frame={frame} />}
       <Legend
         name={name}
-        unit={period ? `${unit}/${period}` : unit}
+        unit={period ? `${unit}/${period.replace(/^1 /, '')}` : unit}
         ramp={ramp}
         labels={[labelAt(0), labelAt(0.5), labelAt(1)]}
       />

@@ -72,7 +72,8 @@ export function ForecastLayers({ place, layer, layers, onLayers }: Props) {
   const hasWind = layers.includes('wind');
   // Radar has the playback panel, and the wind over it is that of the present.
   const isOverRadar = !layer && layers.includes('radar');
-  const timeline = useForecastHours(run, layer?.field ?? 'windU', isOverRadar);
+  const mainField = layer?.field ?? 'windU';
+  const timeline = useForecastHours(run, mainField, isOverRadar);
   const { hours, index, ahead } = timeline;
   const covers = useCovers(model, layer?.field, hasWind);
   const { frame, isReady, error, retry } = useModelFrame(run, hours[index], covers, ahead);
@@ -80,11 +81,12 @@ export function ForecastLayers({ place, layer, layers, onLayers }: Props) {
     timeline.goTo(index + 1),
   );
 
+  const hasFrame = !!frame?.fields[mainField];
   const notice = modelNotice({
     model,
     run: runs.data && (hours.length ? run : null),
     isCovered: useMapState(({ view }) => reaches(run, fromWorld(view.camera))),
-    hasFrame: !!frame?.fields[layer?.field ?? 'windU'],
+    hasFrame,
     now: timeline.now,
     isOnline: useOnline(),
     error: error ?? runs.error,
@@ -101,7 +103,7 @@ export function ForecastLayers({ place, layer, layers, onLayers }: Props) {
           run={run}
           layer={layer}
           timeline={timeline}
-          heldFrame={error && frame}
+          heldFrame={error && hasFrame ? frame : null}
           isLoading={!isReady && !error}
           onModel={chooseModel}
         />

@@ -11,12 +11,10 @@ import { Reading } from '../map/Reading';
 import { useMap, useMapActive, useMapView, useTappedPoint } from '../map/useMap';
 import { KeyCard } from './KeyCard';
 import { LivePaths } from './LivePaths';
-import { streamlinesIn, WIND_CLASSES } from './streamlines';
+import { ARROWS, PARTICLES, streamlinesIn, WIND_CLASSES } from './streamlines';
 import { modelValueAt, valueAt, type Frame } from './values';
 import { arrowPaths, particlePaths, TRAIL_OPACITIES } from './windPaths';
 
-const PARTICLES = { spacing: 27, jitter: 1 };
-const ARROWS = { spacing: 46, jitter: 0 };
 const LIFE_MS = 3400;
 const CALM_MS = 0.3;
 

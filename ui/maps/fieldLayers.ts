@@ -18,7 +18,7 @@ export interface FieldLayer {
 }
 
 /** Of one field in view. Together they keep an hour with wind under 300 KB. */
-export const MOST_TILES = { colors: 15, wind: 6 };
+export const MOST_TILES = { colors: 15, wind: 4 };
 
 const WEAKEST_ECHO_DBZ = 5;
 

@@ -42,7 +42,9 @@ export function modelNotice(condition: ModelCondition): MapNoticeProps | null {
   const { model, run, hasFrame } = condition;
   const failure = failureNotice(
     condition,
-    hasFrame ? 'The last forecast hour that loaded stays up.' : 'Model maps come from the server.',
+    hasFrame
+      ? 'The last forecast hour that loaded stays up.'
+      : 'This layer can’t be drawn for now.',
   );
   if (failure) return failure;
   const action = model === 'HRRR' ? { label: 'Show GFS', onPress: condition.showGfs } : undefined;

@@ -17,6 +17,9 @@ export const WIND_CLASSES = [
   { fromMs: 11.1, width: 2.6 },
 ];
 
+export const PARTICLES = { spacing: 27, jitter: 1 };
+export const ARROWS = { spacing: 46, jitter: 0 };
+
 export const STREAMLINE_STEPS = 10;
 /** How far a step goes in a wind of 10 m/s, in points at the camera's target. */
 const POINTS_PER_STEP = 17;

@@ -54,6 +54,8 @@ function frameAt(file: Uint8Array, offset: number): Uint8Array {
   const rest = file.subarray(offset);
   if (textAt(rest, 0) !== 'GRIB') {
     if (offset) throw new GribError(`GRIB file is corrupt: no message starts at byte ${offset}`);
+    if (textAt(rest, 0).startsWith('BZh'))
+      throw new GribError('Not a GRIB file: it is bzip2, so unpack it first');
     const isPage = textAt(rest, 0).trimStart().startsWith('<');
     throw new GribError(
       `Not a GRIB file: it ${isPage ? 'is an HTML or XML page' : 'does not start with "GRIB"'}`,

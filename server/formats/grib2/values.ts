@@ -19,7 +19,10 @@ const uncleared = (count: number) =>
   new Float32Array(Buffer.allocUnsafeSlow(count * 4).buffer, 0, count);
 
 /** A field's values in the order and unit of its file, with NaN where a point is missing. */
-export async function decodeValues(message: GribMessage): Promise<Float32Array> {
+export async function decodeValues(
+  message: GribMessage,
+  reusable?: Float32Array,
+): Promise<Float32Array> {
   const { packing: template, data, bitmap, pointCount } = message;
   const unpack = PACKINGS[template.unsigned(10, 2)];
   if (!unpack) {
@@ -39,7 +42,7 @@ export async function decodeValues(message: GribMessage): Promise<Float32Array> 
     throw new GribError('GRIB message is corrupt: its scale is impossible');
   }
 
-  const values = uncleared(pointCount);
+  const values = reusable?.length === pointCount ? reusable : uncleared(pointCount);
   const present = values.subarray(0, count);
   const isConstant = unpack === unpackComplex ? template.unsigned(32, 4) === 0 : width === 0;
   if (isConstant || count === 0) {
