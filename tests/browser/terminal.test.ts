@@ -128,6 +128,11 @@ test('a preset is made, renamed, edited, pinned and run', async () => {
   await app.tap('Save');
   await app.tap('Options for Hottest');
   await app.tap('Pin to Forecast');
+  await app.seeNo('Rename');
+  await app.page
+    .getByRole('button', { name: 'Hottest', exact: true })
+    .getByText('Pinned to Forecast')
+    .waitFor();
 
   await app.tap('Hottest');
   await app.see('The highest temperature was');
