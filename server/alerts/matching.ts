@@ -4,9 +4,13 @@ import type { Queryable } from '../platform/database';
 import { boundsAround } from '../storms/bounds';
 import type { Cell } from '../storms/detection';
 
-// A cell is measured only against the places in the quarter-degree tiles that it can reach.
-const tileOf = (degrees: string) => `floor(${degrees} * 4)::int`;
-const tileKey = (y: string, x: string) => `${y} * 2000 + ${x}`;
+// Places are bucketed by quarter-degree tile and by radius, and a cell meets only the buckets in reach.
+const RADIUS_STEP_KM = 20;
+const tileOf = (degrees: string) => `floor((${degrees}) * 4)::int`;
+const bucketOf = (y: string, x: string, steps: string) => `(${y} * 2000 + ${x}) * 10 + ${steps}`;
+const tilesInReach = (axis: 'lat' | 'lon') =>
+  `generate_series(${tileOf(`c.${axis} - steps * "${axis}Step"`)}, ${tileOf(`c.${axis} + steps * "${axis}Step"`)})`;
+const RADIUS = `coalesce(radius_km, ${RADIUS_KM.usual})::float8`;
 
 /** The dot product of two such vectors is the cosine of the arc between them. */
 const UNIT_VECTOR = `cos(radians(lat)) * cos(radians(lon)) as x,
@@ -17,11 +21,11 @@ const MATCHES = `
     select *, ${UNIT_VECTOR}
     from jsonb_to_recordset($1) as given(id bigint, type threat_type, lat float8, lon float8,
       severity severity, "maxHailMm" real, "speedMs" real, "headingDeg" real, "seenAt" timestamptz,
-      south float8, north float8, west float8, east float8)
+      "latStep" float8, "lonStep" float8)
   ), watchers as materialized (
     select w.id, user_id, lat, lon, hail, rotation, ${UNIT_VECTOR},
-      ${tileKey(tileOf('lat'), tileOf('lon'))} as tile,
-      cos(coalesce(radius_km, ${RADIUS_KM.usual})::float8 / ${EARTH_RADIUS_KM}) as least_closeness,
+      ${bucketOf(tileOf('lat'), tileOf('lon'), `ceil(${RADIUS} / ${RADIUS_STEP_KM})::int`)} as bucket,
+      cos(${RADIUS} / ${EARTH_RADIUS_KM}) as least_closeness,
       $7 or w.email is true as has_channel
     from watched_places w join users u on u.id = w.user_id
     where lat between $2 and $3 and lon between $4 and $5 and u.entitled_until > $6
@@ -30,9 +34,10 @@ const MATCHES = `
     select distinct on (w.user_id, c.id) w.user_id, w.id as place_id, w.lat as place_lat,
       w.lon as place_lon, w.has_channel, c.id as cell_id
     from cells c
-    cross join generate_series(${tileOf('south')}, ${tileOf('north')}) tile_y
-    cross join generate_series(${tileOf('west')}, ${tileOf('east')}) tile_x
-    join watchers w on w.tile = ${tileKey('tile_y', 'tile_x')}
+    cross join generate_series(1, ${Math.ceil(RADIUS_KM.max / RADIUS_STEP_KM)}) steps
+    cross join ${tilesInReach('lat')} tile_y
+    cross join ${tilesInReach('lon')} tile_x
+    join watchers w on w.bucket = ${bucketOf('tile_y', 'tile_x', 'steps')}
     where w.x * c.x + w.y * c.y + w.z * c.z >= w.least_closeness
       and case c.type when 'hail' then w.hail else w.rotation end is not false
     order by w.user_id, c.id, w.x * c.x + w.y * c.y + w.z * c.z desc
@@ -77,8 +82,10 @@ export function runOnMatches(
   { now, hasPush, onlyUserId }: MatchOptions,
 ) {
   const rows = cells.map((cell) => {
-    const [south, north, west, east] = boundsAround([cell], RADIUS_KM.max);
-    return { ...cell, ...cell.motion, south, north, west, east, seenAt: new Date(cell.seenAt) };
+    const [, north, , east] = boundsAround([cell], RADIUS_KM.max);
+    const share = RADIUS_STEP_KM / RADIUS_KM.max;
+    const steps = { latStep: (north - cell.lat) * share, lonStep: (east - cell.lon) * share };
+    return { ...cell, ...cell.motion, ...steps, seenAt: new Date(cell.seenAt) };
   });
   const bounds = boundsAround(cells, RADIUS_KM.max);
   const values = [JSON.stringify(rows), ...bounds, new Date(now), hasPush, onlyUserId];

@@ -69,7 +69,10 @@ function severeHailIndex(tilts: Sweep[], antennaKm: number, isotherms: Isotherms
   tilts.forEach((sweep, level) => {
     const { tiltDeg, reflectivity } = sweep;
     const lowerDeg = tiltDeg - reachDeg(sweep, tilts[level - 1]);
-    const upperDeg = tiltDeg + reachDeg(sweep, tilts[level + 1]);
+    const above = tilts[level + 1];
+    // The top tilt claims no air that the next would take back, or an early size would overshoot.
+    const upperDeg =
+      tiltDeg + Math.min(reachDeg(sweep, above), above ? Infinity : tiltDeg - lowerDeg);
     let endRing = 0;
     for (; endRing < RINGS && gateOver(sweep, endRing) < sweep.gates; endRing++) {
       const km = groundKmOf(endRing);
