@@ -3,7 +3,7 @@ export const MAP_COLORS = {
   light: {
     zenith: '#8FBBE3',
     haze: '#E9EFF1',
-    land: '#C2C09AD8',
+    land: '#C3C497E8',
     lit: '#FFFBEE',
     shaded: '#394756',
     water: '#A5CBE0',

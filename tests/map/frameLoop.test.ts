@@ -10,7 +10,11 @@ function startLoop() {
   vi.stubGlobal('cancelAnimationFrame', () => (waiting = null));
   const draws = [];
   const loop = new FrameLoop(() => ({ width: 1, height: 1 }), 200);
-  loop.drawWith({ draw: (_size, redraw) => draws.push(redraw), holdWeather() {} });
+  loop.drawWith({
+    draw: (_size, redraw) => draws.push(redraw),
+    holdWeather() {},
+    noteDrawTime() {},
+  });
   function run(frames, frameMs, change?) {
     while (frames--) {
       if (change) loop.report(change);

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../../state/theme';
@@ -11,6 +11,9 @@ import { Fill } from './slots';
 
 /** On a shorter screen the panel starts folded, to leave room for the map. */
 const ROOMY_HEIGHT = 660;
+/** The bars, the time row and a strip of map. Controls that would take more than the rest scroll. */
+const OUTSIDE_CONTROLS = 460;
+const TWO_ROWS = 120;
 
 interface Props {
   /** Names the slider, such as "Radar time". */
@@ -61,7 +64,8 @@ function Grabber({ isOpen, onOpen }: { isOpen: boolean; onOpen(isOpen: boolean):
 function Panel(props: Props) {
   const { label, count, index, onIndex, isPlaying, onPlaying, times, ticks = [], children } = props;
   const { colors } = useTheme();
-  const [isOpen, setOpen] = useState(useWindowDimensions().height >= ROOMY_HEIGHT);
+  const { height } = useWindowDimensions();
+  const [isOpen, setOpen] = useState(height >= ROOMY_HEIGHT);
   const last = Math.max(1, count - 1);
   return (
     <View pointerEvents="box-none" className="-mt-4 pt-6">
@@ -115,11 +119,14 @@ function Panel(props: Props) {
           </View>
         </View>
         {isOpen && children ? (
-          <Animated.View
-            entering={FadeIn.duration(MOTION.panelMs)}
-            style={{ gap: 8, marginTop: 8 }}
-          >
-            {children}
+          <Animated.View entering={FadeIn.duration(MOTION.panelMs)} style={{ marginTop: 8 }}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={{ maxHeight: Math.max(TWO_ROWS, height - OUTSIDE_CONTROLS) }}
+              contentContainerStyle={{ gap: 8 }}
+            >
+              {children}
+            </ScrollView>
           </Animated.View>
         ) : null}
         {props.caption ? (

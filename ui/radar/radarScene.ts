@@ -30,7 +30,7 @@ import { SHEET_FRAGMENT, SHEET_VERTEX } from './shaders/sheet';
 import { VOLUME_FRAGMENT } from './shaders/volume';
 
 /** The light stands behind the viewer's left shoulder, so a storm reads from every side. */
-const SUN = { fromBearingDeg: -105, heightDeg: 42 };
+const SUN = { fromBearingDeg: -108, heightDeg: 40 };
 
 function volumeTexture({ codes, window }: RadarTile) {
   const texture = new Data3DTexture(codes, window.cells, window.cells, layersOf(window));

@@ -10,7 +10,7 @@ import type { Section } from './section';
 import { CORE_DBZ } from './shaders/volume';
 
 const STEP_KM = 0.25;
-const STORMY_SHARE = 0.05;
+const STORMY_SHARE = 0.02;
 
 /** The code at a spot. A slice or a tilt has one layer, so it takes no height. */
 export function codeAt({ wide, near }: RadarPicture, offset: Offset, heightKm = 0): number {

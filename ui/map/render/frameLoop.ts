@@ -30,13 +30,14 @@ class Motion {
 
 /** Draws only when something changed and the map is on screen. */
 export class FrameLoop {
-  private renderer: Pick<Renderer, 'draw' | 'holdWeather'> | null = null;
+  private renderer: Pick<Renderer, 'draw' | 'holdWeather' | 'noteDrawTime'> | null = null;
   private readonly changes = new Set<Change>();
   private readonly camera = new Motion(36, 180);
   private readonly timelapse = new Motion(MOTION.radarFrameMs / 2, 4 * MOTION.radarFrameMs);
   private request: number | null = null;
   private drawn = { ground: 1, weather: 1 };
   private fadeEndsAt = 0;
+  private fullyDrawnAt: number | null = null;
 
   /** `prepare` runs before each frame, may report more changes, and gives the map's size. */
   constructor(
@@ -47,7 +48,7 @@ export class FrameLoop {
   /** Null stops all drawing. */
   drawWith(renderer: FrameLoop['renderer']): void {
     if (this.request !== null) cancelAnimationFrame(this.request);
-    this.request = null;
+    this.request = this.fullyDrawnAt = null;
     this.renderer = renderer;
     this.report('ground');
   }
@@ -66,6 +67,7 @@ export class FrameLoop {
     const size = this.prepare(time);
     this.request = null;
 
+    if (this.fullyDrawnAt !== null) renderer?.noteDrawTime(time - this.fullyDrawnAt);
     const moving = this.camera.tick(time, changes.has('camera'));
     const playing = this.timelapse.tick(time, changes.has('frame'));
     const wanted = { ground: moving ?? 1, weather: Math.min(moving ?? 1, playing ?? 1) };
@@ -81,6 +83,7 @@ export class FrameLoop {
       this.fadeEndsAt = time + this.fadeMs;
     }
     if (weather) drawn.weather = wanted.weather;
+    this.fullyDrawnAt = weather && wanted.weather === 1 ? time : null;
     const fade = time < this.fadeEndsAt ? (this.fadeEndsAt - time) / this.fadeMs : 0;
     if (weather || changes.size) {
       renderer?.draw(size, {
@@ -92,6 +95,6 @@ export class FrameLoop {
 
     changes.clear();
     if (fade) changes.add('overlay');
-    if (fade || moving || playing) this.wake();
+    if (fade || weather || moving || playing) this.wake();
   }
 }

@@ -8,6 +8,8 @@ import { textureSlot } from './textures';
 
 /** Pixels per point. More would cost battery without showing. */
 const SHARPEST = { ground: 2.5, weather: 2 };
+/** A full frame slower than the first turns sharpness off, and one within the second back on. */
+const [FROZEN_MS, BRISK_MS] = [1200, 40];
 
 export interface Redraw {
   /** The share of the full resolution to draw each picture at, or null to keep it. */
@@ -31,6 +33,7 @@ const absentCanvas = () =>
 export class Renderer {
   private readonly three: WebGLRenderer;
   private readonly camera = new Camera();
+  private isStruggling = false;
   private readonly ground = new WebGLRenderTarget(1, 1, { depthTexture: new DepthTexture(1, 1) });
   private weather = new WebGLRenderTarget(1, 1, { depthBuffer: false });
   private earlierWeather = this.weather.clone();
@@ -53,6 +56,11 @@ export class Renderer {
     this.three.setClearColor(0, 0);
   }
 
+  /** A GPU so weak that it would freeze the screen gets one pixel a point, even at rest. */
+  noteDrawTime(ms: number): void {
+    this.isStruggling = ms > (this.isStruggling ? BRISK_MS : FROZEN_MS);
+  }
+
   /** Keeps the weather now on screen, to fade out under the next. */
   holdWeather(): void {
     [this.weather, this.earlierWeather] = [this.earlierWeather, this.weather];
@@ -65,7 +73,7 @@ export class Renderer {
     const native = gl.drawingBufferWidth / size.width;
 
     const drawInto = (target: WebGLRenderTarget, scene: Scene, sharpest: number, share: number) => {
-      const density = Math.min(native, sharpest) * share;
+      const density = Math.min(native, this.isStruggling ? 1 : sharpest) * share;
       target.setSize(Math.ceil(size.width * density), Math.ceil(size.height * density));
       stage.uniforms.pixelsPerPoint.value = density;
       three.setRenderTarget(target);

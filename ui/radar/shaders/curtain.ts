@@ -42,7 +42,8 @@ void main() {
   if (seen.w > groundDepthAt(seen.xy / seen.w)) discard;
 
   vec3 spot = vec3(mix(section.xy, section.zw, onFace.x), onFace.y * TOP_KM);
-  float code = length(spot.xy) > RANGE_KM ? 0.0 : codeAt(spot);
+  bool isSeen = length(spot.xy) < RANGE_KM && spot.z < ceilingKm(spot.xy);
+  float code = isSeen ? storedCodeAt(underCeiling(spot).xyz) : 0.0;
   vec4 air = code < 0.5
     ? unseenAt(gl_FragCoord.xy / pixelsPerPoint)
     : premultiplied(paletteColor(palette, code)) * smoothstep(codeOfDbz(-22.0), codeOfDbz(-4.0), code);

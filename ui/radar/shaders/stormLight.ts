@@ -5,7 +5,7 @@ const vec3 SUNLIGHT = vec3(1.0, 0.95, 0.86), SKYLIGHT = vec3(0.96, 0.86, 1.0);
 
 // Out of the echo. Reads spread over a ball smooth the terraces that the radar's tilts leave.
 vec3 normalAt(vec3 spot) {
-  float radius = max(1.5, 0.9 * cellAt(spot.xy).x);
+  float radius = max(1.2, 0.9 * cellAt(spot.xy).x);
   vec3 rise = vec3(0.0, 0.0, -1e-3);
   vec3 axis = vec3(0.0, 0.526, 0.851); // the six through an icosahedron's corners
   for (int i = 0; i < 6; i++) {
@@ -25,9 +25,9 @@ vec3 lightOn(vec3 spot, vec3 normal, vec3 ray, float code) {
   float blocked = thicknessAt(off + 1.5 * sun, code) + thicknessAt(off + 3.5 * sun, code)
     + thicknessAt(off + 6.5 * sun, code);
   float enclosed = thicknessAt(spot + 1.6 * normal, code) + thicknessAt(spot + 3.6 * normal, code);
-  float sunlit = exp(-0.8 * blocked);
+  float sunlit = exp(-0.55 * blocked);
   float direct = smoothstep(-0.3, 1.0, dot(normal, sun)) * sunlit;
-  float ambient = (0.58 + 0.12 * normal.z - 0.12 * dot(normal, ray)) * (1.0 - 0.2 * enclosed);
+  float ambient = (0.62 + 0.1 * normal.z - 0.12 * dot(normal, ray)) * (1.0 - 0.2 * enclosed);
   float gloss = pow(max(dot(normal, normalize(sun - ray)), 0.0), 26.0) * sunlit;
   return vec3(ambient, direct, gloss);
 }
@@ -35,14 +35,14 @@ vec3 lightOn(vec3 spot, vec3 normal, vec3 ray, float code) {
 // Shade deepens a colour. Merely darkened, yellow would turn to mud.
 vec3 litColor(vec3 color, vec3 light) {
   vec3 deep = pow(color, vec3(1.0 + 0.4 * (1.0 - light.y)));
-  return deep * (light.x * SKYLIGHT + 0.42 * light.y * SUNLIGHT) + vec3(0.08, 0.11, 0.05) * light.y * light.y + 0.22 * light.z;
+  return deep * (light.x * SKYLIGHT + 0.36 * light.y * SUNLIGHT) + vec3(0.06, 0.1, 0.02) * light.y * light.y + 0.16 * light.z;
 }
 
 // How much sunlight storms keep from a spot on the ground.
 float shadowOn(vec3 spot) {
   float depth = 0.0;
   for (float rise = 0.6; rise < 13.0; rise += 1.4) {
-    depth += smoothstep(codeOfDbz(8.0), codeOfDbz(55.0), storedCodeAt(spot + sun * rise / sun.z));
+    depth += smoothstep(codeOfDbz(15.0), codeOfDbz(55.0), storedCodeAt(spot + sun * rise / sun.z));
   }
   return 1.0 - exp(-0.6 * depth);
 }

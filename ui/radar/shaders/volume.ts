@@ -27,7 +27,7 @@ varying vec2 clip;
 
 const int SKINS = 4;
 const vec4 SKIN_DBZ = vec4(18.0, 30.0, 40.0, float(${CORE_DBZ}));
-const vec4 SKIN_FACING = vec4(0.32, 0.48, 0.52, 1.0), SKIN_EDGE_ON = vec4(0.62, 0.8, 0.95, 1.0);
+const vec4 SKIN_FACING = vec4(0.32, 0.5, 0.64, 1.0), SKIN_EDGE_ON = vec4(0.62, 0.8, 0.95, 1.0);
 const vec4 SKIN_SOFTNESS = vec4(11.0, 8.0, 5.0, 0.8), SKIN_THINNING = vec4(0.55, 0.68, 0.72, 0.0);
 const float STRIDE_KM = 0.45, PLAN_STRIDE_KM = 9.0 * STRIDE_KM;
 
@@ -92,11 +92,11 @@ vec4 march(vec3 from, vec3 to) {
     clear *= 1.0 - SKIN_THINNING[skin] * inner;
     inner = smoothstep(code, code + SKIN_SOFTNESS[skin], peak);
     vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.3) : peak).rgb;
-    if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.48 * storminess);
+    if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.6 * storminess);
     vec4 color = vec4(litColor(tint, skins[skin].rgb), 1.0) * skins[skin].a * inner * clear;
     sum = color + (1.0 - color.a) * sum;
   }
-  float mist = mix(0.5, 0.05, storminess) * smoothstep(codeOfDbz(-14.0), codeOfDbz(12.0), peak)
+  float mist = mix(0.38, 0.05, storminess) * smoothstep(codeOfDbz(-14.0), codeOfDbz(12.0), peak)
     + 0.19 * smoothstep(codeOfDbz(9.0), codeOfDbz(22.0), peak);
   return sum + (1.0 - sum.a) * vec4(paletteColor(palette, peak).rgb, 1.0) * mist;
 }
@@ -134,7 +134,7 @@ void main() {
   if (sum.a < 0.985 && clear > 0.0) {
     vec4 shade = length(spot.xy) > RANGE_KM
       ? unseenAt(gl_FragCoord.xy / pixelsPerPoint)
-      : vec4(0.02, 0.05, 0.13, 1.0) * 0.5 * shadowOn(spot);
+      : vec4(0.02, 0.05, 0.13, 1.0) * 0.44 * shadowOn(spot);
     sum += (1.0 - sum.a) * shade * clear;
   }
   gl_FragColor = sum * (1.0 - flatness);
