@@ -1,9 +1,7 @@
 import { range } from 'd3-array';
 import { HOUR, toIso } from '../../core/clock';
 import { dateOfDay } from '../../core/query/days';
-import { readInputFile } from '../platform/commandInput';
-import { messageOf } from '../platform/errors';
-import type { CommandKit } from '../platform/feature';
+import { inspectFiles } from '../platform/inspectFiles';
 import { unzip } from '../providers/ghcn/client';
 import { readDaily } from '../providers/ghcn/daily';
 import { readHourly } from '../providers/ghcn/hourly';
@@ -24,41 +22,32 @@ const rowsOf = (series: Series<string> | null, timeOf: (index: number) => object
       }))
     : [];
 
-const KINDS: Record<string, { prints: string; read(bytes: Buffer): unknown }> = {
+const unzipped = (read: (bytes: Buffer) => unknown) => async (bytes: Buffer, path: string) =>
+  read(/\.gz$/i.test(path) ? await unzip(bytes) : bytes);
+
+export const historyCommands = inspectFiles({
   ghcnd: {
     prints: 'the days of a GHCN-Daily station file (.csv, .csv.gz or .dly)',
-    read: (bytes) => rowsOf(readDaily(bytes), (day) => ({ date: dateOfDay(day) })),
+    read: unzipped((bytes) => rowsOf(readDaily(bytes), (day) => ({ date: dateOfDay(day) }))),
   },
   'ghcnd-stations': {
     prints: 'the GHCN-Daily station list',
-    read: (bytes) => readDailyStations(bytes),
+    read: unzipped((bytes) => readDailyStations(bytes)),
   },
   'ghcnd-inventory': {
     prints: 'the years of highs and lows in a GHCN-Daily inventory',
-    read: (bytes) => [...readInventory(bytes)].map(([id, coverage]) => ({ id, ...coverage })),
+    read: unzipped((bytes) =>
+      [...readInventory(bytes)].map(([id, coverage]) => ({ id, ...coverage })),
+    ),
   },
   ghcnh: {
     prints: 'the hours of a GHCNh station file (.psv)',
-    read: (bytes) => rowsOf(readHourly(bytes.toString()), (hour) => ({ time: toIso(hour * HOUR) })),
+    read: unzipped((bytes) =>
+      rowsOf(readHourly(bytes.toString()), (hour) => ({ time: toIso(hour * HOUR) })),
+    ),
   },
   'ghcnh-stations': {
     prints: 'the airports and synoptic stations of the GHCNh list',
-    read: readHourlyStations,
+    read: unzipped(readHourlyStations),
   },
-};
-
-export function historyCommands({ inspect, printJson }: CommandKit): void {
-  for (const [kind, { prints, read }] of Object.entries(KINDS)) {
-    inspect
-      .command(`${kind} <file>`)
-      .description(prints)
-      .action(async (path: string) => {
-        const bytes = readInputFile(path);
-        try {
-          printJson(read(/\.gz$/i.test(path) ? await unzip(bytes) : bytes));
-        } catch (cause) {
-          throw new Error(`Cannot read ${path}: ${messageOf(cause)}.`, { cause });
-        }
-      });
-  }
-}
+});

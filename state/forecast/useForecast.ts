@@ -1,14 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { getConfidence, getForecast, type Forecast } from '../../core/api/forecast';
 import { HOUR, MINUTE, SECOND } from '../../core/clock';
 import { outlookAt, type Outlook } from '../../core/forecast/outlook';
-import { distanceKm } from '../../core/geo';
 import type { Field } from '../../core/weather';
 import { useActivePlace } from '../places';
 import { keyOf, PERSISTED } from '../queryClient';
 import { useServices } from '../services';
 import { useEndpoint } from '../useEndpoint';
+import { useIfStillHere } from '../useIfStillHere';
 import { useNow } from '../useNow';
 
 export interface SavedForecast extends Forecast {
@@ -17,8 +16,6 @@ export interface SavedForecast extends Forecast {
 
 const REFRESH_EVERY = 5 * MINUTE;
 const RETRY_EVERY = 20 * SECOND;
-/** When the device's place has moved farther, the saved forecast is another place's. */
-const SAME_WEATHER_KM = 25;
 
 const outlooks = new WeakMap<Forecast, { hour: number; outlook: Outlook | null }>();
 
@@ -50,12 +47,7 @@ export function useForecast() {
     ...PERSISTED,
   });
 
-  const movedKm = saved && place ? distanceKm(saved, place) : 0;
-  useEffect(() => {
-    if (movedKm) void refetch();
-  }, [movedKm, refetch]);
-
-  const data = movedKm > SAME_WEATHER_KM ? undefined : saved;
+  const data = useIfStillHere(saved, refetch);
   const hour = useNow(HOUR);
   return { data, error, refetch, outlook: data ? sharedOutlook(data, hour) : null };
 }

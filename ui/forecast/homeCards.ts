@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../Icon';
+import { OUTDOOR_CARDS } from '../outdoors/homeCards';
 import { PinnedPresetCard } from '../presets/PinnedPresetCard';
 import { RadarCard } from '../radar/RadarCard';
 import { DailyCard } from './DailyCard';
@@ -22,4 +23,5 @@ export const HOME_CARDS: readonly HomeCard[] = [
   { id: 'hourly', label: 'Next 48 hours', icon: 'time', Card: forecastCard(HourlyCard) },
   { id: 'radar', label: 'Radar', icon: 'radio', Card: RadarCard },
   { id: 'daily', label: 'Next 10 days', icon: 'calendar', Card: forecastCard(DailyCard) },
+  ...OUTDOOR_CARDS,
 ];

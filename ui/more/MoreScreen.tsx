@@ -2,6 +2,7 @@ import { useActivePlace } from '../../state/places';
 import { queryClient } from '../../state/queryClient';
 import { Group, Row } from '../Group';
 import { opens } from '../navigation';
+import { MoreData } from '../outdoors/MoreData';
 import { ScreenFrame } from '../ScreenFrame';
 
 export function MoreScreen() {
@@ -12,7 +13,7 @@ export function MoreScreen() {
       needsPlace={false}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      {place && null}
+      {place && <MoreData />}
       <Group title="Skyweft">
         <Row icon="ribbon" label="Accuracy" {...opens('/accuracy')} />
         <Row icon="bookmark" label="Presets" {...opens('/presets')} />

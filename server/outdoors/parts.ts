@@ -1,0 +1,88 @@
+import { min } from 'd3-array';
+import { LRUCache } from 'lru-cache';
+import type { Part } from '../../core/api/outdoors/tab';
+import { HOUR, SECOND, toIso } from '../../core/clock';
+import { perContext, type Context } from '../platform/context';
+import { isDue, type Feed } from './feeds';
+import { refreshFeed } from './jobs';
+import { claimRefresh, feedStates, feedValue, markFeedUsed, type FeedState } from './store';
+
+/** However many users wait for a file, it is asked for once in this time. */
+const ASK_PERIOD = 90 * SECOND;
+
+const parsedValues = perContext(
+  ({ db }) =>
+    new LRUCache<string, { value: unknown; size: number }, string>({
+      // In characters of JSON; parsed, they take a few times more.
+      maxSize: 32 * 2 ** 20,
+      sizeCalculation: ({ size }) => size,
+      ignoreFetchAbort: true,
+      fetchMethod: (_version, _stale, { context: key }) => feedValue(db, key),
+    }),
+);
+
+async function askIfDue(
+  ctx: Context,
+  key: string,
+  held: FeedState | undefined,
+): Promise<Part['state']> {
+  const now = ctx.clock.now();
+  if (!isDue(key, held?.fetchedAt, now)) return 'current';
+  const askedAt = held?.askedAt ?? null;
+  const isUnanswered = askedAt !== null && now - askedAt >= ASK_PERIOD;
+  if (askedAt === null || isUnanswered) {
+    await ctx.db.transaction(async (tx) => {
+      if (await claimRefresh(tx, key, now, now - ASK_PERIOD))
+        await ctx.queue.send(refreshFeed, { key }, { tx });
+    });
+  }
+  return held?.hasFailed || isUnanswered ? 'failed' : 'fetching';
+}
+
+async function partOf<Value>(
+  ctx: Context,
+  key: Feed<Value>,
+  states: FeedState[],
+): Promise<Part<Value>> {
+  const held = states.find((state) => state.key === key);
+  const now = ctx.clock.now();
+  if (held && now - held.usedAt > HOUR) await markFeedUsed(ctx.db, key, now);
+  const state = await askIfDue(ctx, key, held);
+  if (held?.fetchedAt == null) return { data: null, fetchedAt: null, state };
+  const copy = await parsedValues(ctx).fetch(`${key} ${held.fetchedAt}`, { context: key });
+  return { data: (copy?.value ?? null) as Value | null, fetchedAt: toIso(held.fetchedAt), state };
+}
+
+/** Our copy, shared between requests. It never waits for a provider: an old or absent copy queues a job. */
+export const readFeed = async <Value>(ctx: Context, key: Feed<Value>): Promise<Part<Value>> =>
+  partOf(ctx, key, await feedStates(ctx.db, [key]));
+
+/** Several files as one part, as old as the oldest. Its data has a null for each that is absent. */
+export async function readFeeds<Value>(
+  ctx: Context,
+  keys: Feed<Value>[],
+): Promise<Part<(Value | null)[]>> {
+  const states = await feedStates(ctx.db, keys);
+  const parts = await Promise.all(keys.map((key) => partOf(ctx, key, states)));
+  return {
+    data: parts.some(({ data }) => data) ? parts.map(({ data }) => data) : null,
+    fetchedAt: min(parts, ({ fetchedAt }) => fetchedAt) ?? null,
+    state:
+      (['fetching', 'failed'] as const).find((state) =>
+        parts.some((part) => part.state === state),
+      ) ?? 'current',
+  };
+}
+
+export const mapPart = <From, To>(
+  part: Part<From>,
+  map: (data: From) => To | null | undefined,
+): Part<To> => ({
+  ...part,
+  data: part.data === null ? null : (map(part.data) ?? null),
+});
+
+export const NOTHING_HERE: Part<never> = { data: null, fetchedAt: null, state: 'current' };
+
+/** Stands in for a part that can't be read until another has data. */
+export const waitingOn = ({ state }: Part): Part<never> => ({ ...NOTHING_HERE, state });

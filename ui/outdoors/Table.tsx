@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../Text';
+
+interface Props {
+  /** Above the columns that follow the rows' labels. */
+  heads: string[];
+  rows: { label: string; mark?: ReactNode; cells: ReactNode[] }[];
+  /** The labels' width, in columns. */
+  labelWidth?: number;
+}
+
+export function Table({ heads, rows, labelWidth = 1 }: Props) {
+  return (
+    <View>
+      <View className="flex-row gap-1 pb-1.5">
+        <View style={{ flex: labelWidth }} />
+        {heads.map((head) => (
+          <Text key={head} variant="caps" className="flex-1 text-right">
+            {head}
+          </Text>
+        ))}
+      </View>
+      {rows.map(({ label, mark, cells }) => (
+        <View
+          key={label}
+          accessible
+          className="flex-row items-center gap-1 border-t border-line py-2.5"
+        >
+          <View className="flex-row items-center gap-2" style={{ flex: labelWidth }}>
+            {mark}
+            <Text variant="control" className="shrink font-normal">
+              {label}
+            </Text>
+          </View>
+          {cells.map((cell, i) => (
+            <View key={i} className="flex-1 items-end">
+              {typeof cell === 'string' ? (
+                <Text variant="control" tone="strong" className="text-right">
+                  {cell}
+                </Text>
+              ) : (
+                cell
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
