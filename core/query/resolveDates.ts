@@ -60,7 +60,10 @@ function periodOf(date: string, today: number, earliest = today): Period {
 }
 
 /** The first and last day, or null without dates. The start of the record is -Infinity. */
-export function resolveDates({ from, to }: Query, today: number): Period | null {
+export function resolveDates(
+  { from, to }: Pick<Query, 'from' | 'to'>,
+  today: number,
+): Period | null {
   if (from === null) return to === null ? null : [today, periodOf(to, today)[1]];
   const [first, endOfFirst] = from === RECORD_START ? oneDay(-Infinity) : periodOf(from, today);
   if (to === null) return [first, first < today ? today : endOfFirst];

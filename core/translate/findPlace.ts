@@ -1,0 +1,114 @@
+import { LIMITS } from '../query/language';
+import type { Token } from './meaning';
+import { Declined } from './question';
+import type { Word } from './words';
+
+/** What a place list knows of a name. A city is large enough to be meant by its name alone. */
+export type PlaceLookup = (name: string) => 'city' | 'town' | 'region' | undefined;
+
+export interface NamedPlace {
+  name: string;
+  /** Its first word, and the one after its last. */
+  start: number;
+  end: number;
+}
+
+const LONGEST_NAME = 6;
+const OFTEN_SAVED = /^(home|work|school|office|cabin|cottage|farm|ranch|(lake|beach) house)$/i;
+/** Known words that may be part of a name, before and after: Hot Springs, Cape May, Gary, IN. */
+const WIDENINGS = [
+  [2, 0],
+  [1, 1],
+  [1, 0],
+  [0, 1],
+  [0, 0],
+] as const;
+
+const isCapitalised = ({ typed }: Word) => typed[0] !== typed[0]?.toLowerCase();
+
+const isSpeltLikeName = (name: string) =>
+  name.length <= LIMITS.placeName && /^\p{L}[\p{L}\p{M} .,'-]*$/u.test(name);
+
+export const mayBeName = (token: Token): boolean =>
+  token.kind === 'unknown' || /^\d{5}$/.test(token.text);
+
+const nameAt = (words: Word[], start: number, end: number): NamedPlace => ({
+  name: words
+    .slice(start, end)
+    .map(({ typed }) => typed)
+    .join(' ')
+    .replace(/^'|[.,']+$/g, ''),
+  start,
+  end,
+});
+
+function prepositionBefore(words: Word[], start: number): string | undefined {
+  const before = words.slice(0, start).map(({ plain }) => plain);
+  return /(?:^| )(in|at|near|around|for)(?: the| my| our)?$/.exec(before.join(' '))?.[1];
+}
+
+function listedPlace(words: Word[], first: number, end: number, lookUp: PlaceLookup) {
+  for (const [left, right] of WIDENINGS) {
+    // "Boston in March" is not Boston, Indiana.
+    if (left > first || (right && /^([a-z]{1,2})?$/.test(words[end]?.typed ?? ''))) continue;
+    const place = nameAt(words, first - left, end + right);
+    const kind = lookUp(place.name);
+    if (kind === 'region')
+      throw new Declined(`“${place.name}” is a large area. Name a town in it.`);
+    const isClearlyName = /[ \d]/.test(place.name) || prepositionBefore(words, place.start);
+    if (kind === 'city' || (kind === 'town' && isClearlyName)) return place;
+  }
+  return undefined;
+}
+
+/** The one place that explains every unknown word, if there is one. */
+export function findPlace(
+  words: Word[],
+  tokens: Token[],
+  lookUp?: PlaceLookup,
+): NamedPlace | undefined {
+  const unknown = tokens.filter(mayBeName).map(({ index }) => index);
+  let [start, end] = [Math.min(...unknown), Math.max(...unknown) + 1];
+  if (!unknown.length || end - start > LONGEST_NAME) return undefined;
+  const core = nameAt(words, start, end);
+  if (/^\d{5}$/.test(core.name)) return core;
+  if (!isSpeltLikeName(core.name)) return undefined;
+  const isIntroduced = (word: number) =>
+    /^(in|at|near|around)$/.test(prepositionBefore(words, word) ?? '');
+  if (OFTEN_SAVED.test(core.name))
+    return isIntroduced(start) || /^[A-Z]/.test(core.name) ? core : undefined;
+
+  const listed = lookUp && listedPlace(words, start, end, lookUp);
+  if (listed || end - start > unknown.length) return listed;
+
+  // Not on any list, so a saved place or a slip: running the query will say which.
+  const [before, after] = [words[start - 1], words[end]];
+  if (before && start > 1 && isCapitalised(before) && !isIntroduced(start)) start--;
+  if (after && /^[A-Z]{2}\b/.test(after.typed)) end++;
+  const looksLikeName = words.slice(start, end).every(isCapitalised);
+  const isPlace = lookUp
+    ? looksLikeName && isIntroduced(start)
+    : looksLikeName
+      ? prepositionBefore(words, start)
+      : words[start - 1]?.plain === 'in';
+  return isPlace ? nameAt(words, start, end) : undefined;
+}
+
+/** What a model may choose from: each run of unknown words that reads like a place's name. */
+export function possibleNames(words: Word[], tokens: Token[]) {
+  const runs: Token[][] = [];
+  for (const token of tokens.filter(mayBeName)) {
+    const run = runs.at(-1);
+    if (run?.at(-1)?.index === token.index - 1) run.push(token);
+    else runs.push([token]);
+  }
+  const introduced = runs.flatMap((run) =>
+    run.flatMap((_, i) => findPlace(words, run.slice(0, i + 1))?.name ?? []).slice(-1),
+  );
+  const certain = introduced.filter((name) => name !== name.toLowerCase() || /^\d/.test(name));
+  if (certain.length) return { names: certain, isCertain: true };
+  const bare = runs.map(
+    (run) => nameAt(words, run[0]?.index ?? 0, (run.at(-1)?.index ?? 0) + 1).name,
+  );
+  return { names: [...introduced, ...bare].filter(isSpeltLikeName), isCertain: false };
+}
