@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import { MAX_VOLUME_BYTES, type Level2Record } from '../formats/level2/container';
+import { refuseTooManyRays } from '../formats/level2/messages';
 import { readRecord, type RecordContent } from '../formats/level2/record';
 import type { Threads } from '../platform/threads';
 import { buildSweepTask } from './buildSweep';
@@ -18,8 +19,10 @@ export async function readRecords(
   records: readonly Level2Record[],
 ): Promise<RecordContent[]> {
   let inflatedBytes = 0;
+  let rays = 0;
   return new PQueue({ concurrency: TASKS_AT_ONCE }).addAll(
     records.map((record) => async () => {
+      refuseTooManyRays(rays);
       if (inflatedBytes > MAX_VOLUME_BYTES) {
         const limitMb = MAX_VOLUME_BYTES / 2 ** 20;
         throw new Error(`The radar file is refused: it inflates past ${limitMb} MB.`);
@@ -29,6 +32,7 @@ export async function readRecords(
         ? threads.run(readRecordTask, record)
         : readRecord(record));
       inflatedBytes += content.inflatedBytes;
+      for (const run of content.runs) rays += run.rays.length;
       return content;
     }),
   );

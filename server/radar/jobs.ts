@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { MINUTE } from '../../core/clock';
-import type { LatLon } from '../../core/geo';
+import { distanceKm, type LatLon } from '../../core/geo';
 import { followedPoints } from '../places/store';
 import type { Context } from '../platform/context';
 import { defineJob } from '../platform/job';
@@ -11,6 +12,8 @@ import { LOOP_SPAN_MS } from './frames';
 import { dropPartitionsBefore } from './partitions';
 import { sitesInRange } from './sites';
 
+// Nearer than this, even the top tilt passes under a storm's hail, so a second radar is needed.
+const CONE_OF_SILENCE_KM = 30;
 const BACKFILL_EVERY_MS = 2 * MINUTE;
 
 export const followRadarJob = defineJob<{ siteId: string }>({
@@ -49,8 +52,17 @@ export const chooseRadarsJob = defineJob({
   async run(ctx) {
     const [points, feeds] = await Promise.all([followedPoints(ctx), wantedFeeds(ctx)]);
     const now = ctx.clock.now();
-    const needed = points.flatMap((at) => chooseRadar(sitesInRange(at), feeds, now).neededSiteIds);
-    await wantFeeds(ctx, [...new Set(needed)], 'place');
+    const needed = new Set<string>();
+    for (const [index, at] of points.entries()) {
+      const sites = sitesInRange(at);
+      const seeingAloft = sites.filter((site) => distanceKm(at, site) > CONE_OF_SILENCE_KM);
+      for (const among of [sites, seeingAloft]) {
+        chooseRadar(among, feeds, now).neededSiteIds.forEach((id) => needed.add(id));
+      }
+      // Live sweeps share this event loop.
+      if (index % 500 === 0) await setImmediate();
+    }
+    await wantFeeds(ctx, [...needed], 'place');
   },
 });
 

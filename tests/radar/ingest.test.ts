@@ -162,7 +162,8 @@ test('only radars near a place or an open map are followed', async () => {
   expect(await followed()).toEqual(['KFTG', 'KTLX']);
   backend.clock.advance(11 * MINUTE);
   await backend.runJob(chooseRadarsJob);
-  expect(await followed()).toEqual(['KTLX']);
+  // Norman is too near KTLX for it to see hail overhead.
+  expect(await followed()).toEqual(['KFDR', 'KTLX']);
 });
 
 test.each([

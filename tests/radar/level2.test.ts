@@ -90,6 +90,11 @@ test('a record that inflates past the limit is refused', async () => {
   expect(await cutsIn(header, bomb)).toEqual(['inflates past 4 MB']);
 });
 
+test('a file with more rays than any radar sends is refused', () => {
+  const ray = cutOf(1);
+  expect(() => readMessages(Buffer.alloc(50_001 * ray.length, ray))).toThrow('over 50000 rays');
+});
+
 test('what is not Level II is named so', () => {
   expect(() => openContainer(Buffer.from('<Error>NoSuchKey</Error>'))).toThrow(
     'not NEXRAD Level II',

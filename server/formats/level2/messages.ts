@@ -14,6 +14,13 @@ export const UNUSED_BYTES = 12;
 export const BODY_AT = UNUSED_BYTES + 16;
 export const MESSAGE = { legacyRadial: 1, scanPlan: 5, modelData: 29, radial: 31 };
 
+/** Real volumes have about 15,000 at most. */
+const MAX_RAYS = 50_000;
+
+export function refuseTooManyRays(count: number): void {
+  if (count > MAX_RAYS) throw new Error(`The radar file is refused: it has over ${MAX_RAYS} rays.`);
+}
+
 export interface MomentData extends MomentLayout {
   /** Ray after ray. */
   codes: Uint8Array | Uint16Array;
@@ -83,12 +90,13 @@ export function readMessages(record: Uint8Array): Messages {
   const groups: [Radial, ...Radial[]][] = [];
   let plannedTiltsDeg: number[] = [];
 
-  for (let at = 0; at + BODY_AT <= bytes.length;) {
+  for (let at = 0, rays = 0; at + BODY_AT <= bytes.length;) {
     const type = view.getUint8(at + UNUSED_BYTES + 3);
     const end = at + messageBytes(view, at, type);
     if (end > bytes.length) break;
     if (type === MESSAGE.scanPlan) plannedTiltsDeg = readScanPlan(view, at + BODY_AT, end);
     if (type === MESSAGE.radial || type === MESSAGE.legacyRadial) {
+      refuseTooManyRays(++rays);
       const read = type === MESSAGE.radial ? readRadial : readLegacyRadial;
       const radial = read(view, at + BODY_AT, end);
       const group = groups.at(-1);

@@ -53,6 +53,8 @@ const VOLUME_TAG = tagOf('RVOL');
 const RADIAL_TAG = tagOf('RRAD');
 const MOMENT_TAGS = new Map(MOMENT_NAMES.map((name) => [tagOf(`D${name}`), name]));
 const MOMENT_HEADER_BYTES = 28;
+// Real rays have 10 at most.
+const MAX_BLOCKS = 20;
 
 /** Angles just under a full turn are negative. */
 export function tiltOfCode(code: number): number {
@@ -79,7 +81,10 @@ export function readRadial(view: DataView, at: number, end: number): Radial | nu
     moments: [],
   };
 
-  const pointersEnd = Math.min(at + 32 + 4 * view.getUint16(at + 30), end - 3);
+  const pointersEnd = Math.min(
+    at + 32 + 4 * Math.min(view.getUint16(at + 30), MAX_BLOCKS),
+    end - 3,
+  );
   for (let pointer = at + 32; pointer < pointersEnd; pointer += 4) {
     const block = at + view.getUint32(pointer);
     if (block === at || block + 18 > end) continue;
