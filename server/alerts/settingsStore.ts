@@ -18,32 +18,31 @@ const DEFAULTS: Required<AlertSettingsChange> = {
 export async function readAlertSettings(db: Queryable, userId: string): Promise<AlertSettings> {
   const saved = await db.one<AlertSettingsChange>(
     `select radius_km as "radiusKm", hail, rotation, quiet_hours as "quietHours", email,
-       place_ids as "placeIds", active_place_id as "activePlaceId"
+       array(select id from places where id = any(place_ids) order by sort_order) as "placeIds",
+       active_place_id as "activePlaceId"
      from alert_settings where user_id = $1`,
     [userId],
   );
   return { userId, ...DEFAULTS, ...saved };
 }
 
-/** Ids that are not the user's places are dropped: one may just have been deleted on another phone. */
 export const changeAlertSettings = (db: Database, userId: string, change: AlertSettingsChange) =>
   db.transaction(async (tx): Promise<AlertSettings> => {
     const holdUser = 'select from users where id = $1 for no key update';
     if (!(await tx.run(holdUser, [userId]))) throw notFound('account');
     const wanted = { ...(await readAlertSettings(tx, userId)), ...change };
     const own = (await listPlacesOf(tx, userId)).map(({ id }) => id);
-    const ownAmong = (ids: (string | null)[]) =>
-      own.filter((id) => ids.some((given) => given?.toLowerCase() === id));
-    const placeIds = ownAmong(wanted.placeIds);
-    const [activePlaceId = null] = ownAmong([wanted.activePlaceId]);
-    const { radiusKm, hail, rotation, quietHours, email } = wanted;
+    const { radiusKm, hail, rotation, quietHours, email, placeIds, activePlaceId } = wanted;
+    if ([...placeIds, activePlaceId].some((id) => id && !own.includes(id.toLowerCase()))) {
+      throw notFound('place');
+    }
     await tx.run(
       `insert into alert_settings values ($1, $2, $3, $4, $5, $6, $7, $8)
        on conflict (user_id) do update set radius_km = $2, hail = $3, rotation = $4,
          quiet_hours = $5, email = $6, place_ids = $7, active_place_id = $8`,
       [userId, radiusKm, hail, rotation, quietHours, email, placeIds, activePlaceId],
     );
-    return { ...wanted, placeIds, activePlaceId };
+    return readAlertSettings(tx, userId);
   });
 
 export interface WatchedPlace extends LatLon {

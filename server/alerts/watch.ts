@@ -12,12 +12,14 @@ import { warningsCheckedAt, warningsNear } from './warnings';
 /** A radar watches only as far as its sweeps were searched, so stalled detection shows as silence. */
 async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> {
   const about = { placeId: place.id, placeName: place.name, reason: place.reason };
-  const { site, state: feedState, newestAt } = await radarWatching(ctx, place);
+  const { state: feedState, silentSite, ...chosen } = await radarWatching(ctx, place);
+  // Until a stand-in radar delivers, the news is that the usual one is silent.
+  const site = (feedState === 'loading' && silentSite) || chosen.site;
   if (!site) return { ...about, state: 'outOfRange', radar: null };
 
-  const isSilent = feedState === 'stale';
+  const isSilent = feedState === 'stale' || site === silentSite;
   const progress = await readScanProgress(ctx.db, site.id);
-  const scannedAt = progress?.scannedAt ?? (isSilent ? newestAt : null);
+  const scannedAt = progress?.scannedAt ?? (feedState === 'stale' ? chosen.newestAt : null);
   const coverage: Coverage = {
     ...about,
     state: isSilent ? 'silent' : progress && feedState === 'live' ? 'watching' : 'starting',

@@ -177,6 +177,8 @@ describe('the watched places', () => {
     await user.post('/places', { name: 'Enid', lat: 36.4, lon: -97.88, isCurrent: true });
     expect(await watched({ activePlaceId: null })).toEqual(['Enid device']);
     expect(await watched({ placeIds: [user.place.id] })).toEqual(['Enid device', 'Norman chosen']);
+    await user.delete(`/places/${user.place.id}`);
+    expect((await user.patch('/alerts/settings', { hail: false })).body.placeIds).toEqual([]);
   });
 
   it('hear of a known cell at once on moving near it or widening the radius', async () => {
@@ -215,11 +217,9 @@ describe('settings and records', () => {
   it('belong to one user', async () => {
     const owner = await scene.backend.signUp();
     const other = await scene.backend.signUp([TULSA]);
-    const change = { placeIds: [owner.place.id], activePlaceId: owner.place.id };
-    expect((await other.patch('/alerts/settings', change)).body).toMatchObject({
-      placeIds: [],
-      activePlaceId: null,
-    });
+    for (const change of [{ placeIds: [owner.place.id] }, { activePlaceId: owner.place.id }]) {
+      expect((await other.patch('/alerts/settings', change)).status).toBe(404);
+    }
     await detect(hail());
     const [{ id }] = (await owner.get('/account/export')).body.alerts;
     expect((await other.post(`/alerts/${id}/dismiss`)).status).toBe(404);

@@ -24,6 +24,8 @@ export function WatchedPlaces({ settings: { placeIds }, change }: SettingsEditor
   const places = usePlaces().data;
   const watch = useWatch().data;
   if (!places || !watch) return null;
+  // The settings may still name a place that has just been deleted.
+  const chosenIds = places.map(({ id }) => id).filter((id) => placeIds.includes(id));
   const hasSaved = places.some(({ isCurrent }) => !isCurrent);
   return (
     <Group
@@ -35,7 +37,7 @@ export function WatchedPlaces({ settings: { placeIds }, change }: SettingsEditor
           watch.places.find(({ placeId }) => placeId === id),
           now,
         );
-        const others = placeIds.filter((other) => other !== id);
+        const others = chosenIds.filter((other) => other !== id);
         return isCurrent ? (
           <Row
             key={id}
