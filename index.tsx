@@ -6,6 +6,7 @@ import { systemClock } from './core/clock';
 import { backgroundChecks } from './state/alerts/background';
 import type { Services } from './state/services';
 import { createSessionApi } from './state/sessionApi';
+import { llamaTranslator } from './state/translate/llamaTranslator';
 
 // A web build may be served from the API's own origin. A phone has none to fall back on.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -13,7 +14,8 @@ if (!apiUrl && Platform.OS !== 'web') {
   throw new Error('Set EXPO_PUBLIC_API_URL to the address of the API, and build the app again.');
 }
 
-const services: Services = { api: createSessionApi(apiUrl), clock: systemClock };
+const api = createSessionApi(apiUrl);
+const services: Services = { api, clock: systemClock, translator: llamaTranslator(api) };
 
-backgroundChecks.define(services.api);
+backgroundChecks.define(api);
 registerRootComponent(() => <App services={services} />);

@@ -3,6 +3,7 @@ import type { Api } from '../core/api/client';
 import type { Clock } from '../core/clock';
 import type { BillingService } from '../core/services/billing';
 import type { PushService } from '../core/services/push';
+import type { Translator } from '../core/services/translator';
 
 /** What an entry point hands to the app. */
 export interface Services {
@@ -10,6 +11,7 @@ export interface Services {
   clock: Clock;
   billing?: BillingService;
   push?: PushService;
+  translator?: Translator;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

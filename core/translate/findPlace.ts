@@ -1,7 +1,7 @@
 import { LIMITS } from '../query/language';
 import type { Token } from './meaning';
 import { Declined } from './question';
-import type { Word } from './words';
+import { isCapitalised, type Word } from './words';
 
 /** What a place list knows of a name. A city is large enough to be meant by its name alone. */
 export type PlaceLookup = (name: string) => 'city' | 'town' | 'region' | undefined;
@@ -23,8 +23,6 @@ const WIDENINGS = [
   [0, 1],
   [0, 0],
 ] as const;
-
-const isCapitalised = ({ typed }: Word) => typed[0] !== typed[0]?.toLowerCase();
 
 const isSpeltLikeName = (name: string) =>
   name.length <= LIMITS.placeName && /^\p{L}[\p{L}\p{M} .,'-]*$/u.test(name);
@@ -52,6 +50,9 @@ function listedPlace(words: Word[], first: number, end: number, lookUp: PlaceLoo
     // "Boston in March" is not Boston, Indiana.
     if (left > first || (right && /^([a-z]{1,2})?$/.test(words[end]?.typed ?? ''))) continue;
     const place = nameAt(words, first - left, end + right);
+    // "At the wedding" is not the district of Berlin.
+    const followsArticle = /^(the|an?|my|our|any)$/.test(words[place.start - 1]?.plain ?? '');
+    if (followsArticle && /^[a-z]+$/.test(place.name)) continue;
     const kind = lookUp(place.name);
     if (kind === 'region')
       throw new Declined(`“${place.name}” is a large area. Name a town in it.`);
@@ -83,9 +84,9 @@ export function findPlace(
 
   // Not on any list, so a saved place or a slip: running the query will say which.
   const [before, after] = [words[start - 1], words[end]];
-  if (before && start > 1 && isCapitalised(before) && !isIntroduced(start)) start--;
+  if (before && start > 1 && isCapitalised(before.typed) && !isIntroduced(start)) start--;
   if (after && /^[A-Z]{2}\b/.test(after.typed)) end++;
-  const looksLikeName = words.slice(start, end).every(isCapitalised);
+  const looksLikeName = words.slice(start, end).every(({ typed }) => isCapitalised(typed));
   const isPlace = lookUp
     ? looksLikeName && isIntroduced(start)
     : looksLikeName

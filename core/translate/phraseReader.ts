@@ -25,9 +25,10 @@ function requireUnderstood(tokens: Token[]): void {
   throw new NotUnderstood(`Skyweft doesn’t understand ${words} here. ${WHAT_CAN_BE_ASKED}`);
 }
 
-/** Gives each field the models that were named, and drops suffixes that change nothing. */
+/** Gives each field the models that were named, and drops what changes nothing. */
 function tidied(query: Query, tokens: Token[], today: string): Query {
-  const isHourly = resolveQuery(query, today).every === '1h';
+  const { from, to, every } = resolveQuery(query, today);
+  const isHourly = every === '1h';
   const variants = ofKind(tokens, 'variant').map(({ variant }) => variant);
   const tidy = ({ field, stat }: Measure, variant = variants[0]): Measure => ({
     field,
@@ -37,7 +38,8 @@ function tidied(query: Query, tokens: Token[], today: string): Query {
   const lines = variants.length
     ? variants
     : [undefined, ...(hasCue(tokens, 'band') ? namesOf(BANDS) : [])];
-  const { fields, where, pick } = query;
+  const { fields, where } = query;
+  const pick = from === to && !isHourly ? null : query.pick;
   return {
     ...query,
     fields: fields.flatMap((measure) => lines.map((variant) => tidy(measure, variant))),

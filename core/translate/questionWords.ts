@@ -83,13 +83,13 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
   'how (?:sure|certain|confident|uncertain)|uncertainty|confidence(?: bands?| intervals?)?|best and worst case':
     cue('band'),
   'how many(?: times)?|how often|number of(?: times)?|count': cue('count'),
-  'ever|records?|all time|in history|(?:since|as far back as) (?:the )?(?:records?|data) (?:began|started|goes|go)':
+  'ever|records?|all(?= (?:the )?(?:\\w+ )?data)|all time|in history|(?:since|as far back as) (?:the )?(?:records?|data) (?:began|started|goes|go)':
     cue('ever'),
   '(?:right )?now|current(?:ly)?|at the moment|at present|presently|this hour|later(?: on)?|soon|latest(?= forecast| weather)':
     cue('now'),
   'stay(?:s|ed|ing)?|remain(?:s|ed)?|all day(?: long)?': cue('stay'),
   or: cue('or'),
-  'than|vs|versus|against|compared?(?: to| with)?|comparison|more|less': cue('versus'),
+  'than|vs|versus|against|compared?(?: to| with)?|comparison|difference|more|less': cue('versus'),
   [`(?:than|vs|versus|against|to|with|from|above|below|above or below) (?:the )?(?:normal|usual|average)|
     unusual(?:ly)?|unseasonably|abnormally|anomaly`]: cue('normal'),
   'trends?|trending|over (?:the years|the decades|time)|through the years|long term|changed|warming|increas(?:ed|ing)|decreas(?:ed|ing)':
@@ -109,7 +109,7 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
     unanswerable('Queries don’t cover storms or warnings. Look in Alerts and on the Radar.'),
   'tides?|waves|wave heights?|surf|swell|(?:water|sea|ocean)(?: surface)? temp(?:erature)?s?|sun ?(?:rise|set)|moon(?:rise|set)?|aurora(?= forecast| tonight)|northern lights|reservoirs?':
     unanswerable('Queries don’t cover the sun, moon or water. You’ll find them in the More tab.'),
-  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest':
+  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest|does it (?:get|rain|snow|freeze)|do we get':
     unanswerable(
       'A query can’t say what is usual. Name a year, or see the monthly normals under History in the More tab.',
     ),
@@ -137,7 +137,7 @@ export const FILLER = `how many (?:inches|[mc]m|feet|(?:milli|centi)met(?:er|re)
   expect|expected|expecting|predict|predicts|predicted|predictions?|forecasted|projected|estimated|supposed|due|
   likely|chances?|odds|probability|likelihood|possibility|risk|signs?|
   bring|take|wear|carry|pack|grab|please|pls|thanks|hey|hello|kindly|quick|so|very|really|actually|exactly|still|
-  recorded|observed|measured|measurable|reported|actual|historical|history|data|values?|numbers|figures|readings?|
+  recorded|observed|measured|measurable|reported|actual|historical|history|data|values?|numbers|figures|readings|split|grouped|
   observations?|amounts?|levels?|percentage|speeds?|strong|fast|hard|bad|
   report|update|details?|info|information|summary|overview|breakdown|stats|status|file|format|results?|range|
   models (?:dis)?agree|models`;

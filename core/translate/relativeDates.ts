@@ -94,7 +94,7 @@ const RULES: Record<string, Rule<Period, Moment>[1]> = {
     from: `this-${unit}`,
     to: 'today',
   }),
-  '(?:the )?(?:rest|remainder) of (?:the|this) (week|month)': ([unit]) => ({
+  '(?:(?:the )?(?:rest|remainder) of (?:the|this)|later this) (week|month)': ([unit]) => ({
     from: 'today',
     to: `this-${unit}`,
   }),

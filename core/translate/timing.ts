@@ -129,7 +129,8 @@ function stepFor(
   if (period.isHours) return '1h';
   const isVeryLong = count > LIMITS.rows || (count > 3 * 366 && hasCue(tokens, 'trend'));
   if (isVeryLong && !pick && !where.length) return '1y';
-  if (pick || hasCue(tokens, 'when')) return null;
+  if (hasCue(tokens, 'when')) return null;
+  if (pick) return pick.by && pick.count === 1 && count === 1 ? '1d' : null;
   const asksOfWholeDays =
     hasCue(tokens, 'normal', 'stay') ||
     tokens.some((token) => (token.kind === 'stat' || token.kind === 'topic') && token.stat) ||

@@ -5,7 +5,15 @@ import type { Moment } from './period';
 import { FILLER, QUESTION_WORDS } from './questionWords';
 import { readPeriod } from './readPeriod';
 import { WEATHER_WORDS } from './weatherWords';
-import { longestMatch, phrase, respelt, type Found, type Rule, type Word } from './words';
+import {
+  isCapitalised,
+  longestMatch,
+  phrase,
+  respelt,
+  type Found,
+  type Rule,
+  type Word,
+} from './words';
 
 const VOCABULARY: Rule<Meaning>[] = [
   ...Object.entries<Meaning>({
@@ -70,5 +78,11 @@ export function tokenize(words: Word[], moment: Moment): Token[] {
   const mended = [...plain];
   for (const { kind, text, index } of tokens)
     if (kind === 'unknown') mended[index] = respelt(text) ?? text;
-  return mended.join() === plain.join() ? tokens : readTokens(mended, moment);
+  const read = mended.join() === plain.join() ? tokens : readTokens(mended, moment);
+  // In "rain in Likely", a word that would pass unnoticed is a name.
+  const isName = ({ kind, index }: Token) =>
+    kind === 'filler' &&
+    /^(in|at|near)$/.test(words[index - 1]?.typed ?? '') &&
+    isCapitalised(words[index]?.typed);
+  return read.map((token) => (isName(token) ? { ...token, kind: 'unknown' } : token));
 }

@@ -33,13 +33,13 @@ export const WEATHER_WORDS: Record<string, Meaning> = {
     stat: 'min',
   }),
   'frosts?|frosty|freezes?|freezing|froze': topic('temp', { leans: 'min', event: FROST }),
-  'hotter|warmer|milder': topic('temp', { compares: '>' }),
-  'colder|cooler|chillier': topic('temp', { compares: '<' }),
+  'hotter|warmer|milder|warm up': topic('temp', { compares: '>' }),
+  'colder|cooler|chillier|cool (?:down|off)': topic('temp', { compares: '<' }),
   'hottest|warmest|mildest': most('max', 'temp'),
   'coldest|coolest|chilliest': most('min', 'temp'),
 
   [`${RAIN}|wet`]: topic('precip', ANY),
-  'umbrella|brolly|rain ?(?:coat|jacket|boots|gear)|wash ?out|pour(?:ing)?|downpours?':
+  'umbrella|brolly|rain ?(?:coat|jacket|boots|gear)|wash ?out|pour(?:ing)?|downpours?|(?:heavy|light) (?:rain|showers)':
     topic('precip'),
   [`dry|rainless|rain free|${WITHOUT} (?:${RAIN})`]: topic('precip', NONE),
   'wetter|rainier': topic('precip', { compares: '>' }),
@@ -48,7 +48,7 @@ export const WEATHER_WORDS: Record<string, Meaning> = {
   'driest|dryest': most('min', 'precip'),
 
   [SNOW]: topic('snow', ANY),
-  'shovel(?:l?ing)?|snow ?storms?': topic('snow'),
+  'shovel(?:l?ing)?|snow ?storms?|(?:heavy|light|big) snow(?:fall)?': topic('snow'),
   [`snowless|snow free|${WITHOUT} (?:${SNOW})`]: topic('snow', NONE),
   snowier: topic('snow', { compares: '>' }),
   snowiest: most('max', 'snow'),

@@ -8,6 +8,8 @@ export interface Word {
   plain: string;
 }
 
+export const isCapitalised = (text = ''): boolean => text[0] !== text[0]?.toLowerCase();
+
 const REWRITES: [RegExp, string][] = [
   [/[‘’ʼ`´]/g, "'"],
   [/[“”„«»″]/g, '"'],

@@ -1,4 +1,5 @@
 import type { QueryMode } from '../../core/api/query';
+import type { Translation } from '../../core/api/translate';
 import { parseQuery } from '../../core/query/parse';
 import { createDeviceStore } from '../deviceStore';
 import { useActivePlace } from '../places';
@@ -19,6 +20,8 @@ export interface Entry extends Command {
   /** What `here` meant at the time. */
   placeId: string | null;
   enteredAt: number;
+  /** The query that a plain-language question became. */
+  translation?: Translation;
 }
 
 /** Newest first. One entry at a time is open. */
@@ -35,6 +38,11 @@ export const useDraft = createDeviceStore<Pick<Command, 'text' | 'mode'>>('termi
 });
 
 export const openEntry = (openId: string): void => void useEntries.setState({ openId });
+
+export const keepTranslation = (id: string, translation: Translation): void =>
+  void useEntries.setState(({ entries }) => ({
+    entries: entries.map((entry) => (entry.id === id ? { ...entry, translation } : entry)),
+  }));
 
 function keepEntries(kept: Entry[]): void {
   const { entries, openId } = useEntries.getState();
@@ -55,8 +63,11 @@ export function dropEarlierRuns({ id, text, placeId }: Entry): void {
   keepEntries(useEntries.getState().entries.filter((old) => !isEarlierRun(old)));
 }
 
-export const isMistyped = ({ mode, text }: Command): boolean =>
-  mode === 'dsl' && !parseQuery(text).query;
+/** Empty for a question that has not been translated. */
+export const queryOf = ({ mode, text, translation }: Entry): string =>
+  mode === 'dsl' ? text : (translation?.query ?? '');
+
+export const canRun = (entry: Entry): boolean => !parseQuery(queryOf(entry)).problem;
 
 export const clearEntries = () => keepEntries([]);
 
@@ -64,10 +75,14 @@ export const clearEntries = () => keepEntries([]);
 export function useEnterCommand() {
   const { clock } = useServices();
   const placeId = useActivePlace()?.id ?? null;
-  return (command: Command): void => {
+  return ({ text, mode, presetId }: Command): void => {
     const { entries, count } = useEntries.getState();
-    const entry = { ...command, id: String(count + 1), placeId, enteredAt: clock.now() };
+    const entry = { text, mode, presetId, id: String(count + 1), placeId, enteredAt: clock.now() };
     useEntries.setState({ count: count + 1, openId: entry.id });
-    keepEntries([entry, ...entries.filter((old) => !isMistyped(old))].slice(0, MOST_ENTRIES));
+    // A question that found no connection is kept, so that it need not be typed again.
+    const kept = entries.filter(
+      (old) => canRun(old) || (old.mode === 'natural' && old.text !== text),
+    );
+    keepEntries([entry, ...kept].slice(0, MOST_ENTRIES));
   };
 }

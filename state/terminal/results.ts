@@ -13,7 +13,7 @@ import { MINUTE, SECOND } from '../../core/clock';
 import type { QueryProblem } from '../../core/query/problem';
 import { invalidate, keyOf, PERSISTED } from '../queryClient';
 import { useServices } from '../services';
-import { dropEarlierRuns, type Entry } from './entries';
+import { dropEarlierRuns, queryOf, type Entry } from './entries';
 import { readStoredResult, storeResult } from './storedResults';
 
 const FIRST_WAIT = 0.3 * SECOND;
@@ -38,8 +38,8 @@ function useAsking() {
   return { ask, progress };
 }
 
-/** An entry's result as it was when it ran. `text` is the query that answers it. */
-export function useEntryResult(entry: Entry, text: string) {
+/** An entry's result as it was when it ran. */
+export function useEntryResult(entry: Entry) {
   const { ask, progress } = useAsking();
   const { id, placeId, presetId } = entry;
   const query = useQuery({
@@ -48,7 +48,7 @@ export function useEntryResult(entry: Entry, text: string) {
     async queryFn({ signal }) {
       const stored = await readStoredResult(id);
       if (stored) return stored;
-      const result = await ask({ text, placeId, presetId }, signal);
+      const result = await ask({ text: queryOf(entry), placeId, presetId }, signal);
       void storeResult(id, result);
       dropEarlierRuns(entry);
       if (presetId) void invalidate(listPresets);

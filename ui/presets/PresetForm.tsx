@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   addPreset,
@@ -9,17 +9,22 @@ import {
   type Preset,
 } from '../../core/api/query';
 import { parseQuery } from '../../core/query/parse';
+import { LONGEST_QUESTION } from '../../core/translate/question';
 import { showToast } from '../../state/toast';
 import { useEndpointMutation } from '../../state/useEndpoint';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { FormField } from '../TextField';
+import { ModeToggle } from '../translate/ModeToggle';
 
 const formSchema = presetDraftSchema
   .omit({ pinned: true })
   .superRefine(({ text, mode }, context) => {
-    const problem = mode === 'dsl' && parseQuery(text).problem;
-    if (problem) context.addIssue({ code: 'custom', path: ['text'], message: problem.message });
+    const message =
+      mode === 'dsl'
+        ? parseQuery(text).problem?.message
+        : text.length > LONGEST_QUESTION && `Use at most ${LONGEST_QUESTION} characters.`;
+    if (message) context.addIssue({ code: 'custom', path: ['text'], message });
   });
 
 interface Props {
@@ -29,11 +34,12 @@ interface Props {
   onClose(): void;
 }
 
-export function PresetForm({ preset: { id, name, text, mode }, nameOnly, onClose }: Props) {
-  const { control, handleSubmit, setError, formState } = useForm({
+export function PresetForm({ preset: { id, ...preset }, nameOnly, onClose }: Props) {
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name, text, mode },
+    defaultValues: { name: preset.name, text: preset.text, mode: preset.mode },
   });
+  const mode = useWatch({ control, name: 'mode' });
   const options = {
     invalidates: [listPresets],
     // A toast would lie under the dialog.
@@ -59,6 +65,7 @@ export function PresetForm({ preset: { id, name, text, mode }, nameOnly, onClose
         enterKeyHint="done"
         onSubmitEditing={() => save()}
       />
+      {!nameOnly && <ModeToggle value={mode} onChange={(chosen) => setValue('mode', chosen)} />}
       {!nameOnly && (
         <FormField
           control={control}

@@ -4,6 +4,7 @@ import { useFormat, usePreferences, useUpdatePreferences } from '../../state/pre
 import { Group, Row } from '../Group';
 import { opens } from '../navigation';
 import { Page } from '../Page';
+import { LanguageModelRow } from '../translate/LanguageModelRow';
 import { SegmentsRow } from './SegmentsRow';
 
 const SYSTEMS = [
@@ -65,6 +66,9 @@ export function SettingsScreen() {
         />
         <Row icon="albums" label="Home cards" {...opens('/card-order')} />
         <Row icon="layers" label="Default map layers" {...opens('/map-layers')} />
+      </Group>
+      <Group title="On this device">
+        <LanguageModelRow />
       </Group>
       <Group title="About" note={`Skyweft ${Constants.expoConfig?.version ?? ''}`}>
         <Row icon="person-circle" label="Account" {...opens('/account')} />

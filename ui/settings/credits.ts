@@ -23,6 +23,8 @@ export const CREDITS: Record<string, [string, string][]> = {
   ],
   'History and outdoors': [
     ['NOAA NCEI', 'GHCN-Daily, GHCN-hourly and the 1991–2020 climate normals.'],
+    ['Astronomy Engine', 'Sun and moon. Don Cross, MIT License.'],
+    ['World Magnetic Model', 'Magnetic latitude. NOAA NCEI and the British Geological Survey.'],
     ['Space Weather Prediction Center', 'NOAA’s Kp index and solar storm watches.'],
     ['U.S. Army Corps of Engineers', 'Reservoir levels, storage and releases.'],
     ['NOAA CO-OPS', 'Tide predictions.'],
@@ -52,6 +54,10 @@ export const CREDITS: Record<string, [string, string][]> = {
     ['NASA', 'Blue Marble imagery.'],
     ['Natural Earth and U.S. Census Bureau', 'Coasts, waters, roads and borders. Public domain.'],
     ['GeoNames', 'Place names and ZIP codes, adapted from geonames.org. CC BY 4.0.'],
+  ],
+  'Plain language': [
+    ['llama.cpp and llama.rn', 'Run the model on your device. MIT License.'],
+    ['The language model', 'Its name and licence are under Language model in Settings.'],
   ],
   'Type and icons': [
     ['Figtree and JetBrains Mono', 'SIL Open Font License 1.1.'],

@@ -1,10 +1,11 @@
 import { useState, type RefObject } from 'react';
 import { TextInput, View } from 'react-native';
-import { isMistyped, useDraft, useEnterCommand, useEntries } from '../../state/terminal/entries';
+import { canRun, useDraft, useEnterCommand, useEntries } from '../../state/terminal/entries';
 import { useSuggestions } from '../../state/terminal/suggestions';
 import { useTheme } from '../../state/theme';
 import { IconButton } from '../Button';
 import { Chip, ChipRow } from '../Chips';
+import { ModeToggle } from '../translate/ModeToggle';
 
 const RECALLED_COMMANDS = 6;
 const LONGEST_LABEL = 32;
@@ -18,15 +19,13 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
   const { text, mode } = useDraft();
   const entries = useEntries((state) => state.entries);
   const enter = useEnterCommand();
-  const suggestions = useSuggestions(text);
+  const suggestions = useSuggestions({ text, mode });
+  const isQuery = mode === 'dsl';
   const [focused, setFocused] = useState(false);
 
   const earlier = entries.filter(
     (entry) =>
-      entry.mode === mode &&
-      entry.text !== text &&
-      !isMistyped(entry) &&
-      entry.text.startsWith(text),
+      entry.mode === mode && entry.text !== text && canRun(entry) && entry.text.startsWith(text),
   );
   const recalled = [...new Set(earlier.map((entry) => entry.text))].slice(0, RECALLED_COMMANDS);
 
@@ -43,28 +42,31 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
   }
 
   return (
-    <View className="column gap-0.5 px-4 pt-1">
-      <View testID="suggestions" className="min-h-11">
-        <ChipRow key={text}>
-          {suggestions.map(({ label, kind, text: completed }) => (
-            <Chip
-              key={completed}
-              mono
-              icon={kind === 'place' ? 'location' : undefined}
-              label={label}
-              onPress={() => take(completed)}
-            />
-          ))}
-          {recalled.map((command) => (
-            <Chip
-              key={command}
-              mono
-              icon="time"
-              label={shortened(command)}
-              onPress={() => take(command)}
-            />
-          ))}
-        </ChipRow>
+    <View className="column gap-1.5 px-4 pt-1.5">
+      <View className="flex-row items-center">
+        <ModeToggle short value={mode} onChange={(chosen) => useDraft.setState({ mode: chosen })} />
+        <View testID="suggestions" className="-mr-4 min-h-11 flex-1 overflow-hidden pl-2 pr-4">
+          <ChipRow key={text}>
+            {suggestions.map(({ label, kind, text: completed }) => (
+              <Chip
+                key={completed}
+                mono={isQuery}
+                icon={kind === 'place' ? 'location' : undefined}
+                label={label}
+                onPress={() => take(completed)}
+              />
+            ))}
+            {recalled.map((command) => (
+              <Chip
+                key={command}
+                mono={isQuery}
+                icon="time"
+                label={shortened(command)}
+                onPress={() => take(command)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       </View>
       <View
         className={`flex-row items-end rounded-[27px] border-[1.5px] bg-card p-1 ${focused ? 'border-control' : 'border-outline'}`}
@@ -72,7 +74,7 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
         <TextInput
           ref={input}
           aria-label="Command"
-          placeholder="get temp at here"
+          placeholder={isQuery ? 'get temp at here' : 'Ask about the weather'}
           placeholderTextColor={colors.quiet}
           value={text}
           onChangeText={type}
@@ -84,11 +86,11 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
           blurOnSubmit
           submitBehavior="blurAndSubmit"
           enterKeyHint="go"
-          autoCapitalize="none"
+          autoCapitalize={isQuery ? 'none' : 'sentences'}
           autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          className="max-h-32 min-w-0 flex-1 self-center px-3 py-2.5 font-mono text-[16px] text-strong web:outline-none web:[field-sizing:content]"
+          autoCorrect={!isQuery}
+          spellCheck={!isQuery}
+          className={`max-h-32 min-w-0 flex-1 self-center px-3 py-2.5 text-[16px] text-strong web:outline-none web:[field-sizing:content] ${isQuery ? 'font-mono' : 'font-normal'}`}
         />
         <IconButton
           kind="primary"

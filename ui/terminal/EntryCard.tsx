@@ -3,16 +3,20 @@ import { View } from 'react-native';
 import { parseQuery } from '../../core/query/parse';
 import type { QueryProblem } from '../../core/query/problem';
 import {
+  queryOf,
   removeEntry,
   useEnterCommand,
   type Command,
   type Entry,
 } from '../../state/terminal/entries';
 import { refusalIn, useEntryResult } from '../../state/terminal/results';
+import { useEntryTranslation } from '../../state/translate/translation';
 import { IconButton } from '../Button';
 import { Card, Divider } from '../Card';
 import { Chip } from '../Chips';
 import { Text } from '../Text';
+import { TranslatedQuery } from '../translate/TranslatedQuery';
+import { TranslationState } from '../translate/TranslationState';
 import { CommandText } from './CommandText';
 import { ResultState } from './ResultState';
 import { ResultView } from './ResultView';
@@ -38,16 +42,22 @@ function Frame({
     <Card testID="entry" className="gap-3.5">
       <View className="-mb-1.5 -mr-2 -mt-1 flex-row items-center">
         <View className="flex-1 py-1">
-          <CommandText text={entry.text} marked={problem} />
+          {entry.mode === 'dsl' ? (
+            <CommandText text={entry.text} marked={problem} />
+          ) : (
+            <Text variant="value" numberOfLines={6}>
+              {entry.text}
+            </Text>
+          )}
         </View>
         <IconButton
           kind="plain"
           tone="quiet"
           icon="create"
-          label="Edit this command"
+          label={entry.mode === 'dsl' ? 'Edit this command' : 'Edit this question'}
           onPress={() => onEdit(entry)}
         />
-        {!problem && (
+        {!problem && queryOf(entry) !== '' && (
           <IconButton
             kind="plain"
             tone="quiet"
@@ -57,7 +67,15 @@ function Frame({
           />
         )}
       </View>
-      <Divider />
+      {entry.translation ? (
+        <TranslatedQuery
+          translation={entry.translation}
+          marked={problem}
+          onEdit={() => onEdit({ text: queryOf(entry), mode: 'dsl' })}
+        />
+      ) : (
+        <Divider />
+      )}
       {problem ? (
         <View className="gap-1.5">
           <Text role="alert" tone="danger">
@@ -84,7 +102,7 @@ function Frame({
 
 function Answered(props: Props) {
   const { entry } = props;
-  const pending = useEntryResult(entry, entry.text);
+  const pending = useEntryResult(entry);
   return (
     <Frame {...props} problem={refusalIn(pending.query.error)}>
       <ResultState {...pending}>
@@ -94,8 +112,19 @@ function Answered(props: Props) {
   );
 }
 
+function Translating(props: Props) {
+  const { entry, onEdit } = props;
+  return (
+    <Frame {...props}>
+      <TranslationState attempt={useEntryTranslation(entry)} onReword={() => onEdit(entry)} />
+    </Frame>
+  );
+}
+
 /** A command with its result or its error. One that doesn't parse is never sent. */
 export function EntryCard(props: Props) {
-  const { problem } = parseQuery(props.entry.text);
+  const { entry } = props;
+  if (entry.mode === 'natural' && !entry.translation) return <Translating {...props} />;
+  const { problem } = parseQuery(queryOf(entry));
   return problem ? <Frame {...props} problem={problem} /> : <Answered {...props} />;
 }

@@ -87,7 +87,7 @@ export function HelpScreen() {
           ))}
         </Group>
       ))}
-      <Examples onRun={run} />
+      <Examples mode="dsl" onRun={run} />
     </Page>
   );
 }

@@ -12,7 +12,7 @@ import { ResultTable } from './ResultTable';
 
 function AllRows({ entry }: { entry: Entry }) {
   const safe = useSafeAreaInsets();
-  const pending = useEntryResult(entry, entry.text);
+  const pending = useEntryResult(entry);
   const { data } = pending.query;
   return (
     <Page

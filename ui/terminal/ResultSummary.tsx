@@ -18,17 +18,21 @@ const withAmountsPicked = (paragraph: string) =>
     ),
   );
 
+export function SummaryText({ paragraphs }: { paragraphs: string[] }) {
+  return (
+    <View testID="result-summary" className="gap-2">
+      {paragraphs.map((paragraph, i) => (
+        <Text key={i}>{withAmountsPicked(paragraph)}</Text>
+      ))}
+    </View>
+  );
+}
+
 /** `brief` keeps only the first paragraph. */
 export function ResultSummary({ result, brief }: { result: QueryResult; brief?: boolean }) {
   const [first = 'There are no values for these dates.', ...rest] = summaryParagraphs(
     result,
     useFormat(),
   );
-  return (
-    <View testID="result-summary" className="gap-2">
-      {[first, ...(brief ? [] : rest)].map((paragraph, i) => (
-        <Text key={i}>{withAmountsPicked(paragraph)}</Text>
-      ))}
-    </View>
-  );
+  return <SummaryText paragraphs={[first, ...(brief ? [] : rest)]} />;
 }

@@ -13,6 +13,7 @@ import { opens } from '../navigation';
 import { Notice } from '../Notice';
 import { Segments } from '../Segments';
 import { Text } from '../Text';
+import { ExplainedSummary } from '../translate/ExplainedSummary';
 import { ResultActions } from './ResultActions';
 import { ResultChart } from './ResultChart';
 import { ResultSummary } from './ResultSummary';
@@ -64,7 +65,11 @@ export function ResultView({ entry, result }: { entry: Entry; result: QueryResul
   const isLong = count > MOST_ROWS_IN_A_CARD;
   return (
     <>
-      <ResultSummary result={result} />
+      {entry.mode === 'natural' ? (
+        <ExplainedSummary result={result} />
+      ) : (
+        <ResultSummary result={result} />
+      )}
       {count > 1 && <Segments label="Show as" options={VIEWS} value={view} onChange={setView} />}
       {view === 'chart' && <ResultChart result={result} />}
       {view === 'table' && count > 0 && (

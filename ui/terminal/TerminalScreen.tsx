@@ -66,6 +66,7 @@ export function TerminalScreen() {
   const isTyping = useKeyboardOpen();
   const { entries, openId } = useEntries();
   const enter = useEnterCommand();
+  const draftMode = useDraft(({ mode }) => mode);
   const input = useRef<TextInput>(null);
   // Read here so that the list is on the device before it is needed offline.
   usePresets();
@@ -93,12 +94,13 @@ export function TerminalScreen() {
           />
           {!entries.length && (
             <Text>
-              Ask your own questions of the forecast and of every day on record, in one line.
+              Ask your own questions of the forecast and of every day on record. Write a query, or
+              choose Plain and use your own words.
             </Text>
           )}
           {open && <EntryCard entry={open} onEdit={edit} />}
           {earlier.length > 0 && <EarlierEntries entries={earlier} />}
-          {entries.length <= BEGINNER_ENTRIES && <Examples onRun={enter} />}
+          {entries.length <= BEGINNER_ENTRIES && <Examples mode={draftMode} onRun={enter} />}
         </ScrollColumn>
         <View
           className="border-t border-divider bg-page"

@@ -1,0 +1,1 @@
+export { LanguageModelScreen as default } from '../../ui/translate/LanguageModelScreen';
