@@ -19,6 +19,7 @@ const QUERIES = { name: 'query', max: 600, windowMs: MINUTE };
 export const queryRoutes = [
   route(api.runQuery, async (ctx, { user, body, res }) => {
     await enforceLimit(ctx, QUERIES, user.id);
+    if (body.presetId) await readPreset(ctx.db, user.id, body.presetId);
     try {
       const result = await executeQuery(ctx, user, body.text, body.placeId);
       if (body.presetId) await markPresetRun(ctx, user.id, body.presetId);

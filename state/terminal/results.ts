@@ -14,6 +14,7 @@ import type { QueryProblem } from '../../core/query/problem';
 import { invalidate, keyOf, PERSISTED } from '../queryClient';
 import { useServices } from '../services';
 import { dropEarlierRuns, queryOf, type Entry } from './entries';
+import { usePresets } from './presets';
 import { readStoredResult, storeResult } from './storedResults';
 
 const FIRST_WAIT = 0.3 * SECOND;
@@ -41,7 +42,9 @@ function useAsking() {
 /** An entry's result as it was when it ran. */
 export function useEntryResult(entry: Entry) {
   const { ask, progress } = useAsking();
-  const { id, placeId, presetId } = entry;
+  const { id, placeId } = entry;
+  // An entry still runs after its preset has been deleted.
+  const presetId = usePresets().data?.find((preset) => preset.id === entry.presetId)?.id;
   const query = useQuery({
     queryKey: ['terminal', id],
     staleTime: Infinity,
