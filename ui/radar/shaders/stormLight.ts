@@ -26,8 +26,8 @@ vec3 lightOn(vec3 spot, vec3 normal, vec3 ray, float code) {
     + thicknessAt(off + 6.5 * sun, code);
   float enclosed = thicknessAt(spot + 1.6 * normal, code) + thicknessAt(spot + 3.6 * normal, code);
   float sunlit = exp(-0.55 * blocked);
-  float direct = smoothstep(-0.3, 1.0, dot(normal, sun)) * sunlit;
-  float ambient = (0.62 + 0.1 * normal.z - 0.12 * dot(normal, ray)) * (1.0 - 0.2 * enclosed);
+  float direct = max(0.0, 0.18 + 0.82 * dot(normal, sun)) * sunlit;
+  float ambient = (0.54 + 0.1 * normal.z - 0.15 * dot(normal, ray)) * (1.0 - 0.2 * enclosed);
   float gloss = pow(max(dot(normal, normalize(sun - ray)), 0.0), 26.0) * sunlit;
   return vec3(ambient, direct, gloss);
 }

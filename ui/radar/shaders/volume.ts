@@ -63,15 +63,16 @@ vec4 march(vec3 from, vec3 to) {
   mat4 skins = mat4(0.0);
 
   // Searching and shading are separate loops, so that rays do not wait on each other's shading.
-  for (int skin = 0; skin < SKINS && travelled < total; skin++) {
+  for (int skin = 0; skin < SKINS && total > 0.0; skin++) {
     float wanted = codeOfDbz(SKIN_DBZ[skin]);
     while (here.w < wanted && travelled < total) {
       before = here;
+      // Whole strides keep neighbouring rays in step, which keeps edges clean.
+      float strides = clamp(ceil((wanted - here.w) / 14.0), 1.0, here.z < 1.6 ? 1.0 : 3.0);
+      travelled = min(total, travelled + STRIDE_KM * strides);
       here.xyz = from + way * travelled;
       here.w = roundedCodeAt(here.xyz, skin < 2 ? 255.0 : wanted - 7.0);
       peak = max(peak, here.w);
-      // Whole strides keep neighbouring rays in step, which keeps edges clean.
-      travelled += STRIDE_KM * clamp(ceil((wanted - here.w) / 14.0), 1.0, 3.0);
     }
     if (here.w < wanted) break;
     surface = mix(before.xyz, here.xyz, (wanted - before.w) / (here.w - before.w));
@@ -91,8 +92,9 @@ vec4 march(vec3 from, vec3 to) {
     float code = codeOfDbz(SKIN_DBZ[skin]);
     clear *= 1.0 - SKIN_THINNING[skin] * inner;
     inner = smoothstep(code, code + SKIN_SOFTNESS[skin], peak);
-    vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.3) : peak).rgb;
+    vec3 tint = paletteColor(palette, skin < SKINS - 1 ? mix(code, min(peak, code + 24.0), 0.42) : peak).rgb;
     if (skin == 0) tint = mix(paletteColor(palette, code).rgb, vec3(1.0), 0.6 * storminess);
+    else if (skin < SKINS - 1) tint *= 1.16; // thin rain glows, as light passes through it
     vec4 color = vec4(litColor(tint, skins[skin].rgb), 1.0) * skins[skin].a * inner * clear;
     sum = color + (1.0 - color.a) * sum;
   }
