@@ -1,9 +1,9 @@
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from '../state/theme';
 import type { ColorRole } from '../theme/colors';
 import { TYPE_SCALE, type TextVariant } from '../theme/typography';
 
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function Text({ variant = 'body', tone, className = '', style, ...rest }:
       // Large type is already legible, so it grows less with the system's text size.
       maxFontSizeMultiplier={TYPE_SCALE[variant].size > 20 ? 1.4 : 2}
       className={`type-${variant} ${className}`}
-      style={[TABULAR, tone && { color: colors[tone] }, style]}
+      style={[styles.tabular, tone && { color: colors[tone] }, style]}
       {...rest}
     />
   );

@@ -49,7 +49,7 @@ export function useForecast() {
 
   const data = useIfStillHere(saved, refetch);
   const hour = useNow(HOUR);
-  return { data, error, refetch, outlook: data ? sharedOutlook(data, hour) : null };
+  return { data, error, isFetched, refetch, outlook: data ? sharedOutlook(data, hour) : null };
 }
 
 export function useConfidence(field: Field, date: string | undefined) {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ApiError } from '../../core/api/client';
 import { arrangeCards } from '../../core/cardOrder';
 import { useForecast } from '../../state/forecast/useForecast';
@@ -8,6 +9,8 @@ import { ScreenFrame } from '../ScreenFrame';
 import { EmptyState, QueryState } from '../States';
 import { ForecastFooter, FreshnessNotice } from './Freshness';
 import { HOME_CARDS } from './homeCards';
+
+const CARDS_IN_FIRST_VIEW = 3;
 
 const NOTHING_TO_SHOW: Record<string, string> = {
   'no-model-data': 'The first forecast is on its way',
@@ -41,13 +44,17 @@ function ForecastStatus() {
 
 /** Apart from the frame, since a swipe draws it a second time for the neighbouring place. */
 function PlaceCards() {
-  const { data: forecast } = useForecast();
-  const cards = arrangeCards(HOME_CARDS, usePreferences());
+  const { data: forecast, isFetched } = useForecast();
+  const cards = arrangeCards(HOME_CARDS, usePreferences()).filter(({ hidden }) => !hidden);
+  // Cards below the screen's edge follow after the first paint.
+  const drawn = useDeferredValue(isFetched ? Infinity : CARDS_IN_FIRST_VIEW, CARDS_IN_FIRST_VIEW);
   return (
     <>
       <HomeStorms />
       <ForecastStatus />
-      {cards.map(({ id, hidden, Card }) => !hidden && <Card key={id} />)}
+      {cards.slice(0, drawn).map(({ id, Card }) => (
+        <Card key={id} />
+      ))}
       {forecast && <ForecastFooter forecast={forecast} />}
     </>
   );

@@ -20,7 +20,7 @@ const HEADINGS = {
   },
   search: {
     title: 'Choose your place',
-    lead: 'Search by town or ZIP code. You can add more later.',
+    lead: 'You can add more places later.',
   },
   notifications: {
     title: 'Get storm alerts',
