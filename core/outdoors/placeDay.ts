@@ -21,7 +21,10 @@ export function isWithin(day: PlaceDay, instant: number): boolean {
   return instant >= start && instant < end;
 }
 
-export function timeIn({ from, to, clocksChangeAt }: PlaceDay, instant: number): string {
+export function timeIn(
+  { from, to, clocksChangeAt }: Omit<PlaceDay, 'date'>,
+  instant: number,
+): string {
   const hasChanged = clocksChangeAt !== null && instant >= Date.parse(clocksChangeAt);
   return toLocalIso(instant, offsetMinOf(hasChanged ? to : from));
 }

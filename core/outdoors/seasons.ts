@@ -68,13 +68,15 @@ export const hasEnded = (season: Season, today: string): boolean =>
 
 export const shortMonth = (index: number): string => MONTH_NAMES[index]?.slice(0, 3) ?? '';
 
-/** "Jun–Aug 2026" or "Dec–Feb 2026–27" */
-export function seasonName(season: Season): string {
+/** "Dec–Feb" and "2026–27" */
+export function seasonWords(season: Season): [months: string, years: string] {
   const [first, last] = [
     partsOfDay(monthOfSeason(season, 0)),
     partsOfDay(monthOfSeason(season, 2)),
   ];
   const years =
     first.year === last.year ? first.year : `${first.year}–${String(last.year).slice(2)}`;
-  return `${shortMonth(first.month - 1)}–${shortMonth(last.month - 1)} ${years}`;
+  return [`${shortMonth(first.month - 1)}–${shortMonth(last.month - 1)}`, String(years)];
 }
+
+export const seasonName = (season: Season): string => seasonWords(season).join(' ');

@@ -1,4 +1,4 @@
-import { greatest, groups } from 'd3-array';
+import { greatest, groups, max } from 'd3-array';
 import { DAY, floorTo, HOUR } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { BuoyField, BuoyReport } from '../providers/outdoors/ndbc';
@@ -16,6 +16,11 @@ export const WAVE_TREND_SPAN = 3 * DAY;
 /** Long enough for a lake buoy to come back from its winter ashore. */
 const FORGOTTEN_AFTER = 270 * DAY;
 
+const lastHeard = ({ wavesAt, waterTempAt }: KnownBuoy) => Math.max(wavesAt, waterTempAt);
+
+/** Buoys are judged against this, so that a list which has stalled doesn't silence them all. */
+export const newestOf = (buoys: Iterable<KnownBuoy>): number => max(buoys, lastHeard) ?? 0;
+
 /** A station's latest row often lacks its waves, so what each one measures is learned over time. */
 export function learnBuoys(known: KnownBuoy[], latest: BuoyReport[], now: number): KnownBuoy[] {
   const buoys = new Map(known.map((buoy) => [buoy.id, buoy]));
@@ -24,13 +29,12 @@ export function learnBuoys(known: KnownBuoy[], latest: BuoyReport[], now: number
     const { wavesAt = 0, waterTempAt = 0 } = buoys.get(station.id) ?? {};
     buoys.set(station.id, {
       ...station,
-      wavesAt: (waveHeightM ?? meanPeriodS) === null ? wavesAt : time,
-      waterTempAt: waterTempC === null ? waterTempAt : time,
+      wavesAt: (waveHeightM ?? meanPeriodS) === null ? wavesAt : Math.min(time, now),
+      waterTempAt: waterTempC === null ? waterTempAt : Math.min(time, now),
     });
   }
-  return [...buoys.values()].filter(
-    ({ wavesAt, waterTempAt }) => now - Math.max(wavesAt, waterTempAt) < FORGOTTEN_AFTER,
-  );
+  const since = Math.max(0, newestOf(buoys.values()) - FORGOTTEN_AFTER);
+  return [...buoys.values()].filter((buoy) => lastHeard(buoy) > since);
 }
 
 /** Each field's newest value. A period or direction counts only beside the reading that it describes. */

@@ -1,11 +1,12 @@
 import type { Ocean } from '../../core/api/outdoors/ocean';
 import { DAY, HOUR } from '../../core/clock';
+import { destination, type LatLon } from '../../core/geo';
 import type { SavedPlace } from '../places/store';
 import type { Context } from '../platform/context';
-import { WAVE_TREND_SPAN } from './buoyDigest';
+import { newestOf, WAVE_TREND_SPAN } from './buoyDigest';
 import { feed } from './feeds';
 import { offer, within } from './nearby';
-import { mapPart, NOTHING_HERE, readFeed, waitingOn } from './parts';
+import { mapPart, readFeed, waitingOn } from './parts';
 import type { PlaceClock } from './placeClock';
 import { readingOf, trendOf } from './samples';
 import { chosenStationId } from './store';
@@ -21,7 +22,7 @@ export async function buoysNear(ctx: Context, place: SavedPlace): Promise<Ocean[
     readFeed(ctx, feed('buoyNames')),
     chosenStationId(ctx.db, place.id, 'buoy'),
   ]);
-  const silentBefore = Date.parse(list.fetchedAt ?? '') - SILENT_AFTER;
+  const silentBefore = newestOf(list.data ?? []) - SILENT_AFTER;
   const nearby = mapPart(list, (buoys) =>
     within(buoys, place, REACH_KM).map(({ wavesAt, waterTempAt, ...buoy }) => ({
       ...buoy,
@@ -49,12 +50,15 @@ export async function seaAt(
     buoysNear(ctx, place),
     readFeed(ctx, feed('seaNormals')),
   ]);
-  const waterNormalsC = mapPart(
-    seaCells,
-    (cells) => within(cells, place, SEA_CELL_REACH_KM)[0]?.monthlyC,
-  );
+  const normalsAt = (point: LatLon) =>
+    mapPart(seaCells, (cells) => within(cells, point, SEA_CELL_REACH_KM)[0]?.monthlyC);
   if (!buoys.data)
-    return { buoys, waves: waitingOn(buoys), water: waitingOn(buoys), waterNormalsC };
+    return {
+      buoys,
+      waves: waitingOn(buoys),
+      water: waitingOn(buoys),
+      waterNormalsC: normalsAt(place),
+    };
 
   const { shown, options } = buoys.data;
   const reports = await readFeed(ctx, feed('buoy', shown.id));
@@ -72,7 +76,8 @@ export async function seaAt(
       windMs: windMs && readingOf(windMs, clock),
       heightsM: trendOf(hourlyHeightsM, clock, WAVE_TREND_SPAN, HOUR),
     })),
-    water: thermometer.data && !water.data ? NOTHING_HERE : water,
-    waterNormalsC,
+    water,
+    // The cell nearest the place can lie on another coast than the thermometer.
+    waterNormalsC: normalsAt(destination(place, station.bearingDeg, station.distanceKm)),
   };
 }

@@ -9,6 +9,7 @@ import { claimRefresh, feedStates, feedValue, markFeedUsed, type FeedState } fro
 
 /** However many users wait for a file, it is asked for once in this time. */
 const ASK_PERIOD = 90 * SECOND;
+const USE_NOTED_EVERY = HOUR;
 
 const parsedValues = perContext(
   ({ db }) =>
@@ -20,6 +21,23 @@ const parsedValues = perContext(
       fetchMethod: (_version, _stale, { context: key }) => feedValue(db, key),
     }),
 );
+
+const knownStates = perContext(() => new LRUCache<string, FeedState>({ max: 20_000 }));
+
+/** No process changes a copy before it is due, so until then the database need not be asked. */
+async function statesOf(ctx: Context, keys: string[]): Promise<FeedState[]> {
+  const now = ctx.clock.now();
+  const settled = keys
+    .flatMap((key) => knownStates(ctx).get(key) ?? [])
+    .filter(
+      ({ key, fetchedAt, usedAt }) =>
+        !isDue(key, fetchedAt, now) && now - usedAt <= USE_NOTED_EVERY,
+    );
+  if (settled.length === keys.length) return settled;
+  const states = await feedStates(ctx.db, keys);
+  for (const state of states) knownStates(ctx).set(state.key, state);
+  return states;
+}
 
 async function askIfDue(
   ctx: Context,
@@ -46,7 +64,7 @@ async function partOf<Value>(
 ): Promise<Part<Value>> {
   const held = states.find((state) => state.key === key);
   const now = ctx.clock.now();
-  if (held && now - held.usedAt > HOUR) await markFeedUsed(ctx.db, key, now);
+  if (held && now - held.usedAt > USE_NOTED_EVERY) await markFeedUsed(ctx.db, key, now);
   const state = await askIfDue(ctx, key, held);
   if (held?.fetchedAt == null) return { data: null, fetchedAt: null, state };
   const copy = await parsedValues(ctx).fetch(`${key} ${held.fetchedAt}`, { context: key });
@@ -55,14 +73,14 @@ async function partOf<Value>(
 
 /** Our copy, shared between requests. It never waits for a provider: an old or absent copy queues a job. */
 export const readFeed = async <Value>(ctx: Context, key: Feed<Value>): Promise<Part<Value>> =>
-  partOf(ctx, key, await feedStates(ctx.db, [key]));
+  partOf(ctx, key, await statesOf(ctx, [key]));
 
 /** Several files as one part, as old as the oldest. Its data has a null for each that is absent. */
 export async function readFeeds<Value>(
   ctx: Context,
   keys: Feed<Value>[],
 ): Promise<Part<(Value | null)[]>> {
-  const states = await feedStates(ctx.db, keys);
+  const states = await statesOf(ctx, keys);
   const parts = await Promise.all(keys.map((key) => partOf(ctx, key, states)));
   return {
     data: parts.some(({ data }) => data) ? parts.map(({ data }) => data) : null,

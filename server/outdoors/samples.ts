@@ -1,6 +1,6 @@
 import { mean, range, rollup } from 'd3-array';
 import type { Reading, Trend } from '../../core/api/outdoors/tab';
-import { HOUR } from '../../core/clock';
+import { DAY, HOUR } from '../../core/clock';
 import { roundTo } from '../../core/numbers';
 import type { Sample } from '../providers/outdoors/reply';
 import type { PlaceClock } from './placeClock';
@@ -25,8 +25,13 @@ export function trendOf(samples: Sample[], clock: PlaceClock, span: number, step
     ({ time }) => stepOf(time),
   );
   const steps = range(stepOf(clock.now - span), stepOf(clock.now) + 1);
+  const first = stepOf(clock.now - span) * step;
+  const days = clock.days(clock.today - span / DAY - 1, span / DAY + 2);
   return {
-    times: steps.map((index) => clock.timeOf(Math.min(index * step, clock.now))),
+    from: clock.timeOf(first),
+    to: clock.timeOf(clock.now),
+    clocksChangeAt: days.findLast((day) => day.clocksChangeAt)?.clocksChangeAt ?? null,
+    stepMs: step,
     values: steps.map((index) => means.get(index) ?? null),
   };
 }

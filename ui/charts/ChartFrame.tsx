@@ -52,6 +52,8 @@ interface Props extends ChartProps {
   extent?: Values[];
   /** Gives each value a slot of its own, as bars need, instead of a point from edge to edge. */
   slotted?: boolean;
+  /** The axis runs exactly from `min` to `max`, instead of on to round numbers. */
+  snug?: boolean;
   children(plot: Plot): ReactNode;
 }
 
@@ -94,8 +96,9 @@ export function ChartFrame(props: Props) {
 
   const count = Math.max(0, ...series.map(({ values }) => values.length));
   const lists = [...series.map(({ values }) => values), ...extent];
-  const { ticks, decimals } = ticksFor(lists, props.min, props.max);
-  const [bottom, top] = [ticks[0] ?? 0, ticks.at(-1) ?? 1];
+  const { ticks: round, decimals } = ticksFor(lists, props.min, props.max);
+  const [bottom = 0, top = 1] = props.snug ? [props.min, props.max] : [round[0], round.at(-1)];
+  const ticks = round.filter((tick) => tick >= bottom && tick <= top);
   const slot = width / Math.max(1, slotted ? count : count - 1);
   const inset = slotted || count === 1 ? slot / 2 : 0;
   const plot = useMemo<Plot>(

@@ -91,8 +91,18 @@ export function PartState<Data>({
   bare,
   children,
 }: PartProps<Data>) {
+  const online = useOnline();
   if (data !== null) return children(data);
   if (state === 'current') return none;
+  if (!online)
+    return (
+      <EmptyState
+        bare={bare}
+        icon="cloud-offline"
+        title="Not saved yet"
+        message="This will load when you are back online."
+      />
+    );
   if (state === 'fetching')
     return <LoadingState bare={bare} message={`Fetching from ${source}…`} />;
   return (

@@ -1,16 +1,15 @@
 import { getOcean } from '../../core/api/outdoors/ocean';
 import { getReservoirs } from '../../core/api/outdoors/reservoirs';
 import {
-  chooseStation,
   STATION_KINDS,
   type NearbyStation,
   type StationChoice,
   type StationKind,
 } from '../../core/api/outdoors/tab';
+import { useChooseStation } from '../../state/outdoors/useChooseStation';
 import { useTab } from '../../state/outdoors/useTab';
 import { useActivePlace } from '../../state/places';
 import { useFormat } from '../../state/preferences';
-import { useEndpointMutation } from '../../state/useEndpoint';
 import { Group, TickRow } from '../Group';
 import { goBack } from '../navigation';
 import { Sheet } from '../Sheet';
@@ -26,9 +25,7 @@ interface OptionsProps<Station> {
 function Options<Station extends NearbyStation>({ kind, choice, detailOf }: OptionsProps<Station>) {
   const { units } = useFormat();
   const place = useActivePlace();
-  const { mutate, isPending, variables } = useEndpointMutation(chooseStation, {
-    invalidates: [kind === 'reservoir' ? getReservoirs : getOcean],
-  });
+  const { choose, pending } = useChooseStation(kind);
   if (!choice || !place)
     return <EmptyState icon="location" title={`No ${STATION_NOUNS[kind]} nearby`} />;
 
@@ -38,10 +35,8 @@ function Options<Station extends NearbyStation>({ kind, choice, detailOf }: Opti
       key={stationId ?? ''}
       label={label}
       hint={hint}
-      checked={stationId === (isPending ? variables.body.stationId : savedId)}
-      onPress={() =>
-        mutate({ params: { id: place.id, kind }, body: { stationId } }, { onSuccess: goBack })
-      }
+      checked={stationId === (pending ? pending.stationId : savedId)}
+      onPress={() => choose(stationId, goBack)}
     />
   );
   return (

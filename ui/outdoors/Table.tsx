@@ -5,7 +5,7 @@ import { Text } from '../Text';
 interface Props {
   /** Above the columns that follow the rows' labels. */
   heads: string[];
-  rows: { label: string; mark?: ReactNode; cells: ReactNode[] }[];
+  rows: { label: string; note?: string; mark?: ReactNode; cells: ReactNode[] }[];
   /** The labels' width, in columns. */
   labelWidth?: number;
 }
@@ -21,17 +21,20 @@ export function Table({ heads, rows, labelWidth = 1 }: Props) {
           </Text>
         ))}
       </View>
-      {rows.map(({ label, mark, cells }) => (
+      {rows.map(({ label, note, mark, cells }, row) => (
         <View
-          key={label}
+          key={row}
           accessible
           className="flex-row items-center gap-1 border-t border-line py-2.5"
         >
           <View className="flex-row items-center gap-2" style={{ flex: labelWidth }}>
             {mark}
-            <Text variant="control" className="shrink font-normal">
-              {label}
-            </Text>
+            <View className="shrink">
+              <Text variant="control" className="font-normal">
+                {label}
+              </Text>
+              {note ? <Text variant="tiny">{note}</Text> : null}
+            </View>
           </View>
           {cells.map((cell, i) => (
             <View key={i} className="flex-1 items-end">

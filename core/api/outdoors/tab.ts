@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { placeDaySchema } from '../../outdoors/placeDay';
 import { endpoint } from '../endpoint';
 import { idParams, isoTime, typedText } from '../fields';
 
@@ -7,8 +8,10 @@ export const measured = z.number().nullable();
 export const reading = z.object({ value: z.number(), time: isoTime });
 export type Reading = z.infer<typeof reading>;
 
-/** Evenly spaced values. `times` carries each one's offset, since the clocks may change on the way. */
-export const trend = z.object({ times: z.array(isoTime), values: z.array(measured) });
+/** Evenly spaced values, the first at `from`. The last step is cut short at `to`. */
+export const trend = placeDaySchema
+  .omit({ date: true })
+  .extend({ stepMs: z.number(), values: z.array(measured) });
 export type Trend = z.infer<typeof trend>;
 
 const sourceState = z.object({

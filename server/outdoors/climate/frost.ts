@@ -40,6 +40,8 @@ export function frostOf(series: DailySeries, lat: number): Frost | null {
   const underWay = all.findLast(
     ({ from, first }) => first >= 0 && from + 365 > series.first + series.length,
   );
+  const isSpringOver =
+    underWay && underWay.from + daysInto('last', 0.9) < series.first + series.length;
   const datesOf = (edge: 'first' | 'last', newest = frosty.at(-1)) => {
     const dateAt = (share: number) => dateOfDay(midsummer(PLAIN_YEAR) + daysInto(edge, share));
     return {
@@ -51,6 +53,10 @@ export function frostOf(series: DailySeries, lat: number): Frost | null {
   };
   return {
     ...counts,
-    season: { first: datesOf('first', underWay), last: datesOf('last'), frostFreeDays },
+    season: {
+      first: datesOf('first', underWay),
+      last: datesOf('last', isSpringOver ? underWay : undefined),
+      frostFreeDays,
+    },
   };
 }

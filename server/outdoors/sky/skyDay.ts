@@ -4,15 +4,17 @@ import {
   Horizon,
   Illumination,
   KM_PER_AU,
+  MakeTime,
   MoonPhase,
   NextMoonQuarter,
   Observer,
-  SearchAltitude,
+  Search,
   SearchHourAngle,
   SearchMoonQuarter,
   SearchRiseSet,
   type AstroTime,
 } from 'astronomy-engine';
+import { pairs } from 'd3-array';
 import type { Course, Crossings, SkyDay } from '../../../core/api/outdoors/astronomy';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../core/clock';
 import type { LatLon } from '../../../core/geo';
@@ -26,8 +28,6 @@ const [RISING, SETTING] = [1, -1];
 /** Near the polar day, a sunset just after midnight can be followed by another just before the next. */
 const MAY_REPEAT_WITHIN = 2 * HOUR;
 
-type Search = (direction: number, from: Date, days: number) => AstroTime | null;
-
 /** Sun and moon over a level horizon at sea level, as almanacs give them. */
 export function skyDay({ lat, lon }: LatLon, day: PlaceDay): SkyDay {
   const observer = new Observer(lat, lon, 0);
@@ -37,38 +37,42 @@ export function skyDay({ lat, lon }: LatLon, day: PlaceDay): SkyDay {
       ? null
       : timeIn(day, Math.min(Math.round(instant / MINUTE) * MINUTE, end - MINUTE));
 
-  function findAll(search: Search, direction: number, from = start): number[] {
-    const found = search(direction, new Date(from), (end - from) / DAY)?.date.getTime();
+  function findAll(body: Body, direction: number, from = start): number[] {
+    const found = SearchRiseSet(
+      body,
+      observer,
+      direction,
+      new Date(from),
+      (end - from) / DAY,
+    )?.date.getTime();
     if (found === undefined || found >= end) return [];
     return found - start < MAY_REPEAT_WITHIN
-      ? [found, ...findAll(search, direction, found + HOUR)]
+      ? [found, ...findAll(body, direction, found + HOUR)]
       : [found];
   }
 
-  /** For drawing: the body's place among the stars is taken to move evenly through the day. */
-  function altitudesOf(body: Body): number[] {
-    const [first, last] = [
-      Equator(body, new Date(start), observer, true, true),
-      Equator(body, new Date(end), observer, true, true),
-    ];
+  /** The body's place among the stars is taken to move evenly: fine for the sun, and for drawing the moon. */
+  function altitudeOf(body: Body): (instant: number) => number {
+    const placeAt = (instant: number) => Equator(body, new Date(instant), observer, true, true);
+    const [first, last] = [placeAt(start), placeAt(end)];
     const drift = modulo(last.ra - first.ra + 12, 24) - 12;
-    return instantsOf(day, CURVE_STEP).map((instant) => {
+    return (instant) => {
       const share = (instant - start) / (end - start) || 0;
-      const { altitude } = Horizon(
+      return Horizon(
         new Date(instant),
         observer,
         first.ra + drift * share,
         lerp(first.dec, last.dec, share),
-      );
-      return roundTo(altitude, 1);
-    });
+      ).altitude;
+    };
   }
 
-  function follow(body: Body): { course: Course; timeUp: number } {
-    const search: Search = (direction, from, days) =>
-      SearchRiseSet(body, observer, direction, from, days);
-    const [rises, sets] = [findAll(search, RISING), findAll(search, SETTING)];
-    const altitudes = altitudesOf(body);
+  const instants = instantsOf(day, CURVE_STEP);
+  const sunAltitudeAt = altitudeOf(Body.Sun);
+  const sunAltitudes = instants.map(sunAltitudeAt);
+
+  function follow(body: Body, altitudes: number[]): { course: Course; timeUp: number } {
+    const [rises, sets] = [findAll(body, RISING), findAll(body, SETTING)];
     const crosses = rises.length + sets.length > 0;
     const endsUp = crosses
       ? Math.max(...rises) > Math.max(...sets)
@@ -82,21 +86,27 @@ export function skyDay({ lat, lon }: LatLon, day: PlaceDay): SkyDay {
         set: clockTime(sets.at(-1)),
         allDay: crosses ? null : endsUp ? 'up' : 'down',
         transit: transit < end ? clockTime(transit) : null,
-        altitudes,
+        altitudes: altitudes.map((altitude) => roundTo(altitude, 1)),
       },
     };
   }
 
   function sunThrough(degrees: number): Crossings {
-    const search: Search = (direction, from, days) =>
-      SearchAltitude(Body.Sun, observer, direction, from, days, degrees);
-    return {
-      rise: clockTime(findAll(search, RISING)[0]),
-      set: clockTime(findAll(search, SETTING).at(-1)),
-    };
+    const crossings = (direction: number) =>
+      pairs(
+        sunAltitudes,
+        (before, after) => direction * (before - degrees) < 0 && direction * (after - degrees) >= 0,
+      ).flatMap((crosses, i) => {
+        if (!crosses) return [];
+        const timeOf = (step: number) => MakeTime(new Date(start + step * CURVE_STEP));
+        const beyond = ({ date }: AstroTime) =>
+          direction * (sunAltitudeAt(date.getTime()) - degrees);
+        return Search(beyond, timeOf(i), timeOf(i + 1))?.date.getTime() ?? [];
+      });
+    return { rise: clockTime(crossings(RISING)[0]), set: clockTime(crossings(SETTING).at(-1)) };
   }
 
-  const sun = follow(Body.Sun);
+  const sun = follow(Body.Sun, sunAltitudes);
   const midday = new Date((start + end) / 2);
   const moon = Illumination(Body.Moon, midday);
   return {
@@ -110,7 +120,7 @@ export function skyDay({ lat, lon }: LatLon, day: PlaceDay): SkyDay {
       astronomical: sunThrough(-18),
     },
     moon: {
-      ...follow(Body.Moon).course,
+      ...follow(Body.Moon, instants.map(altitudeOf(Body.Moon))).course,
       phaseDeg: roundTo(MoonPhase(midday), 1),
       litPercent: Math.round(100 * moon.phase_fraction),
       distanceKm: Math.round(moon.geo_dist * KM_PER_AU),

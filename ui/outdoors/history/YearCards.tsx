@@ -79,6 +79,11 @@ export function YearCard({ year }: { year: YearSoFar }) {
           height={96}
         />
       )}
+      {tempDifference !== null && (
+        <Text variant="note" className="-mt-2">
+          How much warmer or cooler than normal each month was.
+        </Text>
+      )}
       {series.length > 0 && (
         <>
           <LineChart

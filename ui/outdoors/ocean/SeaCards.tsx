@@ -1,6 +1,7 @@
 import type { Ocean } from '../../../core/api/outdoors/ocean';
 import type { NearbyStation } from '../../../core/api/outdoors/tab';
 import { shortMonth } from '../../../core/outdoors/seasons';
+import { timesOf } from '../../../core/outdoors/trend';
 import { dayOfDate, partsOfDay } from '../../../core/query/days';
 import { DASH } from '../../../core/units';
 import { useToday } from '../../../state/outdoors/useTab';
@@ -20,6 +21,7 @@ export function WavesCard({ ocean, buoy }: { ocean: Ocean; buoy: NearbyStation }
   const { units, times } = useFormat();
   const { colors } = useTheme();
   const { height, period, wind } = useSeaFigures(ocean);
+  const moments = ocean.waves.data ? timesOf(ocean.waves.data.heightsM) : [];
   return (
     <Card testID="waves" className="gap-3.5">
       <CardTitle title="Waves and wind" icon="waves" />
@@ -42,8 +44,8 @@ export function WavesCard({ ocean, buoy }: { ocean: Ocean; buoy: NearbyStation }
                 decimals={1}
                 min={0}
                 height={112}
-                labelAt={dayLabels(heightsM.times, times.weekday)}
-                describeAt={(i) => times.weekdayClock(heightsM.times[i])}
+                labelAt={dayLabels(moments, times.weekday)}
+                describeAt={(i) => times.weekdayClock(moments[i])}
               />
             )}
             <SourceNote part={ocean.waves} source={NDBC}>

@@ -8,6 +8,8 @@ import { ChartFrame, type Plot } from '../../charts/ChartFrame';
 import { Lines } from '../../charts/LineChart';
 import { quarterDayLabel } from '../chartAxes';
 
+const MARGIN_SHARE = 0.05;
+
 export function TideChart({ day, height }: { day: TideDay; height?: number }) {
   const { units, times } = useFormat();
   const { colors } = useTheme();
@@ -15,6 +17,9 @@ export function TideChart({ day, height }: { day: TideDay; height?: number }) {
   const moments = instantsOf(day, TIDE_STEP).map((instant) => timeIn(day, instant));
   const values = day.heightsM.map((heightM) => units.convert('height', heightM));
   const series = [{ label: 'Tide', values, color: colors.precip }];
+  const known = values.filter((value) => value !== null);
+  const [lowest, highest] = [Math.min(0, ...known), Math.max(0.1, ...known)];
+  const margin = (highest - lowest) * MARGIN_SHARE;
   const indexOf = (instant: number) => (instant - spanOf(day).start) / TIDE_STEP;
   const heightNow = curveAt(day, day.heightsM, now);
 
@@ -32,7 +37,9 @@ export function TideChart({ day, height }: { day: TideDay; height?: number }) {
       series={series}
       unit={units.label('height')}
       decimals={units.choice.height === 'm' ? 2 : 1}
-      min={0}
+      snug
+      min={lowest - margin}
+      max={highest + margin}
       height={height}
       labelAt={(i) => quarterDayLabel(moments[i], times)}
       describeAt={(i) => times.clock(moments[i])}

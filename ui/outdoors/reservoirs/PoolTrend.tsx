@@ -8,6 +8,7 @@ import {
 import type { Trend } from '../../../core/api/outdoors/tab';
 import { DAY } from '../../../core/clock';
 import { poolUnit } from '../../../core/outdoors/poolUnits';
+import { timesOf } from '../../../core/outdoors/trend';
 import { formatNumber } from '../../../core/units';
 import { useFormat } from '../../../state/preferences';
 import { useTheme } from '../../../state/theme';
@@ -22,8 +23,7 @@ import { measureLabel } from './poolFigures';
 const CHIP_LABELS = { elevation: 'Pool', storage: 'Storage', release: 'Release', inflow: 'Inflow' };
 const SPANS = [7, POOL_TREND_DAYS].map((days) => ({ value: days, label: `${days} days` }));
 
-const stepsIn = ({ times: [first = '', second = ''] }: Trend, days: number) =>
-  (days * DAY) / (Date.parse(second) - Date.parse(first));
+const stepsIn = ({ stepMs }: Trend, days: number) => (days * DAY) / stepMs;
 
 /** Null if the gauge has been silent for over a day, or was then. */
 function changeOver(trend: Trend, days: number): number | null {
@@ -57,7 +57,7 @@ export function PoolTrend({
 
   const { size, decimals, label: unit } = poolUnit(measure, units);
   const from = -stepsIn(trend, days) - 1;
-  const moments = trend.times.slice(from);
+  const moments = timesOf(trend).slice(from);
   const label = measureLabel(measure, reservoir);
   const change = (name: string, over: number) => {
     const amount = changeOver(trend, over);

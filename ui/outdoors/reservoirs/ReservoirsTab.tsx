@@ -6,8 +6,10 @@ import {
   type Reservoirs,
 } from '../../../core/api/outdoors/reservoirs';
 import { DASH } from '../../../core/units';
+import { useChooseStation } from '../../../state/outdoors/useChooseStation';
 import { useTab } from '../../../state/outdoors/useTab';
 import { useFormat } from '../../../state/preferences';
+import { showToast } from '../../../state/toast';
 import { Card, CardTitle, Divider } from '../../Card';
 import type { FigureProps } from '../../FigureGrid';
 import { Group, Row } from '../../Group';
@@ -53,11 +55,18 @@ function OtherProjects({ others }: { others: Reservoir[] }) {
   const figureOf = usePoolFigure();
   const text = ({ value, unit, tone }: FigureProps) =>
     [value, unit, tone && '(old)'].filter(Boolean).join(' ');
+  const { choose } = useChooseStation('reservoir');
   if (!others.length) return null;
   return (
     <Group title="Also nearby">
       {others.map((other) => (
-        <Row key={other.id} label={other.name} hint={whereIs(other, units)}>
+        <Row
+          key={other.id}
+          label={other.name}
+          hint={whereIs(other, units)}
+          chevron={false}
+          onPress={() => choose(other.id, () => showToast(`Showing ${other.name}`))}
+        >
           <View className="items-end">
             <Text variant="label">{text(figureOf(other, 'elevation'))}</Text>
             <Text variant="note">Release {text(figureOf(other, 'release'))}</Text>

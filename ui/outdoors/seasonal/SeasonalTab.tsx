@@ -5,6 +5,7 @@ import {
   chanceOf,
   LEAN_LABELS,
   seasonName,
+  seasonWords,
   type OutlookElement,
 } from '../../../core/outdoors/seasons';
 import { dayOfDate } from '../../../core/query/days';
@@ -64,9 +65,10 @@ function Outlooks({ seasons, part }: { seasons: [Season, ...Season[]]; part: Par
         <CardTitle title="The year ahead" icon="calendar" />
         <Table
           heads={ELEMENTS.map((element) => ELEMENT_TITLES[element])}
-          labelWidth={1.15}
+          labelWidth={0.7}
           rows={seasons.map((each) => ({
-            label: seasonName(each),
+            label: seasonWords(each)[0],
+            note: seasonWords(each)[1],
             cells: ELEMENTS.map((element) => (
               <LeanCell key={element} element={element} lean={each[element]} />
             )),
