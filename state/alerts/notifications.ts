@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Permission } from '../location';
+import { onSessionEnd } from '../session';
 import { tapTarget, type Notifier } from './notifier';
 
 const { AndroidImportance } = Notifications;
@@ -33,6 +34,8 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+onSessionEnd(() => Notifications.dismissAllNotificationsAsync());
 
 export const notifier: Notifier = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
