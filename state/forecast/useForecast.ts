@@ -35,6 +35,7 @@ export function useForecast() {
   const {
     data: saved,
     error,
+    isFetched,
     refetch,
   } = useQuery<SavedForecast>({
     queryKey: keyOf(getForecast, request),
