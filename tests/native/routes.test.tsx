@@ -1,4 +1,13 @@
-import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
@@ -26,13 +35,20 @@ configure({ asyncUtilTimeout: 90_000 });
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 
 // gifted-charts leaves timers behind, which would fire after Jest has torn down.
-const timers = jest.spyOn(globalThis, 'setTimeout');
-afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
+const timers = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(start, _, parameters) {
+    timers.push(start(...parameters));
+    return timers.at(-1);
+  },
+});
+afterAll(() => timers.forEach(clearTimeout));
 
 let errors;
 
 beforeEach(() => {
   setupAllComponents();
+  Location.willAnswer({});
   registerCSS(world.styles[Platform.OS], { inlineRem: 16 });
   errors = jest.spyOn(console, 'error').mockImplementation(() => {});
 });
@@ -108,4 +124,28 @@ test('without a billing service, the plan comes from the account and nothing can
   expect(screen.getByText('Trial: 30 days left')).toBeOnTheScreen();
   expect(screen.getByText('Purchases are not available in this build.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Restore purchases/ })).toBeDisabled();
+});
+
+const press = async (label: string) => fireEvent.press(await screen.findByText(label));
+
+test.each([
+  ['is denied', { foreground: 'denied' }, /can’t follow you/],
+  ['is switched off on the phone', { foreground: 'granted' }, /position could not be found/],
+])('when location %s, place search takes over', async (_, answers, reason) => {
+  Location.willAnswer(answers);
+  await open('location.tsx');
+  await press('Use my location');
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search for a place')).toBeOnTheScreen();
+});
+
+test('denying background location and notifications still leads to the forecast', async () => {
+  const position = { coords: { latitude: 35.2226, longitude: -97.4395 } };
+  Location.willAnswer({ foreground: 'granted', background: 'denied', position });
+  await open('location.tsx');
+  await press('Use my location');
+  await press('Allow in the background');
+  await screen.findByText('Allow notifications');
+  await press('Not now');
+  expect(await screen.findByText('Next 48 hours')).toBeOnTheScreen();
 });

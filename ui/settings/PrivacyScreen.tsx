@@ -27,9 +27,9 @@ export function PrivacyScreen() {
           Your e-mail address, a hash of your password, your plan, places, settings, presets and
           recent storm alerts.
         </Point>
-        <Point icon="footsteps" title="No trail">
-          Each position replaces the one before. Our logs hold no e-mail address, sign-in token or
-          coordinates.
+        <Point icon="footsteps" title="One position at a time">
+          Each position replaces the one before, though a recent alert still says how far its storm
+          was from you. Our logs hold no e-mail address, sign-in token or coordinates.
         </Point>
         <Point icon="cloud" title="Weather, apart from you">
           We ask weather agencies about stations and areas, never about people. What the forecast
