@@ -1,5 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { Api } from '../../core/api/client';
 import type { RadarFrame, RadarLoop } from '../../core/api/radar';
 import { tileUrlFor, type TileWindow } from '../../core/radar/tileWindow';
 import { queryClient } from '../queryClient';
@@ -23,6 +24,16 @@ interface Wanted {
 const FRAMES_AHEAD = 4;
 
 const tileKey = (url: string) => ['radar tile', url];
+
+// Outside the hook: a query keeps its function, which would keep every tile of that render alive.
+const tileQuery = (api: Api, url: string, enabled: boolean) => ({
+  queryKey: tileKey(url),
+  queryFn: ({ signal }: { signal: AbortSignal }) => api.tile(url, { signal }),
+  enabled,
+  staleTime: Infinity,
+  gcTime: 0,
+  structuralSharing: false,
+});
 
 const urlsOf = (frame: RadarFrame | null | undefined, windows: Windows | null) =>
   frame && windows
@@ -51,14 +62,7 @@ export function useRadarPicture({ loop, slice, index, windows, sharper, isPlayin
   // A tile lives only while it is listed here, which bounds memory to one loop and one still.
   const urls = [...new Set([...needed, ...frames.flatMap((each) => urlsOf(each, windows))])];
   const results = useQueries({
-    queries: urls.map((url) => ({
-      queryKey: tileKey(url),
-      queryFn: ({ signal }: { signal: AbortSignal }) => api.tile(url, { signal }),
-      enabled: needed.has(url),
-      staleTime: Infinity,
-      gcTime: 0,
-      structuralSharing: false,
-    })),
+    queries: urls.map((url) => tileQuery(api, url, needed.has(url))),
   });
 
   function pictureIn(choice: Windows | null): RadarPicture | null {
