@@ -1,6 +1,6 @@
 import { getAccuracy } from '../../core/api/accuracy';
 import { roundTo } from '../../core/numbers';
-import { localIso } from '../forecast/localDays';
+import { localIso } from '../places/zones';
 import { requirePlace } from '../places/store';
 import { route } from '../platform/route';
 import { NWS_COUNTRIES } from '../providers/nws/points';

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { SCORED_FIELDS, WINDOW_DAYS } from '../../core/api/accuracy';
 import { DAY, floorTo, HOUR } from '../../core/clock';
 import { soundObservations } from '../forecast/engine';
@@ -11,16 +10,10 @@ import { scoreField, type Score } from './scores';
 import { readOfficial, saveScores, type StationPoint } from './store';
 import type { ScoredDay } from './trials';
 
-// Working out a month of local days takes longer than scoring them, and stations share zones.
-const calendars = new LRUCache<string, ScoredDay[]>({ max: 500 });
-
 /** The zone's days from over a month ago until tomorrow. */
 function calendarOf(zone: string, now: number): ScoredDay[] {
   const first = floorTo(now, DAY) - (WINDOW_DAYS['30d'] + 1) * DAY;
-  const key = `${zone} ${first}`;
-  const days = calendars.get(key) ?? localDays(zone, first, WINDOW_DAYS['30d'] + 4);
-  calendars.set(key, days);
-  return days;
+  return localDays(zone, first, WINDOW_DAYS['30d'] + 4);
 }
 
 /** A day's last block of rain ends up to three hours after midnight, and is reported after that. */

@@ -19,14 +19,14 @@ interface Ingredients {
 
 /** Each field has its own weights, so a blended gust can come out below the blended wind. */
 function raiseGustsToWind({ gust, wind }: Blends): void {
-  gust.value.forEach((value, i) => {
-    const shortfall = (wind.value[i] ?? NaN) - value;
-    if (Number.isNaN(shortfall)) return;
+  for (let i = 0; i < Math.min(gust.value.length, wind.value.length); i++) {
+    const shortfall = wind.value[i]! - gust.value[i]!;
+    if (Number.isNaN(shortfall)) continue;
     gust.adjustments.limit[i]! += Math.max(0, shortfall);
-    for (const part of ['value', 'p10', 'p90'] as const) {
-      gust[part][i] = Math.max(gust[part][i]!, wind[part][i]!);
-    }
-  });
+    gust.value[i] = Math.max(gust.value[i]!, wind.value[i]!);
+    gust.p10[i] = Math.max(gust.p10[i]!, wind.p10[i]!);
+    gust.p90[i] = Math.max(gust.p90[i]!, wind.p90[i]!);
+  }
 }
 
 export function blendFields({ members, tunings, station, ...times }: Ingredients): Blends {

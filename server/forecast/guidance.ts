@@ -52,21 +52,21 @@ export async function readGuidance(
   span: Span,
   now: number,
 ): Promise<Guidance | null> {
+  // At the station only the hours that it has observed are needed.
+  const station = nearby && { ...nearby.station, neededUntil: now };
   // Read together, the two share their tiles.
   const stored = new Map<Site, ModelSeries[]>();
-  for await (const entry of readModelSeriesAt(db, nearby ? [site, nearby.station] : [site], now)) {
+  for await (const entry of readModelSeriesAt(db, station ? [site, station] : [site], now)) {
     stored.set(...entry);
   }
   const seriesAt = (point: Site) => stored.get(point) ?? [];
   const series = seriesAt(site).filter(({ times }) => times.some((time) => time > now));
   if (!series.length) return nearby && fromLastIssue(db, nearby, span, now);
 
-  // At the station only the hours that it has observed are needed.
   const observedSpan = { ...span, hours: Math.floor((now - span.start) / HOUR) + 1 };
   return {
     atSite: membersOf(series, site.elevationM, span),
-    atStation:
-      nearby && membersOf(seriesAt(nearby.station), nearby.station.elevationM, observedSpan),
+    atStation: station && membersOf(seriesAt(station), station.elevationM, observedSpan),
     runs: series.map(({ model, runTime }) => ({ model, runTime })),
     series,
   };

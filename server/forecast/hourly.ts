@@ -3,7 +3,7 @@ import { byField, type Band, type Field } from '../../core/weather';
 import type { Queryable } from '../platform/database';
 import { stationOf, type NearbyStation, type Site } from '../stations/choice';
 import { OBSERVATION_RETENTION, readObservations } from '../stations/observations';
-import { screenObserved, type Hourly } from './engine';
+import { floats, screenObserved, type Hourly } from './engine';
 import { forecastSite, hoursLater, type SiteForecast } from './siteForecast';
 import type { Span } from './steps';
 
@@ -23,9 +23,10 @@ export interface HourlyForecast extends Span {
 }
 
 function onHours(field: Field, { start, values }: Hourly, span: Span): Float64Array {
-  const first = (span.start - start) / HOUR + hoursLater(field);
-  const aligned = new Float64Array(span.hours);
-  for (let i = 0; i < span.hours; i++) aligned[i] = values[first + i] ?? NaN;
+  const first = ((span.start - start) / HOUR + hoursLater(field)) | 0;
+  const aligned = floats(span.hours, NaN);
+  const end = Math.min(span.hours, values.length - first);
+  for (let i = Math.max(0, -first); i < end; i++) aligned[i] = values[first + i] ?? NaN;
   return aligned;
 }
 

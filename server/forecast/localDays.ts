@@ -1,6 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { HOUR } from '../../core/clock';
 import { toLocalIso } from '../../core/localTime';
+import { localIso } from '../places/zones';
 
 export interface LocalDay {
   date: string;
@@ -13,11 +15,7 @@ export interface LocalDay {
 
 const firstWholeHour = (midnight: DateTime) => Math.ceil(midnight.toMillis() / HOUR) * HOUR;
 
-export const localIso = (instant: number, zone: string): string =>
-  toLocalIso(instant, DateTime.fromMillis(instant, { zone }).offset);
-
-/** The zone's today and the days after it. */
-export function localDays(zone: string, now: number, count: number): LocalDay[] {
+function daysFrom(zone: string, now: number, count: number): LocalDay[] {
   const days: LocalDay[] = [];
   let midnight = DateTime.fromMillis(now, { zone }).startOf('day');
   while (days.length < count) {
@@ -35,3 +33,12 @@ export function localDays(zone: string, now: number, count: number): LocalDay[] 
   }
   return days;
 }
+
+const recentDays = new LRUCache<string, LocalDay[], Parameters<typeof daysFrom>>({
+  max: 200,
+  memoMethod: (_key, _stale, { context }) => daysFrom(...context),
+});
+
+/** The zone's today and the days after it. Every forecast of a zone and hour has the same ones. */
+export const localDays = (zone: string, now: number, count: number): LocalDay[] =>
+  recentDays.memo(`${zone} ${now} ${count}`, { context: [zone, now, count] });

@@ -4,9 +4,10 @@ import type { Place } from '../../core/api/places';
 import { HOUR } from '../../core/clock';
 import { roundTo } from '../../core/numbers';
 import { byField, FIELD_FACTS, type Band, type Field } from '../../core/weather';
+import { localIso } from '../places/zones';
 import { dayBand, explainHour, type DayStatistic } from './engine';
 import { hourlyOf } from './hourly';
-import { localDays, localIso, type LocalDay } from './localDays';
+import { localDays, type LocalDay } from './localDays';
 import { hoursLater, type SiteForecast } from './siteForecast';
 
 export interface PlaceForecast extends SiteForecast {
@@ -92,7 +93,7 @@ export function forecastReply(forecast: PlaceForecast): Forecast {
   );
   const days = allDays.slice(0, Math.max(1, lastCovered + 1));
 
-  const first = ((allDays[0]?.from ?? issuedAt) - start) / HOUR;
+  const first = (((allDays[0]?.from ?? issuedAt) - start) / HOUR) | 0;
   const reached = fields.temp.value.findLastIndex(Number.isFinite) + 1 - first;
   const validTime = allDays.flatMap((day) => day.validTimes).slice(0, Math.max(0, reached));
   const column = (values: Float64Array, round: (value: number) => number) =>
@@ -111,7 +112,8 @@ export function forecastReply(forecast: PlaceForecast): Forecast {
       validTime,
       ...byField((field) => {
         const { value, p10, p90 } = fields[field];
-        const round = (exact: number) => roundTo(exact, FIELD_FACTS[field].decimals);
+        const { decimals } = FIELD_FACTS[field];
+        const round = (exact: number) => roundTo(exact, decimals);
         return { value: column(value, round), p10: column(p10, round), p90: column(p90, round) };
       }),
       precipChance: column(precipChance, (chance) => Math.round(chance * 100)),

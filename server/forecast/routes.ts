@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { getConfidence, getForecast } from '../../core/api/forecast';
+import { getConfidence, getForecast, type Forecast } from '../../core/api/forecast';
 import { floorTo, SECOND } from '../../core/clock';
 import { modulo } from '../../core/numbers';
 import { expectedModels } from '../models/read';
@@ -48,21 +48,36 @@ export async function warmUp(ctx: Context): Promise<void> {
     .catch(() => {});
 }
 
+const reuseKey = ({ clock }: Context, { lat, lon, elevationM, timeZone }: Place) =>
+  `${lat} ${lon} ${elevationM} ${timeZone} ${floorTo(clock.now(), REUSE_PERIOD)}`;
+
+/** Everyone who saved a town has the same point, and their replies differ only in the place's id. */
+const recentPoints = perContext(
+  (ctx) =>
+    new LRUCache<string, Forecast, Place>({
+      max: 200,
+      ignoreFetchAbort: true,
+      fetchMethod: async (_key, _stale, { context: place }) =>
+        forecastReply(await forecastPlace(ctx, place)),
+    }),
+);
+
 const recentReplies = perContext(
   (ctx) =>
     new LRUCache<string, GzippedReply, Place>({
       max: 2000,
       ignoreFetchAbort: true,
-      fetchMethod: async (_key, _stale, { context: place }) =>
-        GzippedReply.json(forecastReply(await forecastPlace(ctx, place))),
+      async fetchMethod(_key, _stale, { context: place }) {
+        const shared = await recentPoints(ctx).forceFetch(reuseKey(ctx, place), { context: place });
+        return GzippedReply.json({ ...shared, placeId: place.id });
+      },
     }),
 );
 
 export const forecastRoutes = [
   route(getForecast, async (ctx, { user, params }) => {
     const place = await requirePlace(ctx, user, params.id);
-    const key = `${place.id} ${place.lat} ${place.lon} ${floorTo(ctx.clock.now(), REUSE_PERIOD)}`;
-    return recentReplies(ctx).forceFetch(key, { context: place });
+    return recentReplies(ctx).forceFetch(`${place.id} ${reuseKey(ctx, place)}`, { context: place });
   }),
 
   route(getConfidence, async (ctx, { user, params, query }) => {

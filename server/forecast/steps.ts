@@ -1,5 +1,6 @@
 import { HOUR } from '../../core/clock';
 import type { StepValues } from '../models/series';
+import { floats } from './engine';
 
 /** `hours` whole hours, the first of them at `start`. */
 export interface Span {
@@ -20,15 +21,16 @@ function stretchesOf(times: readonly number[], values: StepValues, start: number
   const stretches: Stretch[] = [];
   let current: Stretch = { x: [], y: [] };
   let previous = -Infinity;
-  times.forEach((time, i) => {
+  for (let i = 0; i < times.length; i++) {
     const value = values[i];
-    if (value == null) return;
-    const hour = (time - start) / HOUR;
+    if (value == null) continue;
+    // As a small integer, since it will index arrays.
+    const hour = ((times[i]! - start) / HOUR) | 0;
     if (hour - previous > LONGEST_STEP_HOURS) stretches.push((current = { x: [], y: [] }));
     current.x.push(hour);
     current.y.push(value);
     previous = hour;
-  });
+  }
   return stretches;
 }
 
@@ -51,20 +53,21 @@ function splineCurvature({ x, y }: Stretch): number[] {
 const interpolation =
   (curvatureOf: (stretch: Stretch) => number[]) =>
   (times: readonly number[], values: StepValues, { start, hours }: Span): Float64Array => {
-    const hourly = new Float64Array(hours).fill(NaN);
+    const hourly = floats(hours, NaN);
     for (const stretch of stretchesOf(times, values, start)) {
       const { x, y } = stretch;
       const curvature = curvatureOf(stretch);
-      x.forEach((from, i) => {
-        if (from >= 0 && from < hours) hourly[from] = y[i]!;
-        const to = x[i + 1] ?? from;
+      for (let i = 0; i < x.length && x[i]! < hours; i++) {
+        const from = x[i]!;
+        if (from >= 0) hourly[from] = y[i]!;
+        const to = x[Math.min(i + 1, x.length - 1)]!;
         for (let hour = Math.max(0, from + 1); hour < Math.min(hours, to); hour++) {
           const b = (hour - from) / (to - from);
           const a = 1 - b;
           const bow = (a * a * a - a) * curvature[i]! + (b * b * b - b) * curvature[i + 1]!;
-          hourly[hour] = a * y[i]! + b * y[i + 1]! + (bow * (to - from) ** 2) / 6;
+          hourly[hour] = a * y[i]! + b * y[i + 1]! + (bow * ((to - from) * (to - from))) / 6;
         }
-      });
+      }
     }
     return hourly;
   };
@@ -81,11 +84,13 @@ export function sharedHours(
   amounts: StepValues,
   { start, hours }: Span,
 ): Float64Array {
-  const hourly = new Float64Array(hours).fill(NaN);
+  const hourly = floats(hours, NaN);
   for (let i = 1; i < times.length; i++) {
-    const from = (times[i - 1]! - start) / HOUR;
-    const to = (times[i]! - start) / HOUR;
-    if (to >= 0) hourly.fill((amounts[i] ?? NaN) / (to - from), Math.max(0, from + 1), to + 1);
+    const from = ((times[i - 1]! - start) / HOUR) | 0;
+    const to = ((times[i]! - start) / HOUR) | 0;
+    for (let hour = Math.max(0, from + 1); hour <= to && hour < hours; hour++) {
+      hourly[hour] = (amounts[i] ?? NaN) / (to - from);
+    }
   }
   return hourly;
 }

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { DAY } from '../../core/clock';
 import type { Field } from '../../core/weather';
 import { prepared, type Queryable } from '../platform/database';
@@ -77,15 +78,34 @@ export async function saveTunings(db: Queryable, stationId: string, fields: Tuni
   );
 }
 
+interface StoredTunings {
+  tunedAt: number;
+  /** The transaction that wrote the row. */
+  version: string;
+  fields: Tunings;
+}
+
 const READ_TUNINGS = prepared(
-  `select tuned_at as "tunedAt", fields from station_tunings where station_id = $1 and tuned_at > $2`,
+  `select tuned_at as "tunedAt", xmin::text as version,
+     case when (xmin::text, tuned_at) is distinct from ($3, $4) then fields end as fields
+   from station_tunings where station_id = $1 and tuned_at > $2`,
 );
 
-export const readTunings = (db: Queryable, stationId: string, now: number) =>
-  db.one<{ tunedAt: number; fields: Tunings }>(READ_TUNINGS, [
+const knownTunings = new LRUCache<string, StoredTunings>({ max: 1000 });
+
+/** A tuning is large and changes once a day, so it is sent only if it differs from the one held. */
+export async function readTunings(db: Queryable, stationId: string, now: number) {
+  const known = knownTunings.get(stationId);
+  const stored = await db.one<StoredTunings | { fields: null }>(READ_TUNINGS, [
     stationId,
     new Date(now - TUNING_RETENTION),
+    known?.version,
+    known && new Date(known.tunedAt),
   ]);
+  if (!stored?.fields) return stored && known;
+  knownTunings.set(stationId, stored);
+  return stored;
+}
 
 export async function newestWork(db: Queryable) {
   const row = await db.one<{ issuedAt: number | null; tunedAt: number | null }>(

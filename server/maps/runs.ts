@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { MAP_MODELS, type MapModel, type MapRun } from '../../core/api/maps';
 import { HOUR } from '../../core/clock';
 import { isMapField } from '../../core/models/fields';
-import { localIso } from '../forecast/localDays';
+import { localIso } from '../places/zones';
 import { SURFACE_PART, wholeRuns, type Block } from '../models/blocks';
 import { chosenModels } from '../models/coverage';
 import { lateAfter } from '../models/schedule';

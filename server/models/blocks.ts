@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sort } from 'd3-array';
 import { floorTo, HOUR } from '../../core/clock';
 import { MODELS, type ModelId } from '../../core/weather';
 import { runStamp } from '../providers/models/model';
@@ -55,6 +56,8 @@ export interface ModelBlocks {
   surface: Block | undefined;
   /** Newest run first. */
   weather: Block[];
+  /** The valid times of their steps, rising. */
+  times: number[];
 }
 
 /** The blocks, newest first, that hold an hour from `from` on which no newer block has. */
@@ -85,7 +88,12 @@ export function blocksInUse(blocks: Block[], from: number): ModelBlocks[] {
       alike.filter(({ part }) => part !== SURFACE_PART),
       from,
     );
-    return grid && weather.length ? [{ model, grid, surface, weather }] : [];
+    const times = sort(
+      new Set(
+        weather.flatMap(({ runTime, steps }) => steps.map(({ step }) => runTime + step * HOUR)),
+      ),
+    );
+    return grid && weather.length ? [{ model, grid, surface, weather, times }] : [];
   });
 }
 

@@ -1,18 +1,18 @@
 import { HOUR } from '../../core/clock';
 import { toRadians, type LatLon } from '../../core/geo';
 import type { Queryable } from '../platform/database';
+import { readAreas, type Area } from './areas';
 import type { Block } from './blocks';
 import { fromStored, landBit, type StoredField } from '../../core/models/fields';
 import { cellAt, positionOf, type Cell, type Grid } from '../../core/models/grid';
-import { readCell, squareEnd } from './squares';
-import { readTiles, type TileKey } from './store';
+import { readCell } from './squares';
 import { AREA_SIDE, AREAS_SHEET, tileOf } from './tiling';
 
 /** One step of one run at one cell. */
 export interface Reading {
   time: number;
   precipHours: number;
-  values: Partial<Record<StoredField, number | null>>;
+  value(field: StoredField): number | null;
 }
 
 export interface CellRequest {
@@ -20,42 +20,48 @@ export interface CellRequest {
   cell: Cell;
 }
 
-function readingsIn(area: Uint8Array, { runTime, steps }: Block, cell: Cell): Reading[] {
-  const column = cell.column % AREA_SIDE;
-  const row = cell.row % AREA_SIDE;
-  let start = 0;
+/** A value is unpacked only when it is asked for, as many are hidden by a newer run's. */
+function readingsIn({ bytes, starts }: Area, { runTime, steps }: Block, cell: Cell): Reading[] {
+  const column = (cell.column % AREA_SIDE) | 0;
+  const row = (cell.row % AREA_SIDE) | 0;
+  let squares = 0;
   return steps.map(({ step, fields, precipHours }) => {
-    const values: Reading['values'] = {};
-    for (const field of fields) {
-      values[field] = fromStored(field, readCell(area, start, column, row));
-      start = squareEnd(area, start);
-    }
-    return { time: runTime + step * HOUR, precipHours, values };
+    const firstSquare = squares;
+    squares += fields.length;
+    return {
+      time: runTime + step * HOUR,
+      precipHours,
+      value(field) {
+        for (let i = 0; i < fields.length; i++) {
+          if (fields[i] === field)
+            return fromStored(field, readCell(bytes, starts[firstSquare + i]!, column, row));
+        }
+        return null;
+      },
+    };
   });
 }
 
-/** For each request, the readings of its blocks in their order. One query serves them all. */
+/** For each request, the readings of its blocks in their order. At most one query serves them all. */
 export async function readCells(db: Queryable, requests: CellRequest[]): Promise<Reading[][]> {
-  const keys: TileKey[] = [];
-  const positions = new Map<string, number>();
-  const positionOfArea = ({ id, shelf, grid }: Block, cell: Cell) => {
-    const tile = tileOf(grid, AREA_SIDE, cell);
-    const position =
-      positions.get(`${id} ${tile}`) ??
-      keys.push({ shelf, block: id, sheet: AREAS_SHEET, tile }) - 1;
-    positions.set(`${id} ${tile}`, position);
-    return position;
-  };
-  const wanted = requests.map(({ blocks, cell }) =>
-    blocks.map((block) => ({ block, cell, position: positionOfArea(block, cell) })),
+  const keys = requests.flatMap(({ blocks, cell }) =>
+    blocks.map(({ id, shelf, grid }) => ({
+      shelf,
+      block: id,
+      sheet: AREAS_SHEET,
+      tile: tileOf(grid, AREA_SIDE, cell),
+    })),
   );
-  const areas = await readTiles(db, keys);
-  return wanted.map((parts) =>
-    parts.flatMap(({ block, cell, position }) => {
-      const area = areas[position];
-      return area ? readingsIn(area, block, cell) : [];
-    }),
-  );
+  const areas = await readAreas(db, keys);
+  let next = 0;
+  return requests.map(({ blocks, cell }) => {
+    const readings: Reading[] = [];
+    for (const block of blocks) {
+      const area = areas[next++];
+      if (area) readings.push(...readingsIn(area, block, cell));
+    }
+    return readings;
+  });
 }
 
 /** The nearest land cell of the 3×3 around a point: a town on the shore has the land's weather. */

@@ -1,3 +1,4 @@
+import { bisectLeft } from 'd3-array';
 import { HOUR } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { Queryable } from '../platform/database';
@@ -24,37 +25,57 @@ export const expectedModels = (settings: Settings, point: LatLon) =>
     .filter((model) => covers(model, [point]))
     .map((model) => ({ model: model.id, maxAgeMs: lateAfter(model, settings) }));
 
-async function readPoints(db: Queryable, models: ModelBlocks[], points: LatLon[], from: number) {
+/** A step this far away moves a spline by under a millionth of its own change. */
+const SPLINE_REACH_STEPS = 12;
+
+export interface SeriesPoint extends LatLon {
+  /** Lets the series end some steps after this time, which spares most of the reading. */
+  neededUntil?: number;
+}
+
+const lastTimeRead = ({ times }: ModelBlocks, { neededUntil = Infinity }: SeriesPoint) =>
+  times[bisectLeft(times, neededUntil) + SPLINE_REACH_STEPS] ?? Infinity;
+
+const startsBy = ({ runTime, steps }: Block, time: number) =>
+  steps.some(({ step, precipHours }) => runTime + (step - precipHours) * HOUR <= time);
+
+async function readPoints(
+  db: Queryable,
+  models: ModelBlocks[],
+  points: SeriesPoint[],
+  from: number,
+) {
   const nearest = points.flatMap((point, pointIndex) =>
     models.flatMap((source) => {
       const cell = cellAt(source.grid, positionOf(source.grid, point));
       const blocks = source.surface ? [source.surface] : [];
-      return cell ? [{ ...source, point, pointIndex, cell, blocks }] : [];
+      return cell ? [{ source, point, pointIndex, cell, blocks }] : [];
     }),
   );
   const coasts = await readCells(db, nearest);
-  const onLand = nearest.map((request, i) => {
-    const landAround = coasts[i]?.[0]?.values.landAround ?? 0;
-    return {
-      ...request,
-      cell: nearestLand(request.grid, request.point, landAround) ?? request.cell,
-    };
+  const onLand = nearest.map(({ source, point, pointIndex, cell, blocks }, i) => {
+    const land = nearestLand(source.grid, point, coasts[i]?.[0]?.value('landAround') ?? 0);
+    return { source, pointIndex, blocks, cell: land ?? cell, until: lastTimeRead(source, point) };
   });
   const readings = await readCells(
     db,
-    onLand.flatMap((request) => [request, { ...request, blocks: request.weather }]),
+    onLand.flatMap(({ source, blocks, cell, until }) => [
+      { blocks, cell },
+      { blocks: source.weather.filter((block) => startsBy(block, until)), cell },
+    ]),
   );
 
   const series = points.map((): ModelSeries[] => []);
-  onLand.forEach(({ model, weather: [newest], grid, cell, pointIndex }, i) => {
+  onLand.forEach(({ source: { model, weather, grid }, cell, pointIndex, until }, i) => {
     const [surface = [], steps = []] = readings.slice(2 * i, 2 * i + 2);
-    const stitched = stitch(steps, from);
+    const [newest] = weather;
+    const stitched = stitch(steps, from, until);
     const hasValues = [stitched.temp, stitched.precip, stitched.windU, stitched.cloud].some(
       (values) => values.some((value) => value !== null),
     );
     // NBM publishes no ground height, but is made for the real terrain at each of its cells.
     const groundM =
-      model === 'NBM' ? groundHeightM(centreOf(grid, cell)) : (surface[0]?.values.ground ?? null);
+      model === 'NBM' ? groundHeightM(centreOf(grid, cell)) : (surface[0]?.value('ground') ?? null);
     if (newest && hasValues) {
       series[pointIndex]?.push({ model, runTime: newest.runTime, groundM, ...stitched });
     }
@@ -108,7 +129,8 @@ export async function readIsothermHeights(
     if (!cell) continue;
     const [readings = []] = await readCells(db, [{ blocks: source.weather.filter(reaches), cell }]);
     for (const reading of readings.sort((a, b) => gap(a.time) - gap(b.time))) {
-      const { freezingHeight, minus20Height } = reading.values;
+      const freezingHeight = reading.value('freezingHeight');
+      const minus20Height = reading.value('minus20Height');
       if (freezingHeight == null || minus20Height == null || gap(reading.time) > ISOTHERM_REACH)
         continue;
       const freezingKm = freezingHeight / 1000;

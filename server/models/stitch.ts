@@ -8,33 +8,38 @@ type InstantField = Exclude<keyof Stitched, 'times' | 'precip'>;
 
 /** Windows may differ from the intervals between the times, so each is spread over its hours. */
 function precipBetween(times: number[], readings: Reading[]): StepValues {
-  const byHour = new Map<number, number>();
-  for (const { time, precipHours, values } of readings) {
-    if (values.precip == null) continue;
-    for (let hour = time / HOUR - precipHours + 1; hour <= time / HOUR; hour++) {
-      if (!byHour.has(hour)) byHour.set(hour, values.precip / precipHours);
+  const [first = 0] = times;
+  const hourOf = (time: number) => ((time - first) / HOUR) | 0;
+  const byHour = Array<number>(hourOf(times.at(-1) ?? 0) + 1).fill(NaN);
+  for (const reading of readings) {
+    const start = Math.max(0, hourOf(reading.time) - reading.precipHours + 1);
+    const end = Math.min(byHour.length - 1, hourOf(reading.time));
+    const amount = start <= end ? reading.value('precip') : null;
+    if (amount === null) continue;
+    for (let hour = start; hour <= end; hour++) {
+      if (Number.isNaN(byHour[hour])) byHour[hour] = amount / reading.precipHours;
     }
   }
   return times.map((time, i) => {
-    const before = times[i - 1];
-    if (before === undefined) return null;
+    if (i === 0) return null;
     let total = 0;
-    for (let hour = before / HOUR + 1; hour <= time / HOUR; hour++)
-      total += byHour.get(hour) ?? NaN;
+    for (let hour = hourOf(times[i - 1]!) + 1; hour <= hourOf(time); hour++) total += byHour[hour]!;
     return Number.isNaN(total) ? null : roundTo(total, 4);
   });
 }
 
-/** Joins the readings of several runs, newest first, into one series from `from` on. */
-export function stitch(readings: Reading[], from: number): Stitched {
-  const byHour = new Map<number, Reading['values'][]>();
-  for (const { time, values } of readings) {
-    if (time >= from) byHour.set(time / HOUR, [...(byHour.get(time / HOUR) ?? []), values]);
+/** Joins the readings of several runs, newest first, into one series. */
+export function stitch(readings: Reading[], from: number, until = Infinity): Stitched {
+  const current = readings.filter(({ time }) => time >= from && time <= until);
+  const ownHours = current.map(({ time }) => (time / HOUR) | 0);
+  const hours = [...new Set(ownHours)].sort((a, b) => a - b);
+  const slots = ownHours.map((hour) => hours.indexOf(hour));
+  const times = hours.map((hour) => hour * HOUR);
+  function newest(field: InstantField): StepValues {
+    const values = Array<number | null>(times.length).fill(null);
+    for (let i = 0; i < current.length; i++) values[slots[i]!] ??= current[i]!.value(field);
+    return values;
   }
-  const hours = [...byHour].sort(([a], [b]) => a - b);
-  const times = hours.map(([hour]) => hour * HOUR);
-  const newest = (field: InstantField) =>
-    hours.map(([, runs]) => runs.find((values) => values[field] != null)?.[field] ?? null);
   return {
     times,
     temp: newest('temp'),

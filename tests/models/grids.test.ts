@@ -109,7 +109,11 @@ it('reads a shore from the land beside it, across the date line too, and the ope
 });
 
 it('takes each value from the newest run that has it, and keeps rain totals', () => {
-  const at = (hour, values, precipHours = 0) => ({ time: hour * HOUR, values, precipHours });
+  const at = (hour, values, precipHours = 0) => ({
+    time: hour * HOUR,
+    value: (field) => values[field] ?? null,
+    precipHours,
+  });
   const newer = [at(6, { temp: 16 }), at(9, { temp: 19 }), at(12, { temp: 22, precip: 6 }, 6)];
   const older = [
     at(0, { temp: 0 }),

@@ -125,7 +125,7 @@ describe('from a local server, through the real client, into PostgreSQL', () => 
         const cell = cellAt(blocks[0].grid, positionOf(blocks[0].grid, point));
         const [[reading]] = await readCells(backend.ctx.db, [{ blocks, cell }]);
         expect(reading.precipHours).toBe(hours);
-        expect(Math.abs(reading.values.precip - precip.points[place].value * toMm)).toBeLessThan(
+        expect(Math.abs(reading.value('precip') - precip.points[place].value * toMm)).toBeLessThan(
           0.0251,
         );
       }

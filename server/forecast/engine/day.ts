@@ -1,7 +1,8 @@
 import { HOUR } from '../../../core/clock';
-import { lerp, sum } from '../../../core/numbers';
-import { clampToField, type Band } from '../../../core/weather';
+import { clamp, lerp, sum } from '../../../core/numbers';
+import { FIELD_FACTS } from '../../../core/weather';
 import { DAY_AMOUNT, DAY_BAND } from './constants';
+import { valueAt } from './maths';
 import { isWet, rainQuantile } from './rain';
 import type { Blend, DayBand, DayStatistic, Hourly } from './types';
 
@@ -39,8 +40,8 @@ export function dayBand(
   const past: number[] = [];
   const rows: number[] = [];
   for (let time = Math.ceil(from / HOUR) * HOUR; time < to; time += HOUR) {
-    const seen = known?.values[(time - known.start) / HOUR] ?? NaN;
-    const row = (time - blended.start) / HOUR;
+    const seen = known ? valueAt(known.start, known.values, time) : NaN;
+    const row = ((time - blended.start) / HOUR) | 0;
     if (!Number.isNaN(seen)) past.push(seen);
     else if (!Number.isNaN(blended.value[row] ?? NaN)) rows.push(row);
   }
@@ -52,17 +53,17 @@ export function dayBand(
   const { outward, inward, mean } = DAY_BAND;
   const down = { max: inward, min: outward, mean, total: mean }[statistic];
   const up = { max: outward, min: inward, mean, total: mean }[statistic];
-  const towards = (edge: keyof Band, share: number) =>
-    STATISTICS[statistic]([
-      ...past,
-      ...rows.map((row) =>
-        clampToField(blended.field, lerp(blended.value[row]!, blended[edge][row]!, share)),
-      ),
-    ]);
+  const { min, max } = FIELD_FACTS[blended.field];
+  function towards(edge: Float64Array, share: number): number {
+    const values = [...past];
+    for (const row of rows)
+      values.push(clamp(lerp(blended.value[row]!, edge[row]!, share), min, max));
+    return STATISTICS[statistic](values);
+  }
   return {
-    value: towards('value', 0),
-    p10: towards('p10', down),
-    p90: towards('p90', up),
+    value: towards(blended.value, 0),
+    p10: towards(blended.p10, down),
+    p90: towards(blended.p90, up),
     chance: null,
   };
 }

@@ -2,7 +2,7 @@ export { blend, freeze } from './blend';
 export { HISTORY_DAYS } from './constants';
 export { dayBand } from './day';
 export { explainHour } from './explain';
-export { valueAt } from './maths';
+export { floats, lengthInUse, valueAt } from './maths';
 export { isWet } from './rain';
 export { stationLikeness, stationTrust } from './trust';
 export { soundObservations, tune } from './tune';

@@ -18,6 +18,13 @@ export function floats(length: number, fill = 0): Float64Array {
   return fill === 0 ? array : array.fill(fill);
 }
 
+/** The length without the missing values at the end. */
+export function lengthInUse(values: Float64Array): number {
+  let { length } = values;
+  while (length && Number.isNaN(values[length - 1])) length--;
+  return length;
+}
+
 export const square = (value: number): number => value * value;
 
 /** An hourly series' value at a whole hour; NaN outside it. */

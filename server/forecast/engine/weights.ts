@@ -1,6 +1,6 @@
 import { lerp } from '../../../core/numbers';
 import { WEIGHT_FLOOR, WINDOW_DAYS } from './constants';
-import { atLead, Bins, floats } from './maths';
+import { atLead, Bins, floats, lengthInUse } from './maths';
 import { LEAD_BUCKETS, leadBucket, type Cases, type Rows } from './rows';
 import type { ByLead, ModelTuning } from './types';
 
@@ -76,7 +76,7 @@ export function learnErrors(cases: Cases): ByLead[] {
 
 /** For one issue: the row at which each member ends while others go on, or Infinity. */
 export function earlyEnds({ members }: Rows): number[] {
-  const lastRows = members.map(({ raw }) => raw.findLastIndex((value) => !Number.isNaN(value)));
+  const lastRows = members.map(({ raw }) => lengthInUse(raw) - 1);
   const end = Math.max(...lastRows);
   // A lone value is no line, and has no step to hide.
   const isLine = (m: number, last: number) => !Number.isNaN(members[m]!.raw[last - 1] ?? NaN);
@@ -84,14 +84,21 @@ export function earlyEnds({ members }: Rows): number[] {
 }
 
 /** A row's weights, 1 / MAE². A model with no record gets the mean of the others' MAE. */
-function weightsAt(rows: Rows, row: number, lines: ByLead[], ends?: number[]): Float64Array {
+function setWeights(
+  shares: Float64Array,
+  rows: Rows,
+  row: number,
+  lines: ByLead[],
+  ends?: number[],
+) {
   const { members } = rows;
-  const shares = floats(members.length);
+  const lead = Math.round(rows.lead[row]!);
   let known = 0;
   let knownTotal = 0;
   for (let m = 0; m < members.length; m++) {
+    shares[m] = 0;
     if (Number.isNaN(members[m]!.raw[row])) continue;
-    shares[m] = Math.max(LEAST_MAE, atLead(lines[m]!, Math.round(rows.lead[row]!)));
+    shares[m] = Math.max(LEAST_MAE, atLead(lines[m]!, lead));
     if (Number.isNaN(shares[m])) continue;
     known++;
     knownTotal += shares[m]!;
@@ -119,18 +126,23 @@ export function applyWeights(rows: Rows, models: readonly ModelTuning[], ends?: 
     ({ model }) => models.find((tuned) => tuned.model === model)?.mae ?? [],
   );
   const none = floats(members.length);
-  // A record has each lead many times over, nearly always with the same members.
+  const reused = floats(members.length);
+  // A record has each lead many times over, nearly always with the same members. One issue has not.
   const byLead = new Map<number, Float64Array>();
+  function weightsInRecord(row: number): Float64Array {
+    const lead = Math.round(rows.lead[row]!);
+    const known = byLead.get(lead);
+    if (known && hasSameMembers(rows, row, known)) return known;
+    const weights = setWeights(known ?? floats(members.length), rows, row, lines);
+    byLead.set(lead, weights);
+    return weights;
+  }
   for (let row = 0; row < count; row++) {
     if (hasSameMembers(rows, row, none)) {
       rows.value[row] = rows.spread[row] = NaN;
       continue;
     }
-    const lead = Math.round(rows.lead[row]!);
-    let weights = byLead.get(lead);
-    if (!weights || !hasSameMembers(rows, row, weights)) {
-      byLead.set(lead, (weights = weightsAt(rows, row, lines, ends)));
-    }
+    const weights = ends ? setWeights(reused, rows, row, lines, ends) : weightsInRecord(row);
 
     let mean = 0;
     let squares = 0;
