@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import { isQuietAt } from '../../core/alerts/quietHours';
 import { ALERT_LIFETIME, GROUPING_WINDOW, rankOf, sighting } from '../../core/alerts/rules';
 import { notificationFor } from '../../core/alerts/wording';
@@ -6,12 +5,8 @@ import type { StormAlert } from '../../core/api/alerts';
 import { DEFAULT_PREFERENCES } from '../../core/api/preferences';
 import { toLocalIso } from '../../core/localTime';
 import { unitsFor } from '../../core/units';
+import { offsetIn } from '../places/zones';
 import type { AlertRow } from './store';
-
-const offsetIn = (zone: string, instant: number) => IANAZone.create(zone).offset(instant);
-
-export const timeIn = (zone: string, instant: number): string =>
-  toLocalIso(instant, offsetIn(zone, instant));
 
 const isFresh = (seenAt: number, now: number) => now - seenAt <= GROUPING_WINDOW;
 

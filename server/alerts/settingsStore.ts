@@ -2,7 +2,7 @@ import { RADIUS_KM } from '../../core/alerts/rules';
 import type { AlertSettings, AlertSettingsChange, Coverage } from '../../core/api/alerts';
 import type { LatLon } from '../../core/geo';
 import { listPlacesOf } from '../places/store';
-import type { Database, Queryable } from '../platform/database';
+import { prepared, type Database, type Queryable } from '../platform/database';
 import { notFound } from '../platform/errors';
 
 const DEFAULTS: Required<AlertSettingsChange> = {
@@ -15,14 +15,14 @@ const DEFAULTS: Required<AlertSettingsChange> = {
   activePlaceId: null,
 };
 
-export async function readAlertSettings(db: Queryable, userId: string): Promise<AlertSettings> {
-  const saved = await db.one<AlertSettingsChange>(
-    `select radius_km as "radiusKm", hail, rotation, quiet_hours as "quietHours", email,
+const READ_SETTINGS =
+  prepared(`select radius_km as "radiusKm", hail, rotation, quiet_hours as "quietHours", email,
        array(select id from places where id = any(place_ids) order by sort_order) as "placeIds",
        active_place_id as "activePlaceId"
-     from alert_settings where user_id = $1`,
-    [userId],
-  );
+     from alert_settings where user_id = $1`);
+
+export async function readAlertSettings(db: Queryable, userId: string): Promise<AlertSettings> {
+  const saved = await db.one<AlertSettingsChange>(READ_SETTINGS, [userId]);
   return { userId, ...DEFAULTS, ...saved };
 }
 
@@ -50,11 +50,15 @@ export interface WatchedPlace extends LatLon {
   name: string;
   timeZone: string;
   reason: Coverage['reason'];
+  /** The user's, so the same for each of their places. */
+  radiusKm: number;
 }
 
+const WATCHED_PLACES = prepared(
+  `select id, name, lat, lon, time_zone as "timeZone", reason,
+     coalesce(radius_km, ${DEFAULTS.radiusKm}) as "radiusKm"
+   from watched_places where user_id = $1 order by is_current desc, sort_order`,
+);
+
 export const watchedPlacesOf = (db: Queryable, userId: string) =>
-  db.rows<WatchedPlace>(
-    `select id, name, lat, lon, time_zone as "timeZone", reason from watched_places
-     where user_id = $1 order by is_current desc, sort_order`,
-    [userId],
-  );
+  db.rows<WatchedPlace>(WATCHED_PLACES, [userId]);

@@ -1,11 +1,11 @@
 import type { NearbyWarning, OfficialWarning } from '../../core/api/alerts';
 import { roundTo } from '../../core/numbers';
+import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
-import type { Queryable } from '../platform/database';
+import { prepared, type Queryable } from '../platform/database';
 import { defineJob } from '../platform/job';
 import { fetchWarnings, WARNING_EVENTS } from '../providers/nws/warnings';
 import { boundsAround, type Bounds } from '../storms/bounds';
-import { timeIn } from './describe';
 import { kmToOutline } from './outline';
 import type { WatchedPlace } from './settingsStore';
 
@@ -44,15 +44,19 @@ export const refreshWarnings = defineJob({
   },
 });
 
+const CHECKED_AT = prepared('select checked_at as at from official_warnings_check');
+const WITHIN = prepared(
+  'select warning from official_warnings where bounds && $1 and ends_at > $2 order by id',
+);
+
 export const warningsCheckedAt = async (db: Queryable): Promise<number | null> =>
-  (await db.one<{ at: number }>('select checked_at as at from official_warnings_check'))?.at ??
-  null;
+  (await db.one<{ at: number }>(CHECKED_AT))?.at ?? null;
 
 export async function warningsWithin({ db, clock }: Context, bounds: Bounds) {
-  const rows = await db.rows<{ warning: OfficialWarning }>(
-    'select warning from official_warnings where bounds && $1 and ends_at > $2 order by id',
-    [boxOf(bounds), new Date(clock.now())],
-  );
+  const rows = await db.rows<{ warning: OfficialWarning }>(WITHIN, [
+    boxOf(bounds),
+    new Date(clock.now()),
+  ]);
   return rows.map(({ warning }) => warning);
 }
 
@@ -60,15 +64,16 @@ function seenFrom(place: WatchedPlace, warning: OfficialWarning): NearbyWarning 
   const km = Math.min(...warning.outlines.map((ring) => kmToOutline(place, ring)));
   return {
     ...warning,
-    endsAt: timeIn(place.timeZone, Date.parse(warning.endsAt)),
+    endsAt: localIso(Date.parse(warning.endsAt), place.timeZone),
     placeName: place.reason === 'device' ? null : place.name,
     distanceKm: km <= POSITION_ERROR_KM ? 0 : roundTo(km, 1),
   };
 }
 
 /** Each warning once, from its nearest place: those that cover one first, then the gravest. */
-export async function warningsNear(ctx: Context, places: WatchedPlace[], radiusKm: number) {
-  if (!places.length) return [];
+export async function warningsNear(ctx: Context, places: WatchedPlace[]) {
+  const radiusKm = places[0]?.radiusKm;
+  if (radiusKm === undefined) return [];
   const byDistance = (a: NearbyWarning, b: NearbyWarning) => a.distanceKm - b.distanceKm;
   return (await warningsWithin(ctx, boundsAround(places, radiusKm)))
     .flatMap((warning) =>

@@ -2,11 +2,11 @@ import { coverageStateAt } from '../../core/alerts/coverage';
 import type { Coverage, Watch } from '../../core/api/alerts';
 import { toIso } from '../../core/clock';
 import { distanceKm } from '../../core/geo';
+import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
 import { radarWatching } from '../radar/coverage';
 import { readScanProgress } from '../storms/scanStore';
-import { timeIn } from './describe';
-import { readAlertSettings, watchedPlacesOf, type WatchedPlace } from './settingsStore';
+import { watchedPlacesOf, type WatchedPlace } from './settingsStore';
 import { warningsCheckedAt, warningsNear } from './warnings';
 
 /** A radar watches only as far as its sweeps were searched, so stalled detection shows as silence. */
@@ -27,21 +27,20 @@ async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> 
       id: site.id,
       name: site.name,
       distanceKm: Math.round(distanceKm(place, site)),
-      scannedAt: scannedAt === null ? null : timeIn(place.timeZone, scannedAt),
+      scannedAt: scannedAt === null ? null : localIso(scannedAt, place.timeZone),
     },
   };
   return { ...coverage, state: coverageStateAt(coverage, ctx.clock.now()) };
 }
 
 export async function describeWatch(ctx: Context, userId: string): Promise<Watch> {
-  const [watched, { radiusKm }, checkedAt] = await Promise.all([
+  const [watched, checkedAt] = await Promise.all([
     watchedPlacesOf(ctx.db, userId),
-    readAlertSettings(ctx.db, userId),
     warningsCheckedAt(ctx.db),
   ]);
   const [places, warnings] = await Promise.all([
     Promise.all(watched.map((place) => coverageOf(ctx, place))),
-    warningsNear(ctx, watched, radiusKm),
+    warningsNear(ctx, watched),
   ]);
   return { places, warnings, warningsCheckedAt: checkedAt === null ? null : toIso(checkedAt) };
 }

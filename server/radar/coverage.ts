@@ -14,6 +14,8 @@ export interface Coverage extends Pick<RadarLoop, 'state' | 'site' | 'silentSite
   feed?: Feed;
   /** The radar in use and the silent ones nearer than it, which may come back. */
   neededSiteIds: string[];
+  /** What the choice was made from. */
+  feeds: readonly Feed[];
 }
 
 function stateOf(feed: Feed | undefined, now: number): Coverage['state'] {
@@ -36,15 +38,29 @@ export function chooseRadar(sites: RadarSite[], feeds: readonly Feed[], now: num
   const usable = options.find(({ state }) => state !== 'stale');
   const chosen = usable ?? greatest(options, ({ newestAt }) => newestAt ?? 0);
   if (!chosen) {
-    return { state: 'uncovered', site: null, silentSite: null, newestAt: null, neededSiteIds: [] };
+    return {
+      state: 'uncovered',
+      site: null,
+      silentSite: null,
+      newestAt: null,
+      neededSiteIds: [],
+      feeds,
+    };
   }
   const needed = usable ? options.slice(0, options.indexOf(usable) + 1) : options;
   return {
     ...chosen,
     silentSite: chosen === options[0] ? null : (options[0]?.site ?? null),
     neededSiteIds: needed.map(({ site }) => site.id),
+    feeds,
   };
 }
+
+/** The needed radars that nobody has asked to follow past a time. */
+export const lapsingBy = ({ neededSiteIds, feeds }: Coverage, time: number): string[] =>
+  neededSiteIds.filter(
+    (id) => !feeds.some((feed) => feed.siteId === id && feed.wantedUntil > time),
+  );
 
 /** Which radar serves a point, and how fresh it is. */
 export async function radarWatching(

@@ -1,19 +1,22 @@
 import { setImmediate } from 'node:timers/promises';
+import { shuffle } from 'd3-array';
 import { MINUTE } from '../../core/clock';
 import { distanceKm, type LatLon } from '../../core/geo';
 import { followedPoints } from '../places/store';
 import type { Context } from '../platform/context';
 import { defineJob } from '../platform/job';
 import { backfill } from './backfill';
-import { chooseRadar, radarWatching, type Coverage } from './coverage';
-import { readFeeds, WANTED_FOR, wantedFeeds, wantFeeds } from './feeds';
+import { chooseRadar, lapsingBy, radarWatching, type Coverage } from './coverage';
+import { WANTED_FOR, wantedFeeds, wantFeeds } from './feeds';
 import { followChunks } from './follow';
 import { LOOP_SPAN_MS } from './frames';
 import { dropPartitionsBefore } from './partitions';
-import { sitesInRange } from './sites';
+import { sitesAround, sitesInRange } from './sites';
 
 // Nearer than this, even the top tilt passes under a storm's hail, so a second radar is needed.
 const CONE_OF_SILENCE_KM = 30;
+// A storm can knock out its own radar, so the next is followed long before this one counts as silent.
+const FALTERING_MS = 3 * MINUTE;
 const BACKFILL_EVERY_MS = 2 * MINUTE;
 
 export const followRadarJob = defineJob<{ siteId: string }>({
@@ -53,14 +56,18 @@ export const chooseRadarsJob = defineJob({
     const [points, feeds] = await Promise.all([followedPoints(ctx), wantedFeeds(ctx)]);
     const now = ctx.clock.now();
     const needed = new Set<string>();
-    for (const [index, at] of points.entries()) {
-      const sites = sitesInRange(at);
-      const seeingAloft = sites.filter((site) => distanceKm(at, site) > CONE_OF_SILENCE_KM);
-      for (const among of [sites, seeingAloft]) {
-        chooseRadar(among, feeds, now).neededSiteIds.forEach((id) => needed.add(id));
-      }
+    const faltering = feeds.filter(({ newestAt }) => now - (newestAt ?? now) > FALTERING_MS);
+    // In any order but a geographic one, nearly every radar is soon needed and the rest is skipped.
+    for (const [index, at] of shuffle(points).entries()) {
       // Live sweeps share this event loop.
       if (index % 500 === 0) await setImmediate();
+      if (sitesAround(at).every(({ id }) => needed.has(id))) continue;
+      const sites = sitesInRange(at);
+      const seeingAloft = sites.filter((site) => distanceKm(at, site) > CONE_OF_SILENCE_KM);
+      const sending = sites.filter(({ id }) => !faltering.some(({ siteId }) => siteId === id));
+      for (const among of [sites, seeingAloft, sending]) {
+        chooseRadar(among, feeds, now).neededSiteIds.forEach((id) => needed.add(id));
+      }
     }
     await wantFeeds(ctx, [...needed], 'place');
   },
@@ -74,7 +81,9 @@ export const expireRadarJob = defineJob({
 });
 
 export async function watchFromPlace(ctx: Context, place: LatLon): Promise<void> {
-  await wantFeeds(ctx, (await radarWatching(ctx, place)).neededSiteIds, 'place');
+  const renewBefore = ctx.clock.now() + WANTED_FOR.place - 2 * MINUTE;
+  const lapsing = lapsingBy(await radarWatching(ctx, place), renewBefore);
+  if (lapsing.length) await wantFeeds(ctx, lapsing, 'place');
 }
 
 /** Finds a map's radar and keeps it followed, with at most one write a minute for all viewers. */
@@ -82,11 +91,8 @@ export async function watchFromMap(ctx: Context, at: LatLon, siteId?: string): P
   const renewBefore = ctx.clock.now() + WANTED_FOR.map - MINUTE;
   for (;;) {
     const coverage = await radarWatching(ctx, at, siteId);
-    const feeds = await readFeeds(ctx.db, coverage.neededSiteIds);
     // One at a time: a radar that seemed silent only because nobody followed it needs no stand-in.
-    const lapsing = coverage.neededSiteIds.find(
-      (id) => !feeds.some((feed) => feed.siteId === id && feed.wantedUntil > renewBefore),
-    );
+    const [lapsing] = lapsingBy(coverage, renewBefore);
     if (!lapsing) return coverage;
     await wantFeeds(ctx, [lapsing], 'map');
   }

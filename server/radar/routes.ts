@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { RequestOf } from '../../core/api/endpoint';
-import { getRadarLoop, getRadarTile } from '../../core/api/radar';
+import { getRadarLoop, getRadarTile, type RadarLoop } from '../../core/api/radar';
 import { HOUR, MINUTE, toIso } from '../../core/clock';
 import { sum } from '../../core/numbers';
 import { MAX_TILE_BYTES, tileBytes } from '../../core/radar/tileWindow';
@@ -11,7 +11,7 @@ import { enforceLimit } from '../platform/rateLimit';
 import { route } from '../platform/route';
 import { cutTileTask } from './cutTile';
 import { readFeeds } from './feeds';
-import { frameAt, LOOP_SPAN_MS, scanAt, slotTimes } from './frames';
+import { frameAt, LOOP_SPAN_MS, scanAt, slotTimes, type FrameChoice } from './frames';
 import { watchFromMap } from './jobs';
 import { parseScanName } from './scanName';
 import { readSweepFacts, readTilts } from './store';
@@ -31,11 +31,34 @@ const recentSweeps = perContext(
     }),
 );
 
+const settledSlots = perContext(() => new LRUCache<string, RadarLoop['slots']>({ max: 1000 }));
+
+/** All but the last slot are the same for a radar's viewers, until its sweeps or the marks change. */
+function slotsOf(
+  ctx: Context,
+  sweepsKey: string,
+  sweeps: SweepFacts[],
+  choice: FrameChoice | null,
+  now: number,
+) {
+  const slotAt = (time: number) => ({
+    time: toIso(time),
+    frame: choice && frameAt(sweeps, time, choice),
+  });
+  const marks = slotTimes(now).slice(0, -1);
+  const key = JSON.stringify([sweepsKey, marks[0], choice]);
+  const settled = settledSlots(ctx).get(key) ?? marks.map(slotAt);
+  settledSlots(ctx).set(key, settled);
+  return [...settled, slotAt(now)];
+}
+
 const loopRoute = route(getRadarLoop, async (ctx, { query }) => {
   const { state, site, silentSite, newestAt, feed } = await watchFromMap(ctx, query, query.siteId);
   const now = ctx.clock.now();
   const key = `${feed?.siteId} ${feed?.revision} ${newestAt}`;
   const sweeps = feed ? await recentSweeps(ctx).forceFetch(key, { context: feed.siteId }) : [];
+  const { product, moment, heightKm, tiltDeg } = query;
+  const choice = site && { siteId: site.id, product, moment, heightKm, tiltDeg };
   const isUnfilled = feed !== undefined && (feed.filledAt ?? -Infinity) < feed.wantedSince;
   return {
     state,
@@ -45,10 +68,7 @@ const loopRoute = route(getRadarLoop, async (ctx, { query }) => {
     isFilling: isUnfilled && now - feed.wantedSince < LONGEST_FILLING,
     tiltsDeg:
       scanAt(sweeps, newestAt ?? now, query.moment)?.sweeps.map(({ tiltDeg }) => tiltDeg) ?? [],
-    slots: slotTimes(now).map((time) => ({
-      time: toIso(time),
-      frame: site && frameAt(sweeps, time, { ...query, siteId: site.id }),
-    })),
+    slots: slotsOf(ctx, key, sweeps, choice, now),
   };
 });
 

@@ -30,11 +30,25 @@ export const siteById = (id: string): RadarSite | undefined =>
 export const isRetired = (id: string): boolean =>
   listedSites().some((entry) => entry.isRetired && entry.site.id === id);
 
+const sitesByDegree = new Map<number, RadarSite[]>();
+
+/** The few radars that reach any part of the square degree around a point. */
+export function sitesAround(point: LatLon): readonly RadarSite[] {
+  const centre = { lat: Math.round(point.lat), lon: Math.round(point.lon) };
+  const key = centre.lat * 1000 + centre.lon;
+  const sites =
+    sitesByDegree.get(key) ??
+    listedSites()
+      .map(({ site }) => site)
+      .filter((site) => distanceKm(centre, site) <= COVERAGE_KM + KM_PER_DEGREE);
+  sitesByDegree.set(key, sites);
+  return sites;
+}
+
 /** Nearest first. */
 export const sitesInRange = (point: LatLon): RadarSite[] =>
-  listedSites()
-    .filter(({ site }) => Math.abs(site.lat - point.lat) * KM_PER_DEGREE <= COVERAGE_KM)
-    .map(({ site }) => ({ site, km: distanceKm(point, site) }))
+  sitesAround(point)
+    .map((site) => ({ site, km: distanceKm(point, site) }))
     .filter(({ km }) => km <= COVERAGE_KM)
     .sort((a, b) => a.km - b.km)
     .map(({ site }) => site);

@@ -1,4 +1,4 @@
-import type { Queryable } from '../platform/database';
+import { prepared, type Queryable } from '../platform/database';
 
 /** How far a radar's sweeps have been searched for storms. */
 export interface ScanProgress {
@@ -8,12 +8,12 @@ export interface ScanProgress {
   stormyAt: number | null;
 }
 
+const READ_PROGRESS =
+  prepared(`select site_id as "siteId", scanned_at as "scannedAt", stormy_at as "stormyAt"
+     from storm_scans where site_id = $1`);
+
 export const readScanProgress = (db: Queryable, siteId: string) =>
-  db.one<ScanProgress>(
-    `select site_id as "siteId", scanned_at as "scannedAt", stormy_at as "stormyAt"
-     from storm_scans where site_id = $1`,
-    [siteId],
-  );
+  db.one<ScanProgress>(READ_PROGRESS, [siteId]);
 
 export const saveScanProgress = (db: Queryable, { siteId, scannedAt, stormyAt }: ScanProgress) =>
   db.run(
