@@ -25,7 +25,6 @@ const FRAMES_AHEAD = 4;
 
 const tileKey = (url: string) => ['radar tile', url];
 
-// Outside the hook: a query keeps its function, which would keep every tile of that render alive.
 const tileQuery = (api: Api, url: string, enabled: boolean) => ({
   queryKey: tileKey(url),
   queryFn: ({ signal }: { signal: AbortSignal }) => api.tile(url, { signal }),
