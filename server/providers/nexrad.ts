@@ -22,17 +22,24 @@ export interface ChunkVolume {
 
 export type Chunk = BucketObject & ChunkName;
 
-async function listChunksUnder({ http, settings }: Source, prefix: string): Promise<Chunk[]> {
-  const { objects } = await listBucket(http, settings.RADAR_CHUNKS_URL, { prefix }, HURRIED);
+async function listChunksUnder(
+  { http, settings }: Source,
+  prefix: string,
+  startAfter?: string,
+): Promise<Chunk[]> {
+  const query = { prefix, startAfter };
+  const { objects } = await listBucket(http, settings.RADAR_CHUNKS_URL, query, HURRIED);
   return objects.flatMap((object) => {
     const name = parseChunkName(object.key);
     return name ? { ...object, ...name } : [];
   });
 }
 
-/** In order of their numbers. */
-export const listChunks = (source: Source, siteId: string, { folder, volumeStart }: ChunkVolume) =>
-  listChunksUnder(source, `${siteId}/${folder}/${stampOf(volumeStart, '-')}`);
+/** A volume's chunks from a number on, in order. */
+export function listChunks(source: Source, siteId: string, volume: ChunkVolume, first: number) {
+  const prefix = `${siteId}/${volume.folder}/${stampOf(volume.volumeStart, '-')}`;
+  return listChunksUnder(source, prefix, `${prefix}-${String(first).padStart(3, '0')}`);
+}
 
 /** A folder also keeps leftovers from earlier rounds. */
 async function newestIn(source: Source, siteId: string, folder: string): Promise<ChunkVolume> {

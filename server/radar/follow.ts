@@ -44,8 +44,7 @@ const readChunks = perContext(
 );
 
 /** The chunks still needed, up to the first hole that a late one may yet fill. */
-function usableChunks(listed: Chunk[], cursor: ChunkCursor, waitsFrom: number): Chunk[] {
-  const needed = listed.filter(({ number }) => number >= cursor.firstNeeded);
+function usableChunks(needed: Chunk[], cursor: ChunkCursor, waitsFrom: number): Chunk[] {
   const end = needed.findIndex(({ number, modifiedAt }, index) => {
     const expected = (needed[index - 1]?.number ?? cursor.firstNeeded - 1) + 1;
     return number > expected && modifiedAt > waitsFrom;
@@ -68,8 +67,8 @@ async function readOn(
 ): Promise<ChunkCursor> {
   if (cursor.hasEnded) return cursor;
   const now = ctx.clock.now();
-  const listed = await listChunks(ctx, siteId, cursor);
-  const usable = usableChunks(listed, cursor, isOver ? Infinity : now - LATE_CHUNK_MS);
+  const needed = await listChunks(ctx, siteId, cursor, cursor.firstNeeded);
+  const usable = usableChunks(needed, cursor, isOver ? Infinity : now - LATE_CHUNK_MS);
   const earlier = usable.filter(({ number }) => number <= cursor.lastRead);
   const fresh = usable.slice(earlier.length, earlier.length + CHUNKS_AT_ONCE);
   if (!fresh.length && !isOver) return cursor;
@@ -127,21 +126,29 @@ async function catchUp(ctx: Context, siteId: string, from: ChunkCursor): Promise
   }
 }
 
+async function skipToNewest(ctx: Context, siteId: string, cursor: ChunkCursor | null) {
+  const now = ctx.clock.now();
+  const newest = await findNewestVolume(ctx, siteId);
+  if (newest && newest.volumeStart > Math.max(cursor?.volumeStart ?? 0, now - LOOP_SPAN_MS)) {
+    await catchUp(ctx, siteId, await beginVolume(ctx, siteId, newest));
+  }
+  await markChecked(ctx.db, siteId, now);
+}
+
 /** One poll of a radar's live chunks. All progress is in the database, so any worker can make it. */
 export async function followChunks(ctx: Context, siteId: string): Promise<void> {
   const now = ctx.clock.now();
   const progress = await readProgress(ctx.db, siteId);
   if (!progress) return;
   let { cursor } = progress;
-  // After a long break the newest volume matters most, and the archive has those between.
-  if (cursor && now - cursor.advancedAt < SILENT_AFTER_MS) {
-    cursor = await catchUp(ctx, siteId, await readOn(ctx, siteId, cursor, false));
+  try {
+    // After a long break the newest volume matters most, and the archive has those between.
+    if (cursor && now - cursor.advancedAt < SILENT_AFTER_MS) {
+      cursor = await catchUp(ctx, siteId, await readOn(ctx, siteId, cursor, false));
+    }
+  } finally {
+    // A volume that keeps failing must not hide those after it.
+    const idleMs = now - Math.max(cursor?.advancedAt ?? 0, progress.checkedAt ?? 0);
+    if (idleMs >= SEARCH_EVERY_MS) await skipToNewest(ctx, siteId, cursor);
   }
-  if (now - Math.max(cursor?.advancedAt ?? 0, progress.checkedAt ?? 0) < SEARCH_EVERY_MS) return;
-
-  const newest = await findNewestVolume(ctx, siteId);
-  if (newest && newest.volumeStart > Math.max(cursor?.volumeStart ?? 0, now - LOOP_SPAN_MS)) {
-    await catchUp(ctx, siteId, await beginVolume(ctx, siteId, newest));
-  }
-  await markChecked(ctx.db, siteId, now);
 }

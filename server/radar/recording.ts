@@ -7,10 +7,8 @@ import { MAX_VOLUME_BYTES, openContainer, type Container } from '../formats/leve
 import { readInputFile } from '../platform/commandInput';
 import { createThreads, type Threads } from '../platform/threads';
 import { parseChunkName } from '../providers/nexradKeys';
-import { buildSweeps, readCuts, type ReadVolume } from './decode';
-import { filteredSweep } from './filteredSweep';
+import { readCuts, type ReadVolume } from './decode';
 import { locateSite, siteById } from './sites';
-import type { Volume } from './sweep';
 
 export interface Recording extends ReadVolume {
   site: RadarSite;
@@ -105,9 +103,3 @@ export async function withThreads<Result>(work: (threads: Threads) => Promise<Re
     await threads.close();
   }
 }
-
-export const volumeOfRecording = (path: string, options?: RecordingOptions): Promise<Volume> =>
-  withThreads(async (threads) => {
-    const { site, volumeStart, cuts } = await readRecording(threads, path, options);
-    return { site, sweeps: (await buildSweeps(threads, volumeStart, cuts)).map(filteredSweep) };
-  });

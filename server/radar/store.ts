@@ -64,9 +64,10 @@ export const readSweepFacts = (db: Queryable, siteId: string, after: number, unt
     ...[after - HOUR, after, until].map((time) => new Date(time)),
   ]);
 
+/** Without its correlation, which is large and only drawn. */
 export const readSweep = (db: Queryable, siteId: string, { volumeStart, cut }: SweepName) =>
   db.one<PackedSweep>(
-    `select ${FACTS}, reflectivity, weather, velocity, correlation from radar_sweeps
+    `select ${FACTS}, reflectivity, weather, velocity, null as correlation from radar_sweeps
      where site_id = $1 and volume_start = $2 and cut = $3`,
     [siteId, new Date(volumeStart), cut],
   );

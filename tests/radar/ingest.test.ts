@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
-import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, MINUTE, SECOND } from '../../core/clock';
 import { bucketListing } from '../../dev/sample/bucketListing';
-import { chunkObjects, sampleChunk } from '../../dev/sample/radar/buckets';
+import { answerRadarBuckets, chunkObjects, sampleChunk } from '../../dev/sample/radar/buckets';
 import type { Answer } from '../../dev/server/devFeature';
 import { alerts } from '../../server/alerts';
-import { findNewestVolume, listArchive } from '../../server/providers/nexrad';
+import { findNewestVolume, listArchive, volumeAfter } from '../../server/providers/nexrad';
 import { archiveKeyOf, stampOf } from '../../server/providers/nexradKeys';
 import { wantedFeeds, wantFeeds } from '../../server/radar/feeds';
 import {
@@ -26,8 +26,22 @@ let user: TestUser;
 let tamper: Answer | undefined;
 const told = vi.spyOn(alerts, 'onSweepsStored');
 
+// Most tests fetch the same chunks, and compressing one costs more than reading it.
+const made = new Map<string, Promise<ArrayBuffer>>();
+const madeOnce: Answer = async (request) => {
+  const { href } = request.url;
+  if (!/-[SIE]$/.test(href)) return undefined;
+  const make = async () => (await answerRadarBuckets(request))!.arrayBuffer();
+  if (!made.has(href)) made.set(href, make());
+  return new Response(await made.get(href));
+};
+
 beforeAll(async () => {
-  backend = await startBackend({ now: START, answer: (request) => tamper?.(request) });
+  backend = await startBackend({
+    now: START,
+    answer: async (request) => (await tamper?.(request)) ?? madeOnce(request),
+    settings: { WORKER_THREADS: '1' },
+  });
   user = await backend.signUp();
 });
 beforeEach(async () => {
@@ -127,6 +141,13 @@ test('a volume with no end gives what it has, and the next one is followed', asy
   expect(await missingRays()).toEqual([0, 240, 0]);
 });
 
+test('a chunk that can never be fetched does not hide the next volume', async () => {
+  tamper = ({ url }) =>
+    url.href.endsWith('151000-003-I') ? new Response(null, { status: 500 }) : undefined;
+  for (const seconds of [636, 940]) await expect(pollAt(seconds)).rejects.toThrow('HTTP 500');
+  expect(await held()).toMatchObject([{ cut: 1, volumeStart: START + 15 * MINUTE }]);
+});
+
 test('rays from a wrong clock are never shown as live', async () => {
   tamper = async ({ url }) => {
     const number = /-(\d+)-I$/.exec(url.href)?.[1];
@@ -153,6 +174,21 @@ test('a silent radar is replaced by the next, by name, and takes over again when
   tamper = undefined;
   await pollAt(101);
   expect(await loop()).toMatchObject({ state: 'live', site: { id: 'KTLX' }, silentSite: null });
+});
+
+test('the next radar is followed after 3 minutes without a sweep, long before 15', async () => {
+  const inMuskogee = await backend.signUp([{ lat: 35.85, lon: -95.2 }]);
+  onTestFinished(async () => void (await inMuskogee.delete(`/places/${inMuskogee.place.id}`)));
+  await pollAt(36, 'KINX');
+  const isFortSmithFollowedAt = async (seconds: number) => {
+    backend.clock.set(START + seconds * SECOND);
+    await backend.runJob(chooseRadarsJob);
+    return (await wantedFeeds(backend.ctx)).some(({ siteId }) => siteId === 'KSRX');
+  };
+  expect([await isFortSmithFollowedAt(200), await isFortSmithFollowedAt(220)]).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('only radars near a place or an open map are followed', async () => {
@@ -183,6 +219,16 @@ test.each([
     folder: String(folders.at(-1)),
     volumeStart: START,
   });
+});
+
+test('folder 1 follows folder 999, once it holds more than a leftover', async () => {
+  const keys = [{ key: `KTLX/1/${stampOf(START - 3 * DAY, '-')}-055-E` }];
+  tamper = listing(() => keys);
+  const next = () =>
+    volumeAfter(backend.ctx, 'KTLX', { folder: '999', volumeStart: START - 5 * MINUTE }, 1);
+  expect(await next()).toBeNull();
+  keys.push({ key: `KTLX/1/${stampOf(START, '-')}-001-S` });
+  expect(await next()).toEqual({ folder: '1', volumeStart: START });
 });
 
 test('the archive is listed across midnight, without model data', async () => {

@@ -33,17 +33,20 @@ export interface Container {
 /** Day 1 is 1970-01-01. */
 export const level2Time = (day: number, ms: number): number => (day - 1) * DAY + ms;
 
+/** Some files leave the field blank. */
+export const siteIdOf = (field: string): string | null =>
+  /^[A-Z0-9]{4}$/.test(field) ? field : null;
+
 export const asBuffer = (bytes: Uint8Array): Buffer =>
   Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 function headerAt(file: Buffer, at: number): VolumeHeader | null {
   const label = file.toString('latin1', at, at + 12);
   if (at + HEADER_BYTES > file.length || !/^(AR2V|ARCHIVE2)/.test(label)) return null;
-  const site = file.toString('latin1', at + 20, at + 24);
   return {
     label,
     time: level2Time(file.readUInt32BE(at + 12), file.readUInt32BE(at + 16)),
-    siteId: /^[A-Z0-9]{4}$/.test(site) ? site : null,
+    siteId: siteIdOf(file.toString('latin1', at + 20, at + 24)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { level2Time } from './container';
+import { level2Time, siteIdOf } from './container';
 
 export const MOMENT_NAMES = ['REF', 'VEL', 'SW', 'ZDR', 'PHI', 'RHO', 'CFP'] as const;
 export type MomentName = (typeof MOMENT_NAMES)[number];
@@ -75,7 +75,7 @@ export function readRadial(view: DataView, at: number, end: number): Radial | nu
     },
     cut: view.getUint8(at + 22),
     spacingDeg: view.getUint8(at + 20) === 1 ? 0.5 : 1,
-    siteId: String.fromCharCode(...[0, 1, 2, 3].map((letter) => view.getUint8(at + letter))),
+    siteId: siteIdOf(String.fromCharCode(...[0, 1, 2, 3].map((i) => view.getUint8(at + i)))),
     vcp: null,
     antenna: null,
     moments: [],
