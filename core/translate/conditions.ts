@@ -7,7 +7,7 @@ import {
 } from '../query/language';
 import { DEGREES } from './amountWords';
 import { beside, hasCue, ofKind, type Token, type Topic } from './meaning';
-import { Declined, NotUnderstood } from './question';
+import { Declined } from './question';
 
 type Amount = Token<'number'>;
 
@@ -47,7 +47,7 @@ function operatorOf(tokens: Token[], amount: Amount): Operator {
   const isDuration =
     after?.kind === 'step' && after.as === 'noun' && after.index === amount.index + 1;
   if (before?.text === 'than' || ((!said || isDuration) && !amount.unit))
-    throw new NotUnderstood(`It isn’t clear what “${amount.text}” refers to.`);
+    throw new Declined(`It isn’t clear what “${amount.text}” refers to.`);
   if (said && said !== 'reach') return said === 'between' ? '>=' : said;
   const isCold = amount.value <= (amount.unit === 'F' ? 32 : 0) && fitsUnit('temp', amount.unit);
   return isCold || amount.value === 0 ? '<=' : '>=';

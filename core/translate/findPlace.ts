@@ -106,10 +106,15 @@ export function possibleNames(words: Word[], tokens: Token[]) {
   const introduced = runs.flatMap((run) =>
     run.flatMap((_, i) => findPlace(words, run.slice(0, i + 1))?.name ?? []).slice(-1),
   );
-  const certain = introduced.filter((name) => name !== name.toLowerCase() || /^\d/.test(name));
-  if (certain.length) return { names: certain, isCertain: true };
-  const bare = runs.map(
-    (run) => nameAt(words, run[0]?.index ?? 0, (run.at(-1)?.index ?? 0) + 1).name,
-  );
-  return { names: [...introduced, ...bare].filter(isSpeltLikeName), isCertain: false };
+  const isClear = (name: string) => isCapitalised(name) || /^\d/.test(name);
+  const bare = runs
+    .map((run) => nameAt(words, run[0]?.index ?? 0, (run.at(-1)?.index ?? 0) + 1))
+    .filter(({ name }) => isSpeltLikeName(name));
+  // A capital says nothing of a question's first word.
+  const inside = bare.filter(({ start }) => start > 0).map(({ name }) => name);
+  const certain = [introduced, inside].find((names) => names.some(isClear))?.filter(isClear);
+  return {
+    names: certain ?? [...introduced, ...bare.map(({ name }) => name)],
+    isCertain: certain !== undefined,
+  };
 }

@@ -27,8 +27,11 @@ function fieldsNamed(tokens: Token[]): QueryField[] {
   return [...new Set(tokens.flatMap((token) => ('field' in token && token.field) || []))];
 }
 
-function measures(fields: QueryField[], tokens: Token[]): Pattern {
-  const variants = ofKind(tokens, 'variant').map(({ variant }) => `.${variant}`);
+function measures(
+  fields: QueryField[],
+  tokens: Token[],
+  model = ofKind(tokens, 'variant')[0],
+): Pattern {
   const isRecord = hasCue(tokens, 'ever') || ofKind(tokens, 'superlative').length > 0;
   const mayNeedStat =
     isRecord ||
@@ -38,24 +41,31 @@ function measures(fields: QueryField[], tokens: Token[]): Pattern {
   const spellings = fields.flatMap((field) => {
     const isMean = QUERY_FIELDS[field].stat === 'mean';
     const stats = mayNeedStat && isMean ? statsOf(field).filter((stat) => stat !== 'mean') : [];
-    return [null, ...stats].map((stat) => printMeasure({ field, stat, variant: null }));
+    return [null, ...stats].map((stat) =>
+      printMeasure({ field, stat, variant: model?.variant ?? null }),
+    );
   });
-  return [oneOf(spellings), oneOf(variants)];
+  return oneOf(spellings);
 }
 
 function columns(tokens: Token[]): Pattern {
   const named = fieldsNamed(tokens);
   if (!named.length) return oneOf([GENERAL_FIELDS.join(), measures(FIELD_NAMES, tokens)]);
-  const mentions = tokens.filter((token) => 'stat' in token || 'variant' in token);
+  const mentions = tokens.filter((token) => 'stat' in token);
+  const secondModel = ofKind(tokens, 'variant')[1];
   return [
     ...named.map((field, i) => [i ? ',' : '', measures([field], tokens)]),
+    secondModel ? [',', measures(named, tokens, secondModel)] : '',
     mentions.length > 1 ? maybe(',', measures(named, tokens)) : '',
   ];
 }
 
 function dates(tokens: Token[], today: string): string[] {
   const stated = ofKind(tokens, 'period').map(({ period }) => period);
-  return (stated.length ? stated : [NEXT_48_HOURS, WHOLE_RECORD, WHOLE_FORECAST])
+  const searches =
+    hasCue(tokens, 'ever') || tokens.some(({ kind }) => kind === 'superlative' || kind === 'order');
+  const unstated = [WHOLE_RECORD, WHOLE_FORECAST, ...(searches ? [] : [NEXT_48_HOURS])];
+  return (stated.length ? stated : unstated)
     .map(({ from, to }) => (!from ? '' : from === to ? ` on ${from}` : ` from ${from} to ${to}`))
     .filter((clause) => resolveText(`get temp${clause}`, today).query);
 }
@@ -91,13 +101,12 @@ function conditions(tokens: Token[]): Pattern {
       (token) => token.kind === 'order' || (token.kind === 'step' && token.as === 'noun'),
     );
   if (!events.length || !seeksRows || ofKind(tokens, 'superlative').length) return stated;
-  return [
-    stated,
-    maybe(
-      stated.length ? ' and ' : ' where ',
-      oneOf(events.map(impliedCondition).map(printCondition)),
-    ),
+  const event = [
+    stated.length ? ' and ' : ' where ',
+    oneOf(events.map(impliedCondition).map(printCondition)),
   ];
+  const isNeeded = hasCue(tokens, 'count') || ofKind(tokens, 'order').length > 0;
+  return [stated, isNeeded ? event : maybe(event)];
 }
 
 function rows(tokens: Token[]): Pattern {

@@ -54,7 +54,7 @@ function tidied(query: Query, tokens: Token[], today: string): Query {
  */
 export function readQuestion(text: string, today: string, lookUp?: PlaceLookup): Translation {
   const question = checkedQuestion(text);
-  const typedQuery = parseQuery(question).query;
+  const typedQuery = /^get /i.test(question) && parseQuery(question).query;
   if (typedQuery) return { query: printQuery(typedQuery), notes: [], by: 'reader' };
 
   const words = splitWords(question);

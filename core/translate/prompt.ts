@@ -45,14 +45,6 @@ export const WORKED_EXAMPLES: [question: string, reply: string][] = [
   ['When can we next expect snow?', 'get snow at here from today to +9d where snow > 0 first 1'],
   ['How cold was it yesterday? My pipes burst', 'get temp.min at here on yesterday'],
   ['Book me a taxi for Friday', NO_QUERY],
-  ['Least windy day of 2016', 'get wind at here on 2016 bottom 1'],
-  [
-    'Has the temperature ever dipped under 5F?',
-    'get temp.min at here from start to yesterday where temp.min < 5F',
-  ],
-  ['How many rainy days did June 2018 have?', 'get precip at here on 2018-06 where precip > 0'],
-  ['Who invented the thermometer?', NO_QUERY],
-  ['Warmest day in the next 4 days', 'get temp.max at here from today to +3d top 1'],
 ];
 
 /** All but the last message is the same for every question of a day, so a model reads it once. */

@@ -113,6 +113,13 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
     unanswerable(
       'A query can’t say what is usual. Name a year, or see the monthly normals under History in the More tab.',
     ),
+  // A small model would pass over these, and answer another question.
+  [`not|never|except|excluding|other than|apart from|stop(?:s|ped)?|let up|\\d+(?:nd|rd|th)|every|each|
+    median|percentiles?|weekly|weeks?|decades?|weekends|(?:week|mon|tues|wednes|thurs|fri|satur|sun)days|
+    summers|winters|autumns|seasons?|(?:which|what) (?:city|town|place|state|country)`]:
+    unanswerable(
+      'A query can’t pick out or group days in that way. Ask about one stretch of dates, by the hour, day, month or year.',
+    ),
   'longest|streaks?|in a row|consecutive|spells?|heat ?waves?|droughts?': unanswerable(
     'A query can’t find runs of days. Ask for the days above or below a value instead.',
   ),

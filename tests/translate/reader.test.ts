@@ -142,7 +142,7 @@ test('one word that is not understood, anywhere in a question, declines it', () 
   fc.assert(
     fc.property(fc.constantFrom(...TUNING), fc.nat(12), ({ question }, position) => {
       expect(
-        readerAnswer(question.split(' ').toSpliced(position, 0, 'excluding').join(' ')),
+        readerAnswer(question.split(' ').toSpliced(position, 0, 'notwithstanding').join(' ')),
       ).toBeNull();
     }),
   );

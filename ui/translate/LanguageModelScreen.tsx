@@ -48,8 +48,8 @@ export function LanguageModelScreen() {
       <Card className="gap-4 p-5">
         <CardTitle title="With the model" />
         <Point icon="lock-closed" title="Your words stay here">
-          The Terminal translates your question on this device. Only the query that it makes is
-          sent.
+          The Terminal translates your question on this device. Only the query is sent, unless the
+          model can’t run.
         </Point>
         <Point icon="chatbubbles" title="Answers are explained">
           The model puts a result into words. Skyweft checks its numbers against the data before you
