@@ -1,28 +1,29 @@
 import type { NearbyStation, Part, StationChoice } from '../../core/api/outdoors/tab';
-import { bearingDeg, distanceKm, KM_PER_DEGREE, type LatLon } from '../../core/geo';
+import { bearingDeg, distanceKm, KM_PER_DEGREE, toRadians, type LatLon } from '../../core/geo';
 import { roundTo } from '../../core/numbers';
 import { mapPart, NOTHING_HERE } from './parts';
 
 const MOST_OPTIONS = 20;
 
 /** The points within reach, nearest first. */
-export const within = <Point extends LatLon>(
+export function within<Point extends LatLon>(
   points: readonly Point[],
   place: LatLon,
   reachKm: number,
-) =>
-  points
-    .filter(
-      (point) =>
-        Math.abs(point.lat - place.lat) * KM_PER_DEGREE <= reachKm &&
-        distanceKm(place, point) <= reachKm,
-    )
+) {
+  const [south, north] = [place.lat - reachKm / KM_PER_DEGREE, place.lat + reachKm / KM_PER_DEGREE];
+  const lonReach = (north - place.lat) / Math.cos(toRadians(Math.min(90, Math.max(north, -south))));
+  const isInBox = ({ lat, lon }: Point) =>
+    lat >= south && lat <= north && 180 - Math.abs(Math.abs(lon - place.lon) - 180) <= lonReach;
+  return points
+    .filter((point) => isInBox(point) && distanceKm(place, point) <= reachKm)
     .map(({ lat, lon, ...rest }) => ({
       ...rest,
       distanceKm: roundTo(distanceKm(place, { lat, lon }), 1),
       bearingDeg: Math.round(bearingDeg(place, { lat, lon })),
     }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
+}
 
 /**
  * Shows the user's choice while it is within reach, and else the nearest station that passes the

@@ -68,7 +68,10 @@ async function partOf<Value>(
   const state = await askIfDue(ctx, key, held);
   if (held?.fetchedAt == null) return { data: null, fetchedAt: null, state };
   const copy = await parsedValues(ctx).fetch(`${key} ${held.fetchedAt}`, { context: key });
-  return { data: (copy?.value ?? null) as Value | null, fetchedAt: toIso(held.fetchedAt), state };
+  if (copy) return { data: copy.value as Value, fetchedAt: toIso(held.fetchedAt), state };
+  // The row has gone, as after a restore from backup.
+  knownStates(ctx).delete(key);
+  return { data: null, fetchedAt: null, state: 'fetching' };
 }
 
 /** Our copy, shared between requests. It never waits for a provider: an old or absent copy queues a job. */

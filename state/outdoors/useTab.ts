@@ -31,6 +31,7 @@ export function useTab<Reply extends TabHead>(endpoint: TabEndpoint<Reply>): Tab
   const request = place && { params: { id: place.id }, query: {} };
   const { data, error, refetch } = useEndpoint<TabEndpoint>(endpoint, request, {
     persist: true,
+    refetchOnReconnect: 'always',
     refetchInterval,
   });
   return { data: useIfStillHere(data as Reply | undefined, refetch), error, refetch };

@@ -26,15 +26,10 @@ export function LightTable({ day, next }: { day: SkyDay; next?: SkyDay }) {
   return (
     <Table
       heads={['Morning', 'Evening']}
-      labelWidth={1.2}
+      labelWidth={1.08}
       rows={BANDS.map(([label, backgroundColor, lower, upper]) => ({
         label,
-        mark: (
-          <View
-            className="h-3 w-3 rounded-full border border-divider"
-            style={{ backgroundColor }}
-          />
-        ),
+        mark: <View className="h-4 w-1 rounded-full" style={{ backgroundColor }} />,
         cells: lightSpans(day, next, lower, upper).map(write),
       }))}
     />

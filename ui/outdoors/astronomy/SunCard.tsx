@@ -17,7 +17,7 @@ export const daylightText = ({ sun }: SkyDay): string =>
 function changeText({ sun }: SkyDay, next: SkyDay): string {
   const gain = next.sun.daylightSeconds - sun.daylightSeconds;
   const [minutes, seconds] = [Math.floor(Math.abs(gain) / 60), Math.abs(gain) % 60];
-  return `The next day has ${minutes ? `${minutes} min ` : ''}${seconds} s ${gain < 0 ? 'less' : 'more'}.`;
+  return `Next day: ${minutes ? `${minutes} min ` : ''}${seconds} s ${gain < 0 ? 'less' : 'more'}.`;
 }
 
 export function SunCard({ day, next }: { day: SkyDay; next?: SkyDay }) {
@@ -31,7 +31,7 @@ export function SunCard({ day, next }: { day: SkyDay; next?: SkyDay }) {
         <Text variant="note">
           {next && !sun.allDay ? `${changeText(day, next)} ` : ''}
           {sun.allDay !== 'down' &&
-            `The sun climbs to ${Math.max(0, Math.round(Math.max(...sun.altitudes)))}°.`}
+            `Sun peaks at ${Math.max(0, Math.round(Math.max(...sun.altitudes)))}°.`}
         </Text>
       </View>
       <SkyPath day={day} height={148} />

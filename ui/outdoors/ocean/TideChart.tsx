@@ -7,6 +7,7 @@ import { useNow } from '../../../state/useNow';
 import { ChartFrame, type Plot } from '../../charts/ChartFrame';
 import { Lines } from '../../charts/LineChart';
 import { quarterDayLabel } from '../chartAxes';
+import { tidePrecision } from './TideParts';
 
 const MARGIN_SHARE = 0.05;
 
@@ -36,7 +37,7 @@ export function TideChart({ day, height }: { day: TideDay; height?: number }) {
       label="The predicted tide through the day"
       series={series}
       unit={units.label('height')}
-      decimals={units.choice.height === 'm' ? 2 : 1}
+      {...tidePrecision(units)}
       snug
       min={lowest - margin}
       max={highest + margin}

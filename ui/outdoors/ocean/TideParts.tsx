@@ -8,8 +8,7 @@ import { useNow } from '../../../state/useNow';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
 
-const tideHeight = (heightM: number | null, units: Units) =>
-  units.text('height', heightM, { decimals: units.choice.height === 'm' ? 2 : 1 });
+export const tidePrecision = (units: Units) => ({ decimals: units.choice.height === 'm' ? 2 : 1 });
 
 /** The height at present and the next turn. Nothing if these days don't hold the present. */
 export function TideNow({ days }: { days: TideDay[] }) {
@@ -21,7 +20,9 @@ export function TideNow({ days }: { days: TideDay[] }) {
   const isRising = next.type === 'high';
   return (
     <View accessible className="flex-row items-center gap-3">
-      <Text variant="price">{tideHeight(curveAt(today, today.heightsM, now), units)}</Text>
+      <Text variant="price">
+        {units.text('height', curveAt(today, today.heightsM, now), tidePrecision(units))}
+      </Text>
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
           <Icon name={isRising ? 'arrow-up' : 'arrow-down'} size={16} tone="precip" />
@@ -41,8 +42,7 @@ export function TideNow({ days }: { days: TideDay[] }) {
 /** A day's highs and lows, side by side. */
 export function Turns({ day, small }: { day: TideDay; small?: boolean }) {
   const { units, times } = useFormat();
-  if (!day.turns.length)
-    return <Text variant="note">No high or low is predicted on this day.</Text>;
+  if (!day.turns.length) return <Text variant="note">NOAA lists no high or low for this day.</Text>;
   return (
     <View className={`flex-row flex-wrap gap-y-2 ${small ? 'flex-1' : 'justify-around'}`}>
       {day.turns.map(({ time, heightM, type }) => (
@@ -59,7 +59,7 @@ export function Turns({ day, small }: { day: TideDay; small?: boolean }) {
               filled
             />
             <Text variant="note" tone={type === 'high' ? 'precip' : 'quiet'}>
-              {tideHeight(heightM, units)}
+              {(small ? units.number : units.text)('height', heightM, tidePrecision(units))}
             </Text>
           </View>
         </View>
