@@ -11,12 +11,17 @@ export const rankOf = (severity: Severity): number => SEVERITIES.indexOf(severit
 
 export const RADIUS_KM = { min: 5, max: 100, usual: 40 } as const;
 
+/** Beyond this the lowest beam is over 5 km up, and the official algorithms stop too. */
+export const DETECTION_RANGE_KM = 230;
+
 /** A detection this soon after the last joins its alert. An older one raises none. */
 export const GROUPING_WINDOW = 15 * MINUTE;
 export const ALERT_LIFETIME = 60 * MINUTE;
 export const HISTORY_DAYS = 30;
 /** With no answer for this long, official warnings are unavailable. */
 export const WARNINGS_SILENCE = 5 * MINUTE;
+/** A device's position that is older may no longer be where its user is, so it goes by its name. */
+export const POSITION_LIFETIME = 30 * MINUTE;
 /** Below this a heading is noise. */
 export const STATIONARY_MS = 1;
 

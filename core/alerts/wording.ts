@@ -85,9 +85,7 @@ export function arrivalOf(alert: Alert, now: number): string {
   return left < MINUTE ? 'Could arrive now' : `Could arrive in ${formatDuration(left)}`;
 }
 
-/** The id changes only when the severity rises, which is when a group notifies again. */
 export const notificationFor = (alert: Alert, units: Units, now: number) => ({
-  id: `${alert.id}-${alert.severity}`,
   title: `${titleOf(alert)} ${whereaboutsOf(alert, units)}`,
   body: [hailSizeOf(alert, units), arrivalOf(alert, now), adviceFor(alert)]
     .filter(Boolean)

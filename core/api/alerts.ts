@@ -16,12 +16,12 @@ const cellFacts = position.extend({
   lastSeenAt: isoTime,
 });
 
-/** Severity and hail size are the worst of the group. Times carry the place's offset. */
+/** Severity and hail size are the recent worst, and once over the worst of all. Times are the place's. */
 export const stormAlertSchema = cellFacts.extend({
   id: z.string(),
   cellId: z.string(),
   placeId: z.uuid(),
-  /** Null for the device's own position. */
+  /** Null for the device's own position, while that is recent. */
   placeName: z.string().nullable(),
   distanceKm: z.number(),
   /** From the place to the cell. */

@@ -14,9 +14,12 @@ const isHushed = ({ severity, quietHours, userZone }: AlertRow, now: number) =>
   severity !== 'high' && quietHours !== null && isQuietAt(quietHours, now, offsetIn(userZone, now));
 
 export function describeAlert(row: AlertRow, now: number): StormAlert {
-  const { type, lat, lon, severity, maxHailMm, motion, placeId, placeName } = row;
+  const { type, lat, lon, motion, placeId, placeName } = row;
   const expiresAt = Math.min(row.seenAt + ALERT_LIFETIME, row.replacedAt ?? Infinity);
   const isOver = now >= expiresAt || row.replacedAt !== null;
+  const [severity, maxHailMm] = isOver
+    ? [row.worst, row.worstHailMm]
+    : [row.severity, row.maxHailMm];
   const offsetMin = offsetIn(row.placeZone, row.seenAt);
   const alert: Omit<StormAlert, 'notification'> = {
     id: String(row.id),
@@ -29,8 +32,11 @@ export function describeAlert(row: AlertRow, now: number): StormAlert {
     state: row.isDismissed ? 'dismissed' : isOver ? 'expired' : 'active',
   };
   const notifies = alert.state === 'active' && isFresh(row.seenAt, now) && !isHushed(row, now);
-  const units = () => unitsFor({ ...DEFAULT_PREFERENCES, ...row.preferences });
-  return { ...alert, notification: notifies ? notificationFor(alert, units(), now) : null };
+  if (!notifies) return { ...alert, notification: null };
+  const units = unitsFor({ ...DEFAULT_PREFERENCES, ...row.preferences });
+  // The id changes only when the severity rises, which is when a group notifies again.
+  const id = `${row.id}-${row.rises}`;
+  return { ...alert, notification: { id, ...notificationFor(alert, units, now) } };
 }
 
 /** Among active alerts, those still on radar lead, then the more severe, then the nearer. */

@@ -43,9 +43,20 @@ const MATCHES = `
     order by w.user_id, c.id, w.x * c.x + w.y * c.y + w.z * c.z desc
   )`;
 
+// A cell that stays weaker for as long as would end its group takes the alert down with it. Else a
+// storm that peaked far away could come back to that strength overhead, hours later, in silence.
+const HOLDS = `(excluded.severity < a.severity
+  and excluded.seen_at - a.rated_at <= interval '${GROUPING_WINDOW} ms')`;
+const unlessHeld = (column: string) =>
+  `case when ${HOLDS} then a.${column} else excluded.${column} end`;
+const SEVERITY = unlessHeld('severity');
+const eased = (mark: string) =>
+  `${mark} = case when a.${mark} > ${SEVERITY} then ${SEVERITY} else a.${mark} end`;
+
 const START_OR_CONTINUE = `
   insert into alerts as a (user_id, cell_id, detected_at, seen_at, lat, lon, place_lat, place_lon,
-    place_id, type, severity, max_hail_mm, speed_ms, heading_deg, awaits_delivery)
+    place_id, type, severity, max_hail_mm, speed_ms, heading_deg, awaits_delivery,
+    rated_at, worst, worst_hail_mm)
   select n.user_id, c.id,
     coalesce((
       select detected_at from alerts open
@@ -54,7 +65,7 @@ const START_OR_CONTINUE = `
       order by detected_at desc limit 1
     ), c."seenAt"),
     c."seenAt", c.lat, c.lon, place_lat, place_lon, place_id, c.type, c.severity, c."maxHailMm",
-    c."speedMs", c."headingDeg", has_channel
+    c."speedMs", c."headingDeg", has_channel, c."seenAt", c.severity, c."maxHailMm"
   from nearest n join cells c on c.id = n.cell_id
   -- The sort ends every look-up before the first insert, or a plan made for an empty table crawls.
   order by 3, 1, 2
@@ -62,10 +73,13 @@ const START_OR_CONTINUE = `
     seen_at = excluded.seen_at, lat = excluded.lat, lon = excluded.lon,
     place_id = excluded.place_id, place_lat = excluded.place_lat, place_lon = excluded.place_lon,
     speed_ms = excluded.speed_ms, heading_deg = excluded.heading_deg,
-    severity = greatest(a.severity, excluded.severity),
-    max_hail_mm = greatest(a.max_hail_mm, excluded.max_hail_mm),
-    awaits_delivery = excluded.awaits_delivery
-      and a.pushed is distinct from greatest(a.severity, excluded.severity)
+    severity = ${SEVERITY}, rated_at = ${unlessHeld('rated_at')},
+    max_hail_mm = greatest(case when ${SEVERITY} = a.severity then a.max_hail_mm end, excluded.max_hail_mm),
+    worst = greatest(a.worst, excluded.worst),
+    worst_hail_mm = greatest(a.worst_hail_mm, excluded.worst_hail_mm),
+    rises = a.rises + (excluded.severity > a.severity)::int,
+    ${['dismissed', 'pushed', 'mailed'].map(eased).join()},
+    awaits_delivery = excluded.awaits_delivery and (a.pushed >= ${SEVERITY}) is not true
   where excluded.seen_at >= a.seen_at`;
 
 interface MatchOptions {

@@ -46,7 +46,7 @@ export const alertRoutes = [
       warningsWithin(ctx, bounds),
     ]);
     return {
-      cells: cells.map(({ id, seenAt, ...cell }) => ({
+      cells: cells.map(({ id, seenAt, ratedAt: _, ...cell }) => ({
         ...cell,
         id: String(id),
         lastSeenAt: toIso(seenAt),

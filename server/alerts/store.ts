@@ -1,8 +1,8 @@
-import type { Severity } from '../../core/alerts/rules';
+import { POSITION_LIFETIME, type Severity } from '../../core/alerts/rules';
+import type { Preferences } from '../../core/api/preferences';
 import { prepared, type Database, type Queryable } from '../platform/database';
 import { MOTION_COLUMN } from '../storms/cellStore';
 import type { Detection } from '../storms/detection';
-import type { Preferences } from '../../core/api/preferences';
 
 export const MOST_ALERTS_LISTED = 200;
 
@@ -14,6 +14,10 @@ export interface AlertRow extends Detection {
   detectedAt: number;
   /** When the same cell came back after a gap, as a new alert. */
   replacedAt: number | null;
+  worst: Severity;
+  worstHailMm: number | null;
+  /** How often the severity has gone up. */
+  rises: number;
   isDismissed: boolean;
   pushed: Severity | null;
   mailed: Severity | null;
@@ -35,8 +39,11 @@ const SELECT_ALERTS = `
     (select min(detected_at) from alerts later where later.user_id = a.user_id
        and later.cell_id = a.cell_id and later.detected_at > a.detected_at) as "replacedAt",
     dismissed >= severity is true as "isDismissed", pushed, mailed,
+    worst, worst_hail_mm as "worstHailMm", rises,
     place_id as "placeId", place_lat as "placeLat", place_lon as "placeLon",
-    case when p.id is null then 'a deleted place' when not p.is_current then p.name end as "placeName",
+    case when p.id is null then 'a deleted place'
+      when not p.is_current or p.located_at < seen_at - interval '${POSITION_LIFETIME} ms' then p.name
+    end as "placeName",
     coalesce(p.time_zone, own.time_zone, 'UTC') as "placeZone",
     coalesce(own.time_zone, 'UTC') as "userZone", s.quiet_hours as "quietHours",
     s.email is true and u.email_confirmed_at is not null as "wantsMail", u.preferences

@@ -1,3 +1,4 @@
+import { POSITION_LIFETIME } from '../../core/alerts/rules';
 import type { NearbyWarning, OfficialWarning } from '../../core/api/alerts';
 import { roundTo } from '../../core/numbers';
 import { localIso } from '../places/zones';
@@ -60,12 +61,13 @@ export async function warningsWithin({ db, clock }: Context, bounds: Bounds) {
   return rows.map(({ warning }) => warning);
 }
 
-function seenFrom(place: WatchedPlace, warning: OfficialWarning): NearbyWarning {
+function seenFrom(place: WatchedPlace, warning: OfficialWarning, now: number): NearbyWarning {
+  const isUser = place.reason === 'device' && now - place.locatedAt <= POSITION_LIFETIME;
   const km = Math.min(...warning.outlines.map((ring) => kmToOutline(place, ring)));
   return {
     ...warning,
     endsAt: localIso(Date.parse(warning.endsAt), place.timeZone),
-    placeName: place.reason === 'device' ? null : place.name,
+    placeName: isUser ? null : place.name,
     distanceKm: km <= POSITION_ERROR_KM ? 0 : roundTo(km, 1),
   };
 }
@@ -78,7 +80,7 @@ export async function warningsNear(ctx: Context, places: WatchedPlace[]) {
   return (await warningsWithin(ctx, boundsAround(places, radiusKm)))
     .flatMap((warning) =>
       places
-        .map((place) => seenFrom(place, warning))
+        .map((place) => seenFrom(place, warning, ctx.clock.now()))
         .sort(byDistance)
         .slice(0, 1),
     )

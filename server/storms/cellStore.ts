@@ -12,7 +12,7 @@ export const MOTION_COLUMN = `case when speed_ms is not null
   then json_build_object('speedMs', speed_ms, 'headingDeg', heading_deg) end as motion`;
 
 const COLUMNS = `id, type, lat, lon, severity, max_hail_mm as "maxHailMm", ${MOTION_COLUMN},
-  seen_at as "seenAt", track`;
+  seen_at as "seenAt", track, rated_at as "ratedAt"`;
 
 export const cellsWithin = (db: Queryable, bounds: Bounds, seenSince: number) =>
   db.rows<Cell>(
@@ -30,19 +30,20 @@ export async function trackDetections(tx: Queryable, found: Detection[]): Promis
   const rows = detections.map((detection) => {
     const before = matches.get(detection);
     const cell = advanceCell(before, detection);
-    return { ...cell, ...cell.motion, id: before?.id, seenAt: new Date(cell.seenAt) };
+    const times = { seenAt: new Date(cell.seenAt), ratedAt: new Date(cell.ratedAt) };
+    return { ...cell, ...cell.motion, ...times, id: before?.id };
   });
   return tx.rows<Cell>(
     `insert into storm_cells
      select coalesce(id, nextval('storm_cells_id_seq')), type, lat, lon, severity, "maxHailMm",
-       "speedMs", "headingDeg", "seenAt", track
+       "speedMs", "headingDeg", "seenAt", track, "ratedAt"
      from jsonb_to_recordset($1) as given(id bigint, type threat_type, lat float8, lon float8,
        severity severity, "maxHailMm" real, "speedMs" real, "headingDeg" real,
-       "seenAt" timestamptz, track jsonb)
+       "seenAt" timestamptz, track jsonb, "ratedAt" timestamptz)
      on conflict (id) do update set lat = excluded.lat, lon = excluded.lon,
        severity = excluded.severity, max_hail_mm = excluded.max_hail_mm,
        speed_ms = excluded.speed_ms, heading_deg = excluded.heading_deg,
-       seen_at = excluded.seen_at, track = excluded.track
+       seen_at = excluded.seen_at, track = excluded.track, rated_at = excluded.rated_at
      where storm_cells is distinct from excluded
      returning ${COLUMNS}`,
     [JSON.stringify(rows)],

@@ -1,9 +1,10 @@
+import { DETECTION_RANGE_KM } from '../../core/alerts/rules';
 import { clamp } from '../../core/numbers';
 import { gateGroundKm, gateHeightKm, type Offset } from '../../core/radar/beam';
 import { FIRST_VALUE } from '../../core/radar/codes';
 import { threadTask } from '../platform/threads';
 import { GATE_KM, type Sweep } from '../radar/sweep';
-import { DETECTION_RANGE_KM, kmBetween, offsetAlong, strongestApart } from './offsets';
+import { kmBetween, offsetAlong, strongestApart } from './offsets';
 import { azimuthalShear, medianVelocity, raysSpanning, type VelocityField } from './shear';
 
 /** Inbound and outbound wind side by side, on one tilt. */

@@ -17,6 +17,8 @@ export interface TrackPoint extends LatLon {
 /** The newest detection of something that is followed over time. */
 export interface Cell extends Detection {
   id: number;
+  /** When a detection last bore its severity and hail size out. */
+  ratedAt: number;
   /** The oldest first. */
   track: TrackPoint[];
 }

@@ -1,11 +1,11 @@
-import { hailSeverity } from '../../core/alerts/rules';
+import { DETECTION_RANGE_KM, hailSeverity } from '../../core/alerts/rules';
 import { modulo } from '../../core/numbers';
 import { BEAM_WIDTH_DEG, beamHeightKm, slantOverKm, type Offset } from '../../core/radar/beam';
 import { codeOfValue, valueOfCode } from '../../core/radar/codes';
 import { GATE_KM, isSameTilt, type Sweep } from '../radar/sweep';
 import type { Isotherms } from './isotherms';
 import { hailEnergy, layerWeight, meshMm } from './mesh';
-import { DETECTION_RANGE_KM, kmBetween, offsetAlong, strongestApart } from './offsets';
+import { kmBetween, offsetAlong, strongestApart } from './offsets';
 
 // Columns stand on a polar grid of the ground.
 const RAYS = 720;

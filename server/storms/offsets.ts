@@ -1,8 +1,5 @@
 import type { Offset } from '../../core/radar/beam';
 
-/** Beyond this the lowest beam is over 5 km up, and the official algorithms stop too. */
-export const DETECTION_RANGE_KM = 230;
-
 export const kmBetween = (a: Offset, b: Offset): number =>
   Math.sqrt((a.eastKm - b.eastKm) ** 2 + (a.northKm - b.northKm) ** 2);
 

@@ -11,11 +11,13 @@ const LONGEST_MATCH_KM = 30;
 const UNKNOWN_COURSE_KM_PER_MIN = 1.8;
 const KNOWN_COURSE_KM_PER_MIN = 0.3;
 
+const strengthOf = ({ maxHailMm, severity }: Detection) => maxHailMm ?? rankOf(severity);
+
 /** Two cores of one storm are one cell, so that the storm notifies once. */
 export const onePerStorm = (detections: readonly Detection[]): Detection[] =>
   strongestApart(
     detections,
-    ({ maxHailMm, severity }) => maxHailMm ?? rankOf(severity),
+    strengthOf,
     (a, b) => a.type === b.type && distanceKm(a, b) < SAME_STORM_KM,
   );
 
@@ -61,16 +63,30 @@ export function matchCells(
 
 const TRACK_STEP = 4 * MINUTE;
 
+/** Long enough for the radar with the best view to come round again. */
+const RATING_STANDS = 7 * MINUTE;
+
+/** A far radar looks over a vortex's foot and a near one under the hail, so the worse view counts. */
+function ratingAfter(cell: Cell | undefined, detection: Detection) {
+  const { seenAt } = detection;
+  const stands =
+    cell && strengthOf(cell) > strengthOf(detection) && seenAt - cell.ratedAt <= RATING_STANDS;
+  const { severity, maxHailMm } = stands ? cell : detection;
+  return {
+    severity,
+    maxHailMm,
+    ratedAt: stands ? cell.ratedAt : Math.max(seenAt, cell?.ratedAt ?? 0),
+  };
+}
+
 /** A cell after a detection. One that arrives late cannot move it, but can show it to be worse. */
 export function advanceCell(cell: Cell | undefined, detection: Detection): Omit<Cell, 'id'> {
-  const { lat, lon, seenAt, severity, maxHailMm } = detection;
-  if (cell && seenAt < cell.seenAt) {
-    const isWorse = rankOf(severity) > rankOf(cell.severity) && cell.seenAt - seenAt <= TRACK_STEP;
-    return isWorse ? { ...cell, severity, maxHailMm } : cell;
-  }
+  const { lat, lon, seenAt } = detection;
+  const rating = ratingAfter(cell, detection);
+  if (cell && seenAt < cell.seenAt) return { ...cell, ...rating };
   const track = (cell?.track ?? []).filter(({ time }) => seenAt - time <= HOUR);
   if (seenAt - (track.at(-1)?.time ?? -Infinity) >= TRACK_STEP) {
     track.push({ lat, lon, time: seenAt });
   }
-  return { ...detection, motion: detection.motion ?? cell?.motion ?? null, track };
+  return { ...detection, ...rating, motion: detection.motion ?? cell?.motion ?? null, track };
 }

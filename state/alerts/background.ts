@@ -1,7 +1,8 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { POSITION_LIFETIME } from '../../core/alerts/rules';
 import { listAlerts } from '../../core/api/alerts';
 import { ApiError, type Api } from '../../core/api/client';
 import { addPlace } from '../../core/api/places';
@@ -19,10 +20,10 @@ const CALL_LIMIT = { timeLimitMs: 10 * SECOND };
 const REPORTED_MOVE_KM = 1;
 
 const LOCATION_UPDATES: Location.LocationTaskOptions = {
-  // Cell towers and Wi-Fi are enough for a position that is rounded to a kilometre.
-  accuracy: Location.Accuracy.Low,
+  // iOS 16.4 and later suspend an app that asks for less than 100 m, or sets any distance filter.
+  accuracy: Location.Accuracy.Balanced,
   // Each update is also a chance to check, so they must keep coming while the phone lies still.
-  distanceInterval: 0,
+  ...(Platform.OS === 'android' && { distanceInterval: 0 }),
   pausesUpdatesAutomatically: false,
   timeInterval: 2 * MINUTE,
   deferredUpdatesInterval: MINUTE,
@@ -31,13 +32,17 @@ const LOCATION_UPDATES: Location.LocationTaskOptions = {
 const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
 
 function define(api: Api) {
-  let reported: LatLon | undefined;
+  let reported: (LatLon & { timestamp: number }) | undefined;
 
-  async function report({ coords }: Location.LocationObject) {
+  async function report({ coords, timestamp }: Location.LocationObject) {
     const position = { lat: coords.latitude, lon: coords.longitude };
-    if (reported && distanceKm(reported, position) < REPORTED_MOVE_KM) return;
+    const isKnown =
+      reported &&
+      distanceKm(reported, position) < REPORTED_MOVE_KM &&
+      timestamp - reported.timestamp < POSITION_LIFETIME / 2;
+    if (isKnown) return;
     await api.call(addPlace, { body: { ...position, isCurrent: true } }, CALL_LIMIT);
-    reported = position;
+    reported = { ...position, timestamp };
   }
 
   async function check(fix?: Location.LocationObject) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { shortReachKm } from '../../core/alerts/coverage';
 import { isQuietAt, readQuietHours, writeQuietHours } from '../../core/alerts/quietHours';
 import { carriedFor, hailSeverity, sighting } from '../../core/alerts/rules';
 import { arrivalOf, hailSizeOf } from '../../core/alerts/wording';
@@ -57,6 +58,11 @@ it('calls a cell approaching exactly when its course brings it nearer', () => {
       },
     ),
   );
+});
+
+it('knows when a radius reaches past what the radar sees', () => {
+  const reachAt = (distanceKm: number) => shortReachKm({ radar: { distanceKm } } as any, 40);
+  expect([190, 215, 230].map(reachAt)).toEqual([null, 15, 0]);
 });
 
 it('reads quiet hours as people write them', () => {

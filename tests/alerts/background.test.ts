@@ -1,6 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createApi } from '../../core/api/client';
-import { DAY } from '../../core/clock';
+import { DAY, MINUTE } from '../../core/clock';
 import { backgroundChecks } from '../../state/alerts/background';
 import { notifier } from '../../state/alerts/notifications';
 import { useSession } from '../../state/session';
@@ -41,7 +41,7 @@ vi.mock('expo-background-task', () => ({
   unregisterTaskAsync: async (name: string) => phone.running.delete(name),
 }));
 vi.mock('expo-location', () => ({
-  Accuracy: { Low: 2 },
+  Accuracy: { Balanced: 3 },
   startLocationUpdatesAsync: async (name: string) => phone.running.add(name),
 }));
 vi.mock('expo-notifications', () => ({
@@ -93,6 +93,20 @@ it('reports a rounded position, and hears of the storm that it has driven up to'
   await wake('location', { locations: [{ coords: { latitude: 35.22123, longitude: -97.43987 } }] });
   expect((await user.get('/places')).body).toMatchObject([{ lat: 35.22, lon: -97.44 }]);
   expect(phone.shown).toMatchObject([{ content: { title: 'Large hail 20 km SW of you' } }]);
+});
+
+it('repeats an unchanged position every 15 minutes, so that it still counts as the user’s', async () => {
+  await signedIn([]);
+  const { clock, ctx } = scene.backend;
+  const ages = [];
+  for (const minutes of [0, 14, 1]) {
+    clock.advance(minutes * MINUTE);
+    const fix = { coords: { latitude: 35.22, longitude: -97.44 }, timestamp: clock.now() };
+    await wake('location', { locations: [fix] });
+    const { at } = await ctx.db.one<any>('select located_at as at from places');
+    ages.push((clock.now() - at) / MINUTE);
+  }
+  expect(ages).toEqual([0, 14, 0]);
 });
 
 it('keeps an alert that it may not show, until it may', async () => {

@@ -115,7 +115,46 @@ describe('grouping', () => {
     await detect(hail(20, 50));
     await user.post(`/alerts/${id}/dismiss?severity=moderate`);
     expect(await alertsOf(user)).toMatchObject([{ id, state: 'active', severity: 'high' }]);
-    expect(scene.pushes.map((push) => push.id)).toEqual([`${id}-moderate`, `${id}-high`]);
+    expect(scene.pushes.map((push) => push.id)).toEqual([`${id}-0`, `${id}-1`]);
+  });
+
+  it('follows a storm that lasts: down in silence, up with a notification, and past at its worst', async () => {
+    const user = await scene.backend.signUp();
+    async function scan(...sizesMm: number[]) {
+      for (const mm of sizesMm) {
+        wait(8);
+        await detect({ ...hail(20, mm), motion: null });
+      }
+      return alertsOf(user);
+    }
+    const [{ id, notification }] = await scan(70);
+    expect(await scan(20)).toMatchObject([{ id, severity: 'high', maxHailMm: 70 }]);
+    expect(await scan(20)).toMatchObject([
+      { id, severity: 'low', maxHailMm: 20, notification: { id: notification.id } },
+    ]);
+    await user.post(`/alerts/${id}/dismiss`);
+    expect(await scan(20, 55)).toMatchObject([{ id, state: 'active', maxHailMm: 55 }]);
+    await scan(20, 20);
+    expect(scene.pushes.map((push) => push.id)).toEqual([`${id}-0`, `${id}-1`]);
+    wait(60);
+    expect(await alertsOf(user)).toMatchObject([{ severity: 'high', maxHailMm: 70 }]);
+  });
+
+  it('rates a cell by the radar that sees it worst, even one that runs minutes late', async () => {
+    const user = await scene.backend.signUp();
+    const rotation = (severity: any) =>
+      ({ ...hail(), type: 'rotation', maxHailMm: null, severity }) as const;
+    const fromNearRadar = rotation('high');
+    wait(5);
+    await detect(rotation('low'));
+    await detect(fromNearRadar);
+    wait(1);
+    await detect(rotation('low'));
+    const { cells } = (await user.get('/storms?lat=35.22&lon=-97.44')).body;
+    expect([cells, await alertsOf(user)]).toMatchObject([
+      [{ severity: 'high' }],
+      [{ severity: 'high' }],
+    ]);
   });
 
   it('keeps two storms apart, and two cores of one storm together', async () => {
@@ -162,6 +201,13 @@ describe('the watched places', () => {
     await user.patch('/alerts/settings', { placeIds: [user.place.id] });
     await detect(hail());
     expect(scene.pushes).toMatchObject([{ title: 'Large hail 11 km SW of you' }]);
+  });
+
+  it('go by their town, not by “you”, once the device’s position is old', async () => {
+    await scene.backend.signUp([{ ...TEST_HOME, isCurrent: true }]);
+    wait(31);
+    await detect(hail());
+    expect(scene.pushes).toMatchObject([{ title: 'Large hail 20 km SW of Norman' }]);
   });
 
   it('are the device’s position, the active place and those switched on', async () => {

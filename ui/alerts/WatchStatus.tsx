@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { areWarningsCurrent, coverageStateAt } from '../../core/alerts/coverage';
+import { areWarningsCurrent, coverageStateAt, shortReachKm } from '../../core/alerts/coverage';
 import { THREAT_TYPES } from '../../core/alerts/rules';
 import { ALERT_CHECK_PERIOD, useAlerts, useWarnings, useWatch } from '../../state/alerts/alerts';
 import { useAlertSettings } from '../../state/alerts/settings';
@@ -65,6 +65,15 @@ export function WatchStatus() {
       {watch.places.map((place) => (
         <BlindSpot key={place.placeId} place={place} now={now} />
       ))}
+      {seen.map((place) => {
+        const km = shortReachKm(place, settings.radiusKm);
+        return km === null ? null : (
+          <Notice key={place.placeId} icon="eye-off" title="Part of your radius is out of range">
+            The radar sees only {units.text('distance', km)} past {place.placeName}, so storms from
+            that side give less warning.
+          </Notice>
+        );
+      })}
       {inRange && !areWarningsCurrent(watch, now) && (
         <Notice title="Official warnings unavailable">
           They can’t be fetched from the National Weather Service now. Check weather.gov.

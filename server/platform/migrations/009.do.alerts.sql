@@ -12,7 +12,9 @@ create table storm_cells (
   speed_ms real,
   heading_deg real,
   seen_at timestamptz not null,
-  track jsonb not null
+  track jsonb not null,
+  -- When a detection last bore its severity out.
+  rated_at timestamptz not null
 );
 create index on storm_cells (seen_at);
 
@@ -56,6 +58,7 @@ create table alerts (
   detected_at timestamptz not null,
   id bigint generated always as identity (cache 100),
   seen_at timestamptz not null,
+  rated_at timestamptz not null,
   lat double precision not null,
   lon double precision not null,
   place_lat double precision not null,
@@ -66,6 +69,10 @@ create table alerts (
   max_hail_mm real,
   speed_ms real,
   heading_deg real,
+  -- Severity eases with the storm. These are kept for the list of past alerts.
+  worst severity not null,
+  worst_hail_mm real,
+  rises integer not null default 0,
   -- The severity at which each last happened: a rise undoes all three.
   dismissed severity,
   pushed severity,
