@@ -31,8 +31,10 @@ const ROUTES = readdirSync('app', { recursive: true }).filter(
 
 configure({ asyncUtilTimeout: 90_000 });
 
-// Reanimated's own mock leaves this out.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+// Reanimated's own mock leaves these out.
+const reanimated = jest.requireMock('react-native-reanimated');
+reanimated.useReducedMotion = () => false;
+reanimated.makeMutable = reanimated.useSharedValue;
 
 // gifted-charts leaves timers behind, which would fire after Jest has torn down.
 const timers = [];
