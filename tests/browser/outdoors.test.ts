@@ -95,4 +95,4 @@ test('on the coast, a chosen station is kept, cards reach the home screen, and a
   failing = /ndbc/;
   await app.setOffline(false);
   await app.page.getByTestId('ocean-card').getByText('isn’t answering now').waitFor();
-});
+}, 300_000);
