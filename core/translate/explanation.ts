@@ -8,7 +8,7 @@ Keep the facts in their order. Copy numbers, units and dates exactly. Add nothin
 const EXAMPLES: [string, string][] = [
   [
     'Precipitation came to 84.2 mm, with 31.0 mm of it on Mar 14. That is 12.5 mm above normal.',
-    'It was on the wet side: 84.2 mm fell, including 31.0 mm on Mar 14, which leaves the total 12.5 mm above normal.',
+    'In all, 84.2 mm fell, including 31.0 mm on Mar 14, which leaves the total 12.5 mm above normal.',
   ],
   [
     'Wind should range from 4.1 mph on Jun 2 to 18.0 mph on Jun 5, averaging 9.3 mph. The 5 models disagree on wind: they are typically 7.2 mph apart.',
@@ -30,6 +30,8 @@ const CLAIMS: [said: RegExp, fact: RegExp][] = [
     /(below|under|(colder|cooler|drier|lower|less) than) (the )?(normal|usual|average)/,
     /below normal/,
   ],
+  [/\b(wet|rainy|snowy|warm|hot|mild)\b/, /above normal/],
+  [/\b(dry|cold|cool|chilly)\b/, /below normal|\bno\b/],
   [/\bdisagree/, /\bdisagree/],
   [/\bagree/, /\bagree/],
   [/\b(no|none|not|never)\b|n['’]t\b/, /\b(no|none)\b/],

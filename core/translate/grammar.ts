@@ -11,10 +11,10 @@ import { printCondition, printMeasure } from '../query/print';
 import { resolveText } from '../query/resolve';
 import { DEGREES } from './amountWords';
 import { amountsIn, fitsUnit, impliedCondition } from './conditions';
-import { possibleNames } from './findPlace';
+import { mayBeName, possibleNames } from './findPlace';
 import { maybe, oneOf, type Pattern } from './gbnf';
 import { hasCue, ofKind, type Token } from './meaning';
-import { NEXT_48_HOURS, WHOLE_FORECAST, WHOLE_RECORD } from './period';
+import { NEXT_48_HOURS, WHOLE_FORECAST, WHOLE_RECORD, WHOLE_YEARS } from './period';
 import { countIn } from './ranking';
 import { momentOf, tokenize } from './tokenize';
 import { GENERAL_FIELDS } from './topics';
@@ -26,6 +26,10 @@ export const NO_QUERY = 'none';
 function fieldsNamed(tokens: Token[]): QueryField[] {
   return [...new Set(tokens.flatMap((token) => ('field' in token && token.field) || []))];
 }
+
+const seeksRows = (tokens: Token[]) =>
+  hasCue(tokens, 'when', 'count', 'ever') ||
+  tokens.some((token) => token.kind === 'order' || (token.kind === 'step' && token.as === 'noun'));
 
 function measures(
   fields: QueryField[],
@@ -64,7 +68,12 @@ function dates(tokens: Token[], today: string): string[] {
   const stated = ofKind(tokens, 'period').map(({ period }) => period);
   const searches =
     hasCue(tokens, 'ever') || tokens.some(({ kind }) => kind === 'superlative' || kind === 'order');
-  const unstated = [WHOLE_RECORD, WHOLE_FORECAST, ...(searches ? [] : [NEXT_48_HOURS])];
+  const mayFilter = seeksRows(tokens) || amountsIn(tokens).length > 0;
+  const unstated = [
+    ...(searches || mayFilter ? [WHOLE_RECORD, WHOLE_FORECAST] : []),
+    ...(ofKind(tokens, 'step').some(({ step }) => step === '1y') ? [WHOLE_YEARS] : []),
+    ...(searches ? [] : [NEXT_48_HOURS]),
+  ];
   return (stated.length ? stated : unstated)
     .map(({ from, to }) => (!from ? '' : from === to ? ` on ${from}` : ` from ${from} to ${to}`))
     .filter((clause) => resolveText(`get temp${clause}`, today).query);
@@ -95,12 +104,7 @@ function conditions(tokens: Token[]): Pattern {
   const events = ofKind(tokens, 'topic').filter(
     ({ event }) => event && (!stated.length || event.operator === '='),
   );
-  const seeksRows =
-    hasCue(tokens, 'when', 'count', 'ever') ||
-    tokens.some(
-      (token) => token.kind === 'order' || (token.kind === 'step' && token.as === 'noun'),
-    );
-  if (!events.length || !seeksRows || ofKind(tokens, 'superlative').length) return stated;
+  if (!events.length || !seeksRows(tokens) || ofKind(tokens, 'superlative').length) return stated;
   const event = [
     stated.length ? ' and ' : ' where ',
     oneOf(events.map(impliedCondition).map(printCondition)),
@@ -127,11 +131,13 @@ function rows(tokens: Token[]): Pattern {
  */
 export function grammarFor(question: string, today: string): Pattern {
   const words = splitWords(question);
-  const tokens = tokenize(words, momentOf(words, today));
+  const withZipCodes = tokenize(words, momentOf(words, today));
+  const tokens = withZipCodes.filter(
+    (token) => token.kind !== 'number' || (Math.abs(token.value) < 1e5 && !mayBeName(token)),
+  );
   const periods = dates(tokens, today);
-  if (!periods.length || amountsIn(tokens).some(({ value }) => Math.abs(value) >= 1e5))
-    return NO_QUERY;
-  const { names, isCertain } = possibleNames(words, tokens);
+  if (!periods.length) return NO_QUERY;
+  const { names, isCertain } = possibleNames(words, withZipCodes);
   const places = [...(isCertain ? [] : ['here']), ...names.map((name) => `"${name}"`)];
   const formats = ofKind(tokens, 'format').map(({ format }) => ` as ${format}`);
   return oneOf([

@@ -23,6 +23,7 @@ test.for([
   ['another month', 'It was -3.5 °C on Feb 2.'],
   ['the wrong side of normal', 'At -3.5 °C it was colder than usual.'],
   ['a claim of its own', 'At -3.5 °C it was the coldest night ever.'],
+  ['a wrong impression', 'It was a cold spell, down to -3.5 °C.'],
   ['a denial', 'It never reached -3.5 °C.'],
   ['no answer', 'It was a lovely week.'],
   ['nothing', ''],

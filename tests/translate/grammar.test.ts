@@ -56,6 +56,11 @@ test('a model can’t invent a place, a date or a number', () => {
     expect(allows(question, right.replace(said, invented))).toBe(false);
 });
 
+test('a ZIP code is no amount, and a question without dates is not about the whole record', () => {
+  expect(allows('Kite wind at 10001?', 'get wind at "10001"')).toBe(true);
+  expect(allows('Kite wind at 10001?', 'get wind at "10001" from start to yesterday')).toBe(false);
+});
+
 test('a grammar is written as GBNF', () => {
   expect(toGbnf(['at "Lyon"', maybe(' as csv')])).toBe(
     'root ::= "at \\"Lyon\\"" ("" | " as csv")\n',
