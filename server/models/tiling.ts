@@ -94,6 +94,8 @@ export function halve(plane: Plane): Plane {
   const [columns, rows] = [Math.ceil(plane.columns / 2), Math.ceil(plane.rows / 2)];
   const values = new Int16Array(columns * rows);
   const from = plane.values;
+  // Read once: an import is a getter under CommonJS.
+  const missing = MISSING;
   for (let row = 0; row < rows; row++) {
     const up = 2 * row + 1 < plane.rows ? plane.columns : 0;
     for (let column = 0; column < columns; column++) {
@@ -103,8 +105,8 @@ export function halve(plane: Plane): Plane {
       const b = from[east]!;
       const c = from[west + up]!;
       const d = from[east + up]!;
-      const isMissing = a === MISSING || b === MISSING || c === MISSING || d === MISSING;
-      values[row * columns + column] = isMissing ? MISSING : (a + b + c + d + 2) >> 2;
+      values[row * columns + column] =
+        Math.min(a, b, c, d) === missing ? missing : (a + b + c + d + 2) >> 2;
     }
   }
   return { columns, rows, values };
