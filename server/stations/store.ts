@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../core/clock';
+import { DAY, floorTo, HOUR, MINUTE } from '../../core/clock';
 import { KM_PER_DEGREE, toRadians, type LatLon } from '../../core/geo';
 import { prepared, type Queryable } from '../platform/database';
 import type { Station } from '../providers/metar/stationLists';
@@ -73,12 +73,15 @@ export interface FollowedStation extends Station {
 
 const FOLLOWED_COLUMNS = `${STATION_COLUMNS}, fetched_until as "fetchedUntil"`;
 
+const FOLLOW = prepared(
+  `update stations set followed_until = $2
+   where id in ${lockedIds('id = any($1) and followed_until is distinct from $2')}
+   returning ${FOLLOWED_COLUMNS}`,
+);
+
+/** Gives those that it renewed: each once an hour, however many phones report from its town. */
 export const followStations = (db: Queryable, ids: readonly string[], now: number) =>
-  db.rows<FollowedStation>(
-    `update stations set followed_until = $2 where id in ${lockedIds('id = any($1)')}
-     returning ${FOLLOWED_COLUMNS}`,
-    [ids, new Date(now + FOLLOW_FOR)],
-  );
+  db.rows<FollowedStation>(FOLLOW, [ids, new Date(floorTo(now, HOUR) + FOLLOW_FOR)]);
 
 export const followedStations = (db: Queryable, now: number) =>
   db.rows<FollowedStation>(

@@ -7,7 +7,9 @@ import { sum } from '../../core/numbers';
 import { unitsFor } from '../../core/units';
 import { FIELD_FACTS, FIELD_QUANTITIES, FIELDS } from '../../core/weather';
 import { issueJob, retentionJob, tuneJob, tuneStationJob } from '../../server/forecast/jobs';
-import { readIssues } from '../../server/forecast/store';
+import { membersOf } from '../../server/forecast/members';
+import { readIssues, readTunings, saveTunings } from '../../server/forecast/store';
+import { readModelSeries } from '../../server/models/read';
 import { backfillJob, observeJob } from '../../server/stations/jobs';
 import { saveObservations } from '../../server/stations/observations';
 import { startBackend } from '../support/backend';
@@ -154,6 +156,41 @@ test('today’s low and total include what was observed, but not an absurd repor
   expect(today.high.value).toBeCloseTo(high.value, 0);
   expect(today.precip.value).toBeCloseTo(precip.value + 12);
   expect(today.precip.p10).toBeGreaterThanOrEqual(12);
+});
+
+test('two users of one town get the same forecast, each under their own place’s id', async () => {
+  const neighbour = await backend.signUp();
+  const own = await forecastOf(user.place);
+  const { body } = await neighbour.get(`/places/${neighbour.place.id}/forecast`);
+  expect(own.placeId).toBe(user.place.id);
+  expect(body).toEqual({ ...own, placeId: neighbour.place.id });
+});
+
+test('a tuning that replaces a remembered one is read at once', async () => {
+  const { db } = backend.ctx;
+  const now = backend.clock.now();
+  const { station } = await forecastOf(user.place);
+  const { fields, tunedAt } = await readTunings(db, station.id, now);
+  for (const saved of [{ temp: fields.temp }, fields]) {
+    await saveTunings(db, station.id, saved, tunedAt);
+    expect((await readTunings(db, station.id, now)).fields).toEqual(saved);
+  }
+  expect(await readTunings(db, station.id, now + 15 * DAY)).toBeUndefined();
+});
+
+test('series that are cut short after now give the same past hours', async () => {
+  const now = backend.clock.now();
+  const span = { start: floorTo(now, HOUR) - 5 * HOUR, hours: 6 };
+  const whole = await readModelSeries(backend.ctx.db, user.place, now);
+  const short = await readModelSeries(backend.ctx.db, { ...user.place, neededUntil: now }, now);
+  const hoursOf = (series) =>
+    Object.values(membersOf(series, 0, span))
+      .flatMap(Object.values)
+      .flatMap((hours) => [...hours]);
+  expect(short[0].times.length).toBeLessThan(whole[0].times.length / 2);
+  expect(hoursOf(short)).toEqual(
+    hoursOf(whole).map((value) => (Number.isNaN(value) ? NaN : expect.closeTo(value, 5))),
+  );
 });
 
 test('a stuck thermometer does not become today’s past', async () => {
