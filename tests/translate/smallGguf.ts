@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { Context } from '../../server/platform/context';
 import { installModel, PART_BYTES } from '../../server/translate/install';
 
 /** A file that begins as a GGUF does, and whose parts all differ. */
@@ -8,7 +9,7 @@ export function smallGguf(bytes = 2 * PART_BYTES + 1000, filling = 'weights'): B
   return file;
 }
 
-export function installSmallGguf({ ctx }, file = smallGguf()) {
+export function installSmallGguf({ ctx }: { ctx: Context }, file = smallGguf()) {
   const parts = Array.from({ length: Math.ceil(file.length / PART_BYTES) }, (_, i) =>
     file.subarray(i * PART_BYTES, (i + 1) * PART_BYTES),
   );
