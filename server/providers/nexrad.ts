@@ -13,7 +13,11 @@ export const CLOCK_SLACK_MS = 2 * MINUTE;
 const FOLDERS = 999;
 const GAPS_TRIED = 10;
 // The next poll is seconds away, so waiting long for this one only delays alerts.
-const HURRIED = { retries: 0, timeoutMs: 8 * SECOND, maxBytes: 8 * 2 ** 20 };
+const hurried = ({ PROVIDER_TIMEOUT_MS }: Source['settings']) => ({
+  retries: 0,
+  timeoutMs: Math.min(8 * SECOND, PROVIDER_TIMEOUT_MS),
+  maxBytes: 8 * 2 ** 20,
+});
 
 export interface ChunkVolume {
   folder: string;
@@ -28,7 +32,7 @@ async function listChunksUnder(
   startAfter?: string,
 ): Promise<Chunk[]> {
   const query = { prefix, startAfter };
-  const { objects } = await listBucket(http, settings.RADAR_CHUNKS_URL, query, HURRIED);
+  const { objects } = await listBucket(http, settings.RADAR_CHUNKS_URL, query, hurried(settings));
   return objects.flatMap((object) => {
     const name = parseChunkName(object.key);
     return name ? { ...object, ...name } : [];
@@ -71,7 +75,7 @@ export async function findNewestVolume(
 ): Promise<ChunkVolume | null> {
   const { http, settings } = source;
   const query = { prefix: `${siteId}/`, delimiter: '/' };
-  const { prefixes } = await listBucket(http, settings.RADAR_CHUNKS_URL, query, HURRIED);
+  const { prefixes } = await listBucket(http, settings.RADAR_CHUNKS_URL, query, hurried(settings));
   const folders = prefixes
     .flatMap((prefix) => /\/(\d{1,3})\/$/.exec(prefix)?.[1] ?? [])
     .sort((a, b) => Number(a) - Number(b));
@@ -103,7 +107,12 @@ export async function findNewestVolume(
 }
 
 export const fetchChunk = async ({ http, settings }: Source, key: string): Promise<Buffer> =>
-  (await http.request(`${settings.RADAR_CHUNKS_URL}/${key}`, { ...HURRIED, allow: [404] })).bytes;
+  (
+    await http.request(`${settings.RADAR_CHUNKS_URL}/${key}`, {
+      ...hurried(settings),
+      allow: [404],
+    })
+  ).bytes;
 
 /** The archive's volumes from a time until now, oldest first. */
 export async function listArchive({ http, settings, clock }: Source, siteId: string, from: number) {

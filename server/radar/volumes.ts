@@ -1,15 +1,20 @@
 import { LRUCache } from 'lru-cache';
+import { MINUTE } from '../../core/clock';
 import { perContext, type Context } from '../platform/context';
-import { readFeeds } from './feeds';
 import { filteredSweepTask } from './filteredSweep';
-import { readSweep, readSweepFacts } from './store';
-import type { Sweep, SweepFacts, Volume } from './sweep';
+import { readSweep } from './store';
+import type { Sweep, SweepFacts } from './sweep';
 
 const unpackedSweeps = perContext(
   ({ db, threads }) =>
     new LRUCache<string, Sweep, { siteId: string; facts: SweepFacts }>({
-      maxSize: 128 * 2 ** 20,
-      sizeCalculation: ({ rays, gates }) => 1 + 2 * rays * gates,
+      // A radar with storms reads about 25 MB of these again at each new sweep.
+      maxSize: 384 * 2 ** 20,
+      sizeCalculation: ({ reflectivity, velocity }) =>
+        1 + reflectivity.length + (velocity?.length ?? 0),
+      ttl: 2 * MINUTE,
+      updateAgeOnGet: true,
+      ttlAutopurge: true,
       ignoreFetchAbort: true,
       async fetchMethod(_key, _stale, { context: { siteId, facts } }) {
         const packed = await readSweep(db, siteId, facts);
@@ -18,22 +23,17 @@ const unpackedSweeps = perContext(
     }),
 );
 
-/** A radar's filtered sweeps that ended after one time and by another, oldest first. */
-export async function readVolume(
+/** These stored sweeps, filtered and unpacked. */
+export async function readFiltered(
   ctx: Context,
   siteId: string,
-  { after, until }: { after: number; until: number },
-): Promise<Volume | null> {
-  const [[feed], found] = await Promise.all([
-    readFeeds(ctx.db, [siteId]),
-    readSweepFacts(ctx.db, siteId, after, until),
-  ]);
-  if (!feed?.site || !found.length) return null;
+  wanted: readonly SweepFacts[],
+): Promise<Sweep[]> {
   const sweeps = await Promise.all(
-    found.map((facts) => {
+    wanted.map((facts) => {
       const key = [siteId, facts.volumeStart, facts.cut, facts.missingRays].join();
       return unpackedSweeps(ctx).fetch(key, { context: { siteId, facts } });
     }),
   );
-  return { site: feed.site, sweeps: sweeps.filter((sweep) => sweep !== undefined) };
+  return sweeps.filter((sweep) => sweep !== undefined);
 }

@@ -4,8 +4,9 @@ import { codeOfValue } from '../../core/radar/codes';
 import { readIsothermHeights } from '../models/read';
 import { perContext, type Context } from '../platform/context';
 import { readFeeds } from '../radar/feeds';
-import type { Sweep, Volume } from '../radar/sweep';
-import { readVolume } from '../radar/volumes';
+import { readSweepFacts } from '../radar/store';
+import { isSameTilt, type Sweep, type SweepFacts, type Volume } from '../radar/sweep';
+import { readFiltered } from '../radar/volumes';
 import { findCoupletsTask, type Couplet, type SearchedSweep } from './couplets';
 import { detectStormsTask, VOLUME_SPAN } from './detect';
 import type { Detection } from './detection';
@@ -19,6 +20,16 @@ function isStormy({ reflectivity }: Sweep): boolean {
   for (let at = 0; at < reflectivity.length; at++)
     if (reflectivity[at]! >= STORMY_CODE) return true;
   return false;
+}
+
+/** Detection reads the last two volumes, and the lowest tilt of earlier ones for motion. */
+function neededOf(held: SweepFacts[]): SweepFacts[] {
+  const lastTwo = [...new Set(held.map(({ volumeStart }) => volumeStart))].slice(-2);
+  const lowest = { tiltDeg: Math.min(...held.map(({ tiltDeg }) => tiltDeg)) };
+  return held.filter(
+    (sweep) =>
+      lastTwo.includes(sweep.volumeStart) || (isSameTilt(sweep, lowest) && !sweep.isSecondTurn),
+  );
 }
 
 const knownCouplets = perContext(
@@ -55,21 +66,22 @@ export async function scanRadar(
     readFeeds(ctx.db, [siteId]),
     readScanProgress(ctx.db, siteId),
   ]);
-  const until = feed?.newestAt;
-  if (!until || ctx.clock.now() - until > GROUPING_WINDOW) return null;
-  const readLast = (span: number) => readVolume(ctx, siteId, { after: until - span, until });
+  const { site, newestAt: until } = feed ?? {};
+  if (!site || !until || ctx.clock.now() - until > GROUPING_WINDOW) return null;
+  const held = await readSweepFacts(ctx.db, siteId, until - VOLUME_SPAN - LONGEST_SCAN_GAP, until);
 
   // Most radars are calm most of the time, and then only their new sweeps are read.
-  const unread = await readLast(Math.min(VOLUME_SPAN, until - (before?.scannedAt ?? 0)));
-  const stormyAt = unread?.sweeps.some(isStormy) ? until : (before?.stormyAt ?? null);
+  const since = Math.max(until - VOLUME_SPAN, before?.scannedAt ?? 0);
+  const unread = await readFiltered(
+    ctx,
+    siteId,
+    held.filter(({ time }) => time > since),
+  );
+  const stormyAt = unread.some(isStormy) ? until : (before?.stormyAt ?? null);
   const progress = { siteId, scannedAt: until, stormyAt };
   if (stormyAt === null || until - stormyAt > VOLUME_SPAN) return { detections: [], progress };
 
-  let volume = await readLast(2 * VOLUME_SPAN);
-  if (new Set(volume?.sweeps.map(({ volumeStart }) => volumeStart)).size < 2) {
-    volume = await readLast(VOLUME_SPAN + LONGEST_SCAN_GAP);
-  }
-  if (!volume) return null;
+  const volume = { site, sweeps: await readFiltered(ctx, siteId, neededOf(held)) };
   const [sweeps, isotherms] = await Promise.all([
     searched(ctx, volume, until - VOLUME_SPAN),
     isothermsOver(ctx, volume, until),

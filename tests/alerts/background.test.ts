@@ -3,7 +3,7 @@ import { createApi } from '../../core/api/client';
 import { DAY, MINUTE } from '../../core/clock';
 import { backgroundChecks } from '../../state/alerts/background';
 import { notifier } from '../../state/alerts/notifications';
-import { useSession } from '../../state/session';
+import { endSession, useSession } from '../../state/session';
 import { alertScene } from './scene';
 
 // The phone's own code against the real API, with Expo's native modules stood in for.
@@ -22,11 +22,15 @@ vi.mock('react-native', () => ({
 }));
 vi.mock('react-native-toast-message', () => ({ default: {} }));
 vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null, setItem: async () => {} },
+  default: {
+    getItem: async () => null,
+    setItem: async () => {},
+    getAllKeys: async () => [],
+    multiRemove: async () => {},
+  },
 }));
-vi.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-  getItemAsync: async () => phone.token,
+vi.mock('../../state/tokenStore', () => ({
+  tokenStore: { read: async () => phone.token, erase: async () => {} },
 }));
 vi.mock('expo-task-manager', () => ({
   defineTask: (name: string, task: any) => phone.tasks.set(name, task),
@@ -52,6 +56,7 @@ vi.mock('expo-notifications', () => ({
   scheduleNotificationAsync: async (request: object) => phone.shown.push(request),
   getLastNotificationResponse: () => ({ notification: { request: phone.shown.at(-1) } }),
   clearLastNotificationResponse() {},
+  dismissAllNotificationsAsync: async () => (phone.shown = []),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 
@@ -118,6 +123,15 @@ it('keeps an alert that it may not show, until it may', async () => {
   phone.granted = true;
   await wake('periodic');
   expect(phone.shown).toHaveLength(1);
+});
+
+it('clears its notifications, which name places, at sign-out', async () => {
+  await signedIn();
+  await scene.detect(scene.hail());
+  await wake('periodic');
+  expect(phone.shown).toHaveLength(1);
+  await endSession();
+  expect(phone.shown).toEqual([]);
 });
 
 it('stops by itself once the trial has ended', async () => {

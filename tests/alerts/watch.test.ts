@@ -1,12 +1,14 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { MINUTE, toIso } from '../../core/clock';
 import { roundCoordinate } from '../../core/geo';
 import { pointAt } from '../../core/radar/beam';
 import { sampleStormsAt } from '../../dev/sample/radar/storms';
 import { alertOnRadar } from '../../server/alerts/jobs';
 import { refreshWarnings } from '../../server/alerts/warnings';
+import * as models from '../../server/models/read';
 import { followRadarJob } from '../../server/radar/jobs';
 import { siteById } from '../../server/radar/sites';
+import { scanRadar } from '../../server/storms/scan';
 import { startBackend, type TestBackend } from '../support/backend';
 
 let backend: TestBackend;
@@ -19,7 +21,7 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-it('goes from live chunks to alerts, once, and then says when the radar falls silent', async () => {
+it('goes from live chunks to alerts, once, by the models’ heights, and then says when the radar falls silent', async () => {
   const storm = sampleStormsAt(backend.clock.now()).find(
     (one) => one.isSupercell && one.vigour === 1,
   )!;
@@ -51,6 +53,13 @@ it('goes from live chunks to alerts, once, and then says when the radar falls si
   }
   const { state, radar } = await coverage();
   expect(state).toBe('watching');
+
+  vi.spyOn(models, 'readIsothermHeights')
+    .mockResolvedValueOnce({ freezingKm: 15, minus20Km: 18 })
+    .mockRejectedValueOnce(new Error('The models are unreadable'));
+  const findsHail = async () =>
+    (await scanRadar(backend.ctx, 'KTLX'))!.detections.some(({ type }) => type === 'hail');
+  expect([await findsHail(), await findsHail()]).toEqual([false, true]);
 
   backend.clock.advance(15 * MINUTE);
   expect(await coverage()).toMatchObject({ state: 'silent', radar });

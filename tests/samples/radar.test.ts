@@ -1,113 +1,44 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { toIso } from '../../core/clock';
 import { distanceKm } from '../../core/geo';
-import { mean } from '../../core/numbers';
-import { codeOfValue, valueOfCode } from '../../core/radar/codes';
 import { createThreads } from '../../server/platform/threads';
-import type { Cut } from '../../server/radar/cuts';
 import { unfoldVelocity } from '../../server/radar/dealias';
 import { buildSweeps } from '../../server/radar/decode';
-import { unpackPlane, type PackedSweep } from '../../server/radar/packedSweep';
+import { filteredSweep } from '../../server/radar/filteredSweep';
+import type { PackedSweep } from '../../server/radar/packedSweep';
 import { openRecording, readRecording } from '../../server/radar/recording';
 import { siteById } from '../../server/radar/sites';
+import type { Volume } from '../../server/radar/sweep';
+import { motionField } from '../../server/storms/motion';
 import { readSample, readSampleJson, samplePath } from '../support/samples';
-import { level3Volume } from './level3Volume';
+import { LEVEL3_INDEX, level3Volume } from './level3Volume';
+import { echoOf, expectCut, expectUnfolded, keptShare } from './radarChecks';
+import { detect, expectCores, expectStorms, near } from './stormChecks';
 
-const volumes = Object.entries<any>(readSampleJson('radar', 'expected.json').volumes);
-const threads = createThreads(4);
+// Reading, filtering and detection share this file so that each recording is decoded once.
+
+const references = readSampleJson('radar', 'expected.json');
+const volumes = Object.entries<any>(references.volumes);
+const threads = createThreads(2);
 afterAll(() => threads.close());
 
+const MOORE_1999 = 'archive/KTLX19990503_235621.gz';
 const CLEAR_AIR = /KLOT\/901|KTLX2026|KTLX2014|KCRP2021|KFTG|KVBX/;
 const PRECIPITATION = { 'chunks/KLOT/548': [10, 0.99], 'chunks/KLOT/940': [15, 0.98] };
 
-function expectCut({ number, runs }: Cut, expected: any) {
-  const rays = runs.flatMap((run) => run.rays);
-  expect(expected).toMatchObject({
-    elevationNumber: number,
-    rays: rays.length,
-    start: toIso(rays[0]!.time),
-    end: toIso(rays.at(-1)!.time),
-    nyquist: [...new Set(rays.map(({ nyquistMs }) => nyquistMs))].sort((a, b) => a - b),
-  });
-  expect(rays[0]!.azimuthDeg).toBeCloseTo(expected.firstAzimuthDeg, 2);
-  expect(mean(rays.map(({ elevationDeg }) => elevationDeg))).toBeCloseTo(expected.meanDeg, 2);
-  expect(Object.keys(runs[0]!.moments).sort()).toEqual(Object.keys(expected.moments).sort());
-
-  for (const [name, { samples, sum, ...facts }] of Object.entries<any>(expected.moments)) {
-    const parts = runs.map(({ moments }) => moments[name]);
-    const { codes: _, ...layout } = parts[0];
-    const tally = tallyCodes(parts, name === 'CFP' ? 8 : 2);
-    expect({ ...layout, ...tally }).toMatchObject({
-      ...facts,
-      scale: expect.closeTo(facts.scale, 3),
-    });
-    expect((tally.rawSum - tally.valid * layout.offset) / layout.scale).toBeCloseTo(sum, 0);
-    const byRay = parts.flatMap(({ codes, gates }) =>
-      Array.from({ length: codes.length / gates }, (_, ray) => codes.subarray(ray * gates)),
-    );
-    for (const [ray, gate, code] of samples) expect(byRay[ray][gate]).toBe(code);
-  }
+const built = new Map<string, PackedSweep[]>();
+async function sweepsOf(path: string) {
+  if (built.has(path)) return built.get(path)!;
+  const { volumeStart, cuts } = await readRecording(threads, samplePath('radar', path));
+  return buildSweeps(threads, volumeStart, cuts);
 }
 
-function tallyCodes(parts: { codes: Uint8Array }[], firstValid: number) {
-  let [valid, code1, rawSum] = [0, 0, 0];
-  for (const { codes } of parts) {
-    for (let at = 0; at < codes.length; at++) {
-      const code = codes[at]!;
-      if (code === 1) code1++;
-      if (code < firstValid) continue;
-      valid++;
-      rawSum += code;
-    }
-  }
-  return { valid, code1, rawSum };
-}
-
-/** Of the gates at least this strong, within 230 km or within 3 km of a point. */
-function keptShare(
-  sweeps: PackedSweep[],
-  dbz: number,
-  near?: { azimuthDeg: number; rangeKm: number },
-) {
-  const least = codeOfValue('reflectivity', dbz);
-  const [first, end] = near
-    ? [near.rangeKm - 3, near.rangeKm + 3].map((km) => Math.round(4 * km))
-    : [0, 920];
-  let [all, kept] = [0, 0];
-  for (const sweep of sweeps.filter(({ isSecondTurn }) => !isSecondTurn)) {
-    const [codes, weather] = [
-      unpackPlane(sweep, sweep.reflectivity),
-      unpackPlane(sweep, sweep.weather),
-    ];
-    for (let ray = 0; ray < sweep.rays; ray++) {
-      if (near && (Math.abs((ray * 360) / sweep.rays - near.azimuthDeg) * near.rangeKm) / 57.3 > 3)
-        continue;
-      const start = ray * sweep.gates;
-      for (let at = start + first!, last = start + Math.min(end!, sweep.gates); at < last; at++) {
-        if (codes[at]! < least) continue;
-        all++;
-        kept += weather[at]!;
-      }
-    }
-  }
-  return kept / all;
-}
-
-function expectUnfolded(cuts: Cut[], sweeps: PackedSweep[], labelled: number[][]) {
-  const errors = labelled.flatMap(([index, ray, gate, , unfolded]) => {
-    const [{ runs }, sweep] = [cuts[index!]!, sweeps[index!]!];
-    const { azimuthDeg } = runs.flatMap((run) => run.rays)[ray!]!;
-    const at = Math.floor((azimuthDeg * sweep.rays) / 360) * sweep.gates + gate! + 8;
-    const ms = valueOfCode('velocity', unpackPlane(sweep, sweep.velocity!, sweep.weather)[at]!);
-    return ms === null ? [] : Math.abs(ms - unfolded!);
-  });
-  expect(errors.length).toBeGreaterThan(0.9 * labelled.length);
-  expect(Math.max(...errors)).toBeLessThanOrEqual(1);
-}
+let level3: Volume | undefined;
+const scanOf2013 = () => (level3 ??= level3Volume());
 
 describe('a recording', () => {
-  test.concurrent.each(volumes.filter(([, { sweeps }]) => sweeps?.length))(
-    '%s reads exactly, and is filtered and unfolded well',
+  test.each(volumes.filter(([, { sweeps }]) => sweeps?.length))(
+    '%s reads exactly, and is filtered, unfolded and searched for storms well',
     async (path, expected) => {
       const { site, cuts, plannedTiltsDeg, volumeStart } = await readRecording(
         threads,
@@ -130,14 +61,19 @@ describe('a recording', () => {
       cuts.forEach((cut, index) => expectCut(cut, expected.sweeps[index]));
 
       const sweeps = await buildSweeps(threads, volumeStart, cuts);
-      if (CLEAR_AIR.test(path)) expect(keptShare(sweeps, 10)).toBeLessThan(0.03);
+      built.set(path, sweeps);
+      const echo = echoOf(sweeps);
+      if (CLEAR_AIR.test(path)) expect(keptShare(echo, 10)).toBeLessThan(0.03);
       const [dbz, share] = PRECIPITATION[path] ?? [];
-      if (dbz) expect(keptShare(sweeps, dbz)).toBeGreaterThan(share);
+      if (dbz) expect(keptShare(echo, dbz)).toBeGreaterThan(share);
       const { hail, rotation = [], dealiased } = expected.modelLabelled ?? {};
       for (const core of hail?.cores ?? [])
-        expect(keptShare(sweeps, 40, core)).toBeGreaterThan(0.995);
-      for (const hook of rotation) expect(keptShare(sweeps, 30, hook)).toBeGreaterThan(0.99);
+        expect(keptShare(echo, 40, core)).toBeGreaterThan(0.995);
+      for (const hook of rotation) expect(keptShare(echo, 30, hook)).toBeGreaterThan(0.99);
       if (dealiased) expectUnfolded(cuts, sweeps, dealiased.samples ?? dealiased);
+      if (expected.modelLabelled) {
+        expectStorms({ site, sweeps: sweeps.map(filteredSweep) }, expected.modelLabelled);
+      }
     },
     600_000,
   );
@@ -172,7 +108,7 @@ test('every US radar of NCEI’s list is ours, within 200 m and 30 m of height',
 
 test('the 2013 supercells, folded again at 26 m/s, unfold as the weather service had them', () => {
   let [gates, agreeing, folded, restored] = [0, 0, 0, 0];
-  for (const { velocity: official, ...sweep } of level3Volume().sweeps) {
+  for (const { velocity: official, ...sweep } of scanOf2013().sweeps) {
     const measured = official!.map((code) =>
       code < 2 ? code : code - 52 * Math.round((code - 129) / 52),
     );
@@ -190,3 +126,37 @@ test('the 2013 supercells, folded again at 26 m/s, unfold as the weather service
   expect(agreeing / gates).toBeGreaterThan(0.995);
   expect(restored / folded).toBeGreaterThan(0.9);
 });
+
+test('finds the 1999 tornado within 3 km, at high severity, by the third of its 14 tilts', async () => {
+  const low = (await sweepsOf(MOORE_1999)).filter(({ tiltDeg }) => tiltDeg < 3);
+  const [tornado] = references.volumes[MOORE_1999].modelLabelled.rotation;
+  const found = detect({ site: siteById('KTLX')!, sweeps: low.map(filteredSweep) });
+  expect(near(found, 'rotation', tornado, 3)).toMatchObject([{ severity: 'high' }]);
+});
+
+test('finds the 2013 tornado, and sizes the far hail within 30% of the official figure', () => {
+  const { official, modelLabelled } = references.level3[LEVEL3_INDEX];
+  const found = detect(scanOf2013(), official);
+  expect(near(found, 'rotation', official.tvs[0], 3)).toMatchObject([{ severity: 'high' }]);
+  expectCores(found, modelLabelled.hail.cores);
+  const farCells = official.hail.filter(({ rangeKm }: any) => rangeKm > 130);
+  expect(farCells).toHaveLength(4);
+  for (const cell of farCells) {
+    // The official position is the whole cell's centre of mass, not its core.
+    const [match] = near(found, 'hail', cell, 8);
+    expect(Math.abs(match?.maxHailMm! / cell.sizeMm - 1), cell.id).toBeLessThan(0.3);
+  }
+});
+
+test.each<any>(references.modelLabelledMotion)(
+  'measures $speedMs m/s toward $towardDeg° within 30% and 25°',
+  async ({ from, to, boxKmWESN: [west, east, south, north], speedMs, towardDeg }) => {
+    const sweeps = [(await sweepsOf(from[0]))[from[1]], (await sweepsOf(to[0]))[to[1]]];
+    const motion = motionField(sweeps.map(filteredSweep))({
+      eastKm: (west + east) / 2,
+      northKm: (south + north) / 2,
+    })!;
+    expect(Math.abs(motion.speedMs / speedMs - 1)).toBeLessThan(0.3);
+    expect(Math.abs(motion.headingDeg - towardDeg)).toBeLessThan(25);
+  },
+);

@@ -4,18 +4,30 @@ import { valueOfCode } from '../../core/radar/codes';
 import { cellIndexAt, tileUrlFor, windowFor } from '../../core/radar/tileWindow';
 import { openRadarRecording } from '../../dev/replay/radarRecording';
 import { bucketListing } from '../../dev/sample/bucketListing';
+import { alertOnRadar } from '../../server/alerts/jobs';
 import { followRadarJob } from '../../server/radar/jobs';
 import { readSweepFacts } from '../../server/radar/store';
 import { startBackend } from '../support/backend';
 import { readSample, samplePath } from '../support/samples';
 
-test('replaying 1999 puts the user in Moore, with the hook in the lowest slice', async () => {
+test('replaying 1999 puts the user in Moore, with a rotation alert and the hook in the lowest slice', async () => {
   const recording = (await openRadarRecording(samplePath('radar/archive/KTLX19990503_235621.gz')))!;
   expect(recording.places).toMatchObject([{ name: 'Moore' }]);
   const backend = await startBackend({ now: recording.endsAt, answer: recording.answer });
   onTestFinished(backend.close);
   const user = await backend.signUp(recording.places);
   await recording.load(backend.ctx, user.places);
+
+  // No model has been read, so the heights are the seasonal ones.
+  await backend.drain(alertOnRadar);
+  expect((await user.get('/alerts')).body).toMatchObject([
+    {
+      type: 'rotation',
+      severity: 'high',
+      notification: { title: expect.stringContaining('of Moore') },
+    },
+    { type: 'hail' },
+  ]);
 
   const { body } = await user.get('/radar/frames?lat=35.34&lon=-97.49&heightKm=0.5');
   const hook = { eastKm: -37.3, northKm: -10.1 };
