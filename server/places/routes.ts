@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import type { RequestOf } from '../../core/api/endpoint';
 import * as api from '../../core/api/places';
 import type { Context } from '../platform/context';
@@ -14,10 +13,12 @@ import {
   setPlaceOrder,
   type SavedPlace,
 } from './store';
+import { offsetIn } from './zones';
+import { offsetIn } from './zones';
 
 const describe = ({ clock }: Context, place: SavedPlace): api.Place => ({
   ...place,
-  utcOffsetMin: IANAZone.create(place.timeZone).offset(clock.now()),
+  utcOffsetMin: offsetIn(place.timeZone, clock.now()),
 });
 
 export async function addPlaceFor(

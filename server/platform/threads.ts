@@ -26,7 +26,14 @@ export interface Threads {
 export function createThreads(maxThreads: number): Threads {
   // A small nursery is swept more often, which frees spent typed arrays sooner.
   const resourceLimits = { maxYoungGenerationSizeMb: 6 };
-  const pool = new Piscina({ minThreads: 0, maxThreads, idleTimeout: MINUTE, resourceLimits });
+  const pool = new Piscina({
+    minThreads: 0,
+    maxThreads,
+    idleTimeout: MINUTE,
+    resourceLimits,
+    // Threads give way to the event loop, which answers requests.
+    niceIncrement: 10,
+  });
   return {
     run: ({ filename, work }, input, transferList) =>
       pool.run(input, { filename, name: work.name, transferList: transferList as never }),

@@ -1,4 +1,6 @@
 import { setMaxListeners } from 'node:events';
+import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import type PgBoss from 'pg-boss';
 import { SECOND } from '../../core/clock';
 import type { Context } from './context';
@@ -12,82 +14,92 @@ import { createWorkerSession } from './workerSession';
 // New jobs are announced at once; polling finds only delayed ones and retries.
 const POLL_SECONDS = 2;
 const LONGEST_TICK_SECONDS = 30;
+// A job that ignores its signal this long is given up, so that it cannot hold its lock for ever.
+const GRACE_SECONDS = 30;
 
 export interface Worker {
   /** Takes no more jobs, asks the running ones to stop, and waits for them. */
   stop(): Promise<void>;
 }
 
+// Not pg-boss's `work`: it leaves its own writes unawaited, so a database restart ends the process.
 export async function startWorker(ctx: Context, jobs = jobsOf(ctx.features)): Promise<Worker> {
   const { queue, log } = ctx;
-  const pollers = new Map<string, string[]>();
-  const running = new Map<AbortController, Promise<unknown>>();
-  const timers: ReturnType<typeof setInterval>[] = [];
-  const wake = (name: string) => pollers.get(name)?.forEach((id) => queue.boss.notifyWorker(id));
+  const lanes = new Map(
+    jobs.map((job) => [
+      job.name,
+      { job, slots: new PQueue({ concurrency: job.concurrency ?? 1 }) },
+    ]),
+  );
+  const running = new Set<AbortController>();
   const session = createWorkerSession(ctx.settings.DATABASE_URL, wake);
-  await session.ensureOpen();
+  let isStopping = false;
 
-  async function run(job: AnyJob, data: object): Promise<void> {
+  const warnOf = (job: AnyJob) => (error: unknown) =>
+    log.warn({ job: job.name }, `The queue failed: ${safeMessageOf(error)}`);
+
+  function wake(name: string): void {
+    const lane = lanes.get(name);
+    if (!lane || lane.slots.size || isStopping) return;
+    lane.slots.add(() => takeNext(lane.job)).catch(warnOf(lane.job));
+  }
+
+  async function run(job: AnyJob, { id, data }: PgBoss.Job): Promise<void> {
     const stop = new AbortController();
     setMaxListeners(0, stop.signal);
-    const limit = setTimeout(() => stop.abort(), job.timeLimitSeconds * SECOND);
+    const limit = setTimeout(() => stop.abort(), isStopping ? 0 : job.timeLimitSeconds * SECOND);
     const record = jobSeconds.startTimer({ job: job.name });
+    running.add(stop);
     try {
-      const work = job.run(ctx, data, stop.signal);
-      running.set(stop, work);
-      await work;
-      record({ outcome: 'ok' });
+      const milliseconds = (job.timeLimitSeconds + GRACE_SECONDS) * SECOND;
+      await pTimeout(job.run(ctx, data, stop.signal), { milliseconds });
     } catch (error) {
       record({ outcome: 'failed' });
-      if (error instanceof ProviderError) log.warn({ job: job.name }, error.message);
+      if (isStopping) log.info({ job: job.name }, 'A job was stopped for shutdown');
+      else if (error instanceof ProviderError) log.warn({ job: job.name }, error.message);
       else log.error({ job: job.name, err: error }, 'A job failed');
-      // The queue stores what is thrown.
-      throw new Error(safeMessageOf(error));
+      return await queue.boss.fail(job.name, id, { message: safeMessageOf(error) });
     } finally {
       clearTimeout(limit);
       running.delete(stop);
     }
+    record({ outcome: 'ok' });
+    await queue.boss.complete(job.name, id);
   }
 
-  async function take(job: AnyJob, { data, singletonKey }: PgBoss.JobWithMetadata): Promise<void> {
-    const key = singletonKey ?? '';
-    try {
-      const ran = await session.exclusively(`${job.name} ${key}`, () => run(job, data));
-      // Its twin may have started before the change that this one was sent for.
-      if (!ran) await queue.send(job, data, { key, delaySeconds: POLL_SECONDS });
-    } finally {
-      wake(job.name);
-    }
+  async function takeNext(job: AnyJob): Promise<void> {
+    if (isStopping) return;
+    const [next] = await queue.boss.fetch<object>(job.name, { includeMetadata: true });
+    if (!next) return;
+    wake(job.name);
+
+    const key = next.singletonKey ?? '';
+    if (await session.exclusively(`${job.name} ${key}`, () => run(job, next))) return;
+    // Its twin may have started before the change that this one was sent for.
+    await queue.send(job, next.data, { key, priority: next.priority, delaySeconds: 1 });
+    await queue.boss.complete(job.name, next.id);
+    setTimeout(() => wake(job.name), SECOND);
   }
 
-  async function tick(job: AnyJob): Promise<void> {
-    try {
-      await session.ensureOpen();
-      await queue.sendDue(job);
-    } catch (error) {
-      log.warn({ job: job.name }, `Could not queue a job: ${safeMessageOf(error)}`);
-    }
-  }
-
+  await session.ensureOpen();
+  const poll = () => jobs.forEach(({ name }) => wake(name));
+  const timers = [
+    setInterval(() => void session.ensureOpen().then(poll, () => {}), POLL_SECONDS * SECOND),
+  ];
   for (const job of jobs) {
-    const options = { pollingIntervalSeconds: POLL_SECONDS, includeMetadata: true } as const;
-    const poll = () =>
-      queue.boss.work<object>(job.name, options, async ([next]) => next && take(job, next));
-    pollers.set(job.name, await Promise.all(Array.from({ length: job.concurrency ?? 1 }, poll)));
-
-    if (job.everySeconds) {
-      const seconds = Math.min(job.everySeconds / 2, LONGEST_TICK_SECONDS);
-      timers.push(setInterval(() => void tick(job), seconds * SECOND));
-      await tick(job);
-    }
+    if (!job.everySeconds) continue;
+    const tick = () => queue.sendDue(job).catch(warnOf(job));
+    timers.push(setInterval(tick, Math.min(job.everySeconds / 2, LONGEST_TICK_SECONDS) * SECOND));
+    await tick();
   }
+  poll();
 
   return {
     async stop() {
+      isStopping = true;
       timers.forEach(clearInterval);
-      await Promise.all([...pollers.keys()].map((name) => queue.boss.offWork(name)));
-      running.forEach((_, stop) => stop.abort());
-      await Promise.allSettled(running.values());
+      running.forEach((stop) => stop.abort());
+      await Promise.all([...lanes.values()].map(({ slots }) => slots.onIdle()));
       await session.close();
     },
   };

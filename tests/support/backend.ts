@@ -27,6 +27,7 @@ export interface TestBackendOptions {
   /** In place of all stand-ins: the real `fetch`, with base URLs that point at a local server. */
   fetch?: typeof fetch;
   settings?: Record<string, string>;
+  database?: string;
   label?: string | null;
   pushSender?: PushSender;
 }
@@ -65,7 +66,7 @@ export function clientFor(url: string, token?: string) {
 
 /** The real API on a new database, a real SMTP server and sample weather. No worker runs unasked. */
 export async function startBackend(options: TestBackendOptions = {}) {
-  const database = `skyweft_test_${randomUUID().slice(0, 8)}`;
+  const database = options.database ?? `skyweft_test_${randomUUID().slice(0, 8)}`;
   const clock = createDevClock(new Date(options.now ?? TEST_NOW).getTime());
   const logs: string[] = [];
   const providerRequests: string[] = [];
