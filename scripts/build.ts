@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { nodeFileTrace } from '@vercel/nft';
 import { Command } from 'commander';
-import { build } from 'esbuild';
+import ts from 'typescript';
 
 const ROOT = join(__dirname, '..');
 const ENTRY_POINTS = ['main', 'worker', 'ops'];
@@ -23,31 +23,25 @@ function refuseDevCode(bundle: string, sources: string[]): void {
 async function buildBackend(): Promise<void> {
   const out = join(ROOT, 'dist', 'backend');
   rmSync(out, { recursive: true, force: true });
-  const common = {
-    absWorkingDir: ROOT,
-    platform: 'node',
-    format: 'cjs',
-    target: 'node20',
-  } as const;
 
-  const { metafile } = await build({
-    ...common,
-    entryPoints: ENTRY_POINTS.map((name) => `server/${name}.ts`),
-    outdir: out,
-    bundle: true,
-    packages: 'external',
-    write: false,
-    metafile: true,
-  });
-  const sources = Object.keys(metafile.inputs);
+  const program = ts.createProgram(
+    ENTRY_POINTS.map((name) => join(ROOT, 'server', `${name}.ts`)),
+    {
+      rootDir: ROOT,
+      outDir: out,
+      target: ts.ScriptTarget.ES2023,
+      module: ts.ModuleKind.CommonJS,
+      moduleResolution: ts.ModuleResolutionKind.Bundler,
+      resolveJsonModule: true,
+      noCheck: true,
+    },
+  );
+  const sources = program
+    .getSourceFiles()
+    .map(({ fileName }) => relative(ROOT, fileName))
+    .filter((path) => !path.includes('node_modules'));
   refuseDevCode('The server', sources);
-  await build({
-    ...common,
-    entryPoints: sources,
-    outdir: out,
-    outbase: ROOT,
-    loader: { '.json': 'copy' },
-  });
+  program.emit();
 
   const entries = ENTRY_POINTS.map((name) => join(out, 'server', `${name}.js`));
   const { fileList } = await nodeFileTrace(entries, { base: ROOT });
@@ -71,7 +65,17 @@ function buildApp(): void {
   const out = join(ROOT, 'dist', 'app');
   // The Hermes compiler ships no Linux build for Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const args = ['export', '--platform', 'all', '--source-maps', '--output-dir', out, ...bytecode];
+  // Metro's cache would keep an earlier build's EXPO_PUBLIC_ settings.
+  const args = [
+    'export',
+    '--platform',
+    'all',
+    '--clear',
+    '--source-maps',
+    '--output-dir',
+    out,
+    ...bytecode,
+  ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: ROOT,
     stdio: 'inherit',
