@@ -56,7 +56,7 @@ async function deliverBatch(ctx: Context, rows: AlertRow[]): Promise<number> {
   const pushes = new PQueue(PUSHES);
   const results = await Promise.all(rows.map((row) => deliver(ctx, pushes, row)));
   const deliveries = results.map(({ delivery }) => delivery);
-  await inTurn(ctx.db, 'alone', async (tx) => {
+  await inTurn(ctx.db, async (tx) => {
     const unmailed = await recordDeliveries(tx, deliveries);
     for (const { delivery, mail } of results) {
       if (mail && unmailed.includes(delivery.id)) await queueMail(ctx, tx, mail);

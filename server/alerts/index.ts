@@ -8,17 +8,17 @@ import { newestScanAt } from '../storms/scanStore';
 import { deliverAlerts } from './delivery';
 import { describeAlerts } from './describe';
 import { alertOnRadar, pruneAlerts } from './jobs';
-import { raiseAlertsFor } from './raise';
+import { alertOnePlace, raiseAlertsFor } from './raise';
 import { alertRoutes } from './routes';
 import { readAlertSettings } from './settingsStore';
 import { alertsOf } from './store';
-import { refreshWarnings, warningsCheckedAt } from './warnings';
+import { refreshWarnings, warningsWithin } from './warnings';
 
 export const alerts: Feature = {
   routes: alertRoutes,
   refetchableTables: ['official_warnings', 'official_warnings_check', 'storm_scans'],
   commands: addInspectRadar,
-  jobs: [alertOnRadar, deliverAlerts, refreshWarnings, pruneAlerts],
+  jobs: [alertOnRadar, alertOnePlace, deliverAlerts, refreshWarnings, pruneAlerts],
   onPlaceSaved: (ctx, { userId }) => raiseAlertsFor(ctx, userId),
 
   async onSweepsStored({ clock, queue }, { siteId, time }, tx) {
@@ -29,7 +29,7 @@ export const alerts: Feature = {
     const { db } = ctx;
     const warnings = {
       source: 'NWS warnings',
-      newestAt: await warningsCheckedAt(db),
+      newestAt: (await warningsWithin(ctx, null)).checkedAt,
       maxAgeMs: WARNINGS_SILENCE,
     };
     const detection = {

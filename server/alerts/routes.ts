@@ -41,7 +41,7 @@ export const alertRoutes = [
 
   route(api.getStorms, async (ctx, { query }) => {
     const bounds = boundsAround([query], MAP_REACH_KM);
-    const [cells, warnings] = await Promise.all([
+    const [cells, { warnings }] = await Promise.all([
       cellsWithin(ctx.db, bounds, ctx.clock.now() - GROUPING_WINDOW),
       warningsWithin(ctx, bounds),
     ]);

@@ -70,21 +70,24 @@ export const alertsAwaitingDelivery = (db: Queryable, afterId: number, limit: nu
     limit,
   ]);
 
+const TURN = `hashtextextended('alerts', 0)`;
+
 /**
  * Whoever moves cells or writes many users' alerts goes alone, so that two radars on one storm make
- * one cell and no two writers deadlock. Work for single users shares its turn.
+ * one cell and no two writers deadlock.
  */
-export const inTurn = <Result>(
-  db: Database,
-  turn: 'alone' | 'shared',
-  work: (tx: Queryable) => Promise<Result>,
-) =>
+export const inTurn = <Result>(db: Database, work: (tx: Queryable) => Promise<Result>) =>
   db.transaction(async (tx) => {
-    const lock = turn === 'alone' ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
-    await tx.run(
-      `select ${lock}(hashtextextended('alerts', 0)), set_config('work_mem', '64MB', true)`,
-    );
+    await tx.run(`select pg_advisory_xact_lock(${TURN}), set_config('work_mem', '64MB', true)`);
     return work(tx);
+  });
+
+/** For work on single users, which can overlap. Gives false at once if a turn is under way. */
+export const betweenTurns = (db: Database, work: (tx: Queryable) => Promise<unknown>) =>
+  db.transaction(async (tx) => {
+    if (!(await tx.run(`select where pg_try_advisory_xact_lock_shared(${TURN})`))) return false;
+    await work(tx);
+    return true;
   });
 
 export interface Delivery extends Pick<

@@ -3,7 +3,7 @@ import type { NearbyWarning, OfficialWarning } from '../../core/api/alerts';
 import { roundTo } from '../../core/numbers';
 import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
-import { prepared, type Queryable } from '../platform/database';
+import { prepared } from '../platform/database';
 import { defineJob } from '../platform/job';
 import { fetchWarnings, WARNING_EVENTS } from '../providers/nws/warnings';
 import { boundsAround, type Bounds } from '../storms/bounds';
@@ -45,20 +45,18 @@ export const refreshWarnings = defineJob({
   },
 });
 
-const CHECKED_AT = prepared('select checked_at as at from official_warnings_check');
 const WITHIN = prepared(
-  'select warning from official_warnings where bounds && $1 and ends_at > $2 order by id',
+  `select coalesce(jsonb_agg(warning order by id), '[]') as warnings,
+     (select checked_at from official_warnings_check) as "checkedAt"
+   from official_warnings where bounds && $1 and ends_at > $2`,
 );
 
-export const warningsCheckedAt = async (db: Queryable): Promise<number | null> =>
-  (await db.one<{ at: number }>(CHECKED_AT))?.at ?? null;
-
-export async function warningsWithin({ db, clock }: Context, bounds: Bounds) {
-  const rows = await db.rows<{ warning: OfficialWarning }>(WITHIN, [
-    boxOf(bounds),
+export async function warningsWithin({ db, clock }: Context, bounds: Bounds | null) {
+  const found = await db.one<{ warnings: OfficialWarning[]; checkedAt: number | null }>(WITHIN, [
+    bounds && boxOf(bounds),
     new Date(clock.now()),
   ]);
-  return rows.map(({ warning }) => warning);
+  return found ?? { warnings: [], checkedAt: null };
 }
 
 function seenFrom(place: WatchedPlace, warning: OfficialWarning, now: number): NearbyWarning {
@@ -74,10 +72,13 @@ function seenFrom(place: WatchedPlace, warning: OfficialWarning, now: number): N
 
 /** Each warning once, from its nearest place: those that cover one first, then the gravest. */
 export async function warningsNear(ctx: Context, places: WatchedPlace[]) {
-  const radiusKm = places[0]?.radiusKm;
-  if (radiusKm === undefined) return [];
+  const radiusKm = places[0]?.radiusKm ?? 0;
+  const { warnings, checkedAt } = await warningsWithin(
+    ctx,
+    places.length ? boundsAround(places, radiusKm) : null,
+  );
   const byDistance = (a: NearbyWarning, b: NearbyWarning) => a.distanceKm - b.distanceKm;
-  return (await warningsWithin(ctx, boundsAround(places, radiusKm)))
+  const nearby = warnings
     .flatMap((warning) =>
       places
         .map((place) => seenFrom(place, warning, ctx.clock.now()))
@@ -91,4 +92,5 @@ export async function warningsNear(ctx: Context, places: WatchedPlace[]) {
         WARNING_EVENTS.indexOf(a.event) - WARNING_EVENTS.indexOf(b.event) ||
         byDistance(a, b),
     );
+  return { warnings: nearby, checkedAt };
 }

@@ -7,7 +7,7 @@ import type { Context } from '../platform/context';
 import { radarWatching } from '../radar/coverage';
 import { readScanProgress } from '../storms/scanStore';
 import { watchedPlacesOf, type WatchedPlace } from './settingsStore';
-import { warningsCheckedAt, warningsNear } from './warnings';
+import { warningsNear } from './warnings';
 
 /** A radar watches only as far as its sweeps were searched, so stalled detection shows as silence. */
 async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> {
@@ -34,11 +34,8 @@ async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> 
 }
 
 export async function describeWatch(ctx: Context, userId: string): Promise<Watch> {
-  const [watched, checkedAt] = await Promise.all([
-    watchedPlacesOf(ctx.db, userId),
-    warningsCheckedAt(ctx.db),
-  ]);
-  const [places, warnings] = await Promise.all([
+  const watched = await watchedPlacesOf(ctx.db, userId);
+  const [places, { warnings, checkedAt }] = await Promise.all([
     Promise.all(watched.map((place) => coverageOf(ctx, place))),
     warningsNear(ctx, watched),
   ]);

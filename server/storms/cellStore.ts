@@ -1,5 +1,5 @@
 import { ALERT_LIFETIME } from '../../core/alerts/rules';
-import type { Queryable } from '../platform/database';
+import { prepared, type Queryable } from '../platform/database';
 import { boundsAround, type Bounds } from './bounds';
 import type { Cell, Detection } from './detection';
 import { advanceCell, matchCells, onePerStorm } from './tracking';
@@ -14,12 +14,11 @@ export const MOTION_COLUMN = `case when speed_ms is not null
 const COLUMNS = `id, type, lat, lon, severity, max_hail_mm as "maxHailMm", ${MOTION_COLUMN},
   seen_at as "seenAt", track, rated_at as "ratedAt"`;
 
+const WITHIN = prepared(`select ${COLUMNS} from storm_cells
+     where lat between $1 and $2 and lon between $3 and $4 and seen_at >= $5 order by id`);
+
 export const cellsWithin = (db: Queryable, bounds: Bounds, seenSince: number) =>
-  db.rows<Cell>(
-    `select ${COLUMNS} from storm_cells
-     where lat between $1 and $2 and lon between $3 and $4 and seen_at >= $5 order by id`,
-    [...bounds, new Date(seenSince)],
-  );
+  db.rows<Cell>(WITHIN, [...bounds, new Date(seenSince)]);
 
 /** Continues or starts a cell with each detection, and gives those that changed. Callers take turns. */
 export async function trackDetections(tx: Queryable, found: Detection[]): Promise<Cell[]> {
