@@ -14,7 +14,6 @@ import {
   type SavedPlace,
 } from './store';
 import { offsetIn } from './zones';
-import { offsetIn } from './zones';
 
 const describe = ({ clock }: Context, place: SavedPlace): api.Place => ({
   ...place,
