@@ -1,13 +1,17 @@
 import { bisectLeft } from 'd3-array';
 import type { PlaceMatch } from '../../core/api/places';
 import { foldName, plainWords } from '../../core/foldName';
+import { distanceKm } from '../../core/geo';
 import { gazetteer } from './gazetteer';
 import { forEachNearSpelling } from './nearSpellings';
+import { regionsNamed } from './regions';
 import { siteAt } from './site';
 
 const MAX_MATCHES = 10;
 const MAX_REGION_WORDS = 6;
 const MIN_ALIAS_PREFIX = 4;
+const POSTCODE = /^\d{4,6}$/;
+const ZIP_OF_TOWN_KM = 60;
 
 // Added to the logarithm of the population, so 1 is worth a town ten times the size.
 const WHOLE_NAME_BONUS = 1.5;
@@ -84,12 +88,7 @@ function findZipCodes(digits: string): RankedPlace[] {
     });
 }
 
-/** By ZIP code, or by name with an optional state or country after it. Best first. */
-export function searchPlaces(text: string): RankedPlace[] {
-  const words = plainWords(text);
-  const zip = words.find((word) => (words.length > 1 ? /^\d{5}$/ : /^\d{3,5}$/).test(word));
-  if (zip) return findZipCodes(zip);
-
+function findTowns(words: string[]): RankedPlace[] {
   const best: Candidate[] = [];
   for (let cut = words.length; cut > 0 && cut >= words.length - MAX_REGION_WORDS; cut--) {
     const inRegion = regionsCalled(foldName(words.slice(cut).join(' ')));
@@ -106,6 +105,26 @@ export function searchPlaces(text: string): RankedPlace[] {
     population: towns.population[town]!,
     isExact,
   }));
+}
+
+/** Other countries use five digits too: "10115 Berlin" is not in New York. */
+function agreeWithZip(zip: RankedPlace, words: string[], towns: RankedPlace[]): boolean {
+  const text = foldName(words.join(' '));
+  if (text.includes(foldName(zip.name))) return true;
+  const regions = regionsNamed(text);
+  if (regions.length) return regions.some(({ label }) => label.endsWith('United States'));
+  const named = towns.filter(({ isExact }) => isExact);
+  return !named.length || named.some((town) => distanceKm(town, zip) <= ZIP_OF_TOWN_KM);
+}
+
+/** By ZIP code, or by name with an optional state or country after it. Best first. */
+export function searchPlaces(text: string): RankedPlace[] {
+  const all = plainWords(text);
+  const digits = all.find((word) => (all.length > 1 ? /^\d{5}$/ : /^\d{3,5}$/).test(word));
+  const zips = digits ? findZipCodes(digits) : [];
+  const words = all.filter((word) => word !== digits && !POSTCODE.test(word));
+  const towns = findTowns(words);
+  return zips[0] && agreeWithZip(zips[0], words, towns) ? zips : towns;
 }
 
 /** Reads the list and builds its indexes, so that the first user does not wait for that. */

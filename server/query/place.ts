@@ -2,6 +2,7 @@ import { foldName } from '../../core/foldName';
 import { distanceKm } from '../../core/geo';
 import { townName } from '../../core/query/print';
 import { likelyMeant, listOf } from '../../core/query/problem';
+import { meansRegion } from '../places/regions';
 import { searchPlaces } from '../places/search';
 import { siteAt } from '../places/site';
 import type { SavedPlace, Site } from '../places/store';
@@ -61,6 +62,11 @@ export function findSite(
 
   const matches = searchPlaces(name);
   const [town, ...namesakes] = matches.filter(({ isExact }) => isExact);
+  const isSpeltOut = town && foldName(townName(town)) === fold(name);
+  if (!isSpeltOut && meansRegion(name, town)) {
+    const message = `“${name}” is a state or country. Name a town.`;
+    throw offer(asking, 'ambiguous-place', message, matches.slice(0, 2).map(townName));
+  }
   if (!town) {
     const savedName = saved.length
       ? likelyMeant(
@@ -82,7 +88,7 @@ export function findSite(
       // A town that is only nicknamed so doesn't compete with one that has the name.
       (foldName(other.name) === foldName(town.name) || !fold(name).startsWith(foldName(town.name))),
   );
-  if (rivals.length && foldName(townName(town)) !== fold(name)) {
+  if (rivals.length && !isSpeltOut) {
     throw offer(
       asking,
       'ambiguous-place',

@@ -1,12 +1,11 @@
+import { greatest } from 'd3-array';
 import { foldName } from '../../core/foldName';
 import type { PlaceLookup } from '../../core/translate/findPlace';
-import { gazetteer } from '../places/gazetteer';
+import { meansRegion, OUTWEIGHS_A_REGION } from '../places/regions';
 import { searchPlaces } from '../places/search';
 
 /** Most English words are also the name of some smaller town. */
 const CITY_POPULATION = 40_000;
-/** New York and Singapore are cities first; Florida and Wyoming are not. */
-const OUTWEIGHS_A_REGION = 500_000;
 
 export const lookUpPlace: PlaceLookup = (name) => {
   const folded = foldName(name);
@@ -14,10 +13,7 @@ export const lookUpPlace: PlaceLookup = (name) => {
     ({ isExact, name: own, population }) =>
       isExact && (population >= OUTWEIGHS_A_REGION || `${folded} `.startsWith(`${foldName(own)} `)),
   );
-  const population = Math.max(0, ...towns.map((town) => town.population));
-  const isRegion =
-    folded.length > 3 &&
-    gazetteer('towns').regions.some(({ spellings }) => spellings.includes(folded));
-  if (isRegion && population < OUTWEIGHS_A_REGION) return 'region';
-  return population >= CITY_POPULATION ? 'city' : towns.length ? 'town' : undefined;
+  const town = greatest(towns, ({ population }) => population);
+  if (meansRegion(name, town)) return 'region';
+  return town && (town.population >= CITY_POPULATION ? 'city' : 'town');
 };

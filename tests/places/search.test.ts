@@ -26,6 +26,11 @@ test.each([
   ['Washington D.C.', 'Washington, DC, United States'],
   ['billings mt', 'Billings, MT, United States'],
   ['73072', 'Norman, OK 73072, United States'],
+  ['Boston, MA 02134', 'Allston, MA 02134, United States'],
+  ['73072 USA', 'Norman, OK 73072, United States'],
+  ['10115 Berlin', 'Berlin, Germany'],
+  ['Paris 75001', 'Paris, France'],
+  ['1010 Wien', 'Vienna, Austria'],
   [' 02108-1234 ', 'Boston, MA 02108, United States'],
 ])('"%s" finds %s first', (text, place) => {
   expect(found(text)[0]).toBe(place);

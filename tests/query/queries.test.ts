@@ -144,6 +144,8 @@ describe('bad input', () => {
     ['get tmep at Nowhereville', 'unknown-field'],
     ['get temp at Xqzzyville', 'unknown-place'],
     ['get temp at Springfield', 'ambiguous-place'],
+    ['get temp at Colorado', 'ambiguous-place'],
+    ['get temp at Texas', 'ambiguous-place'],
     ['get temp from today to yesterday', 'reversed-dates'],
     ['get temp.gfs on 2020', 'missing-field'],
     ['get temp from start every 1h top 1', 'too-long'],
