@@ -79,16 +79,19 @@ it('without notifications, explains it, and still shows an alert that can be dis
 
 it('never shows a lost connection, a silent radar or a place out of range as calm', async () => {
   const places = [
-    { name: 'Ada', lat: 34.77, lon: -96.68 },
+    { name: 'Caddo', lat: 34.13, lon: -96.26 },
     { name: 'Vienna', lat: 48.21, lon: 16.37 },
   ];
   const user = await backend.signUp(places);
+  await user.patch('/alerts/settings', { radiusKm: 75 });
   await backend.runJob(followRadarJob, { siteId: 'KTLX' });
   await backend.seed('alerts');
   const app = await openApp(backend, { user, path: '/alerts' });
   const calm = 'No hail or rotation on radar';
   await app.see(calm);
   await app.see(/radar \(KTLX\), (just now|\d min ago)/);
+
+  await app.see(/The radar sees only 6\d km past Caddo/);
 
   await app.tap('Vienna', 'switch');
   await app.see('Vienna is out of range');
