@@ -7,12 +7,16 @@ import {
 } from '../query/language';
 import { DEGREES } from './amountWords';
 import { beside, hasCue, ofKind, type Token, type Topic } from './meaning';
-import { Declined } from './question';
+import { Declined, NO_DIFFERENCES } from './question';
 
 type Amount = Token<'number'>;
 
 /** A day was "above 30" if its peak was. The other fields are judged by the day's own value. */
 const JUDGED_BY_PEAK: QueryField[] = ['temp', 'feels', 'wind', 'humidity'];
+
+const ROUGHLY = /^(about|around|near)$/;
+/** In degrees of either scale. */
+const MAY_BE_COLD = 60;
 
 export const fitsUnit = (field: QueryField, unit: string | null): boolean =>
   unit === DEGREES
@@ -32,6 +36,19 @@ export function isCount(tokens: Token[], number: Amount): boolean {
 
 export const amountsIn = (tokens: Token[]): Amount[] =>
   ofKind(tokens, 'number').filter((number) => !isCount(tokens, number));
+
+/** "10 degrees colder", "5 above normal", "drop by 10 degrees". */
+function isDifference(tokens: Token[], amount: Amount): boolean {
+  const at = tokens.indexOf(amount);
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  const changes =
+    /^(by|drop(s|ped)?|dip(ped)?|falls?|fell|rise|rose|climb(ed)?|warm up|cool (down|off))$/;
+  return (
+    (after?.kind === 'topic' && after.compares !== undefined) ||
+    (after?.kind === 'cue' && (after.cue === 'normal' || /^(more|less)$/.test(after.text))) ||
+    (fitsUnit('temp', amount.unit) && changes.test(before?.text ?? ''))
+  );
+}
 
 function operatorOf(tokens: Token[], amount: Amount): Operator {
   const [before, after] = [beside(tokens, amount, -1), beside(tokens, amount, 1)];
@@ -87,6 +104,9 @@ function statFor({ field, stat }: Topic, operator: Operator, tokens: Token[]) {
 /** One test for each amount in the question. */
 export function statedConditions(tokens: Token[], topics: Token<'topic'>[]): Condition[] {
   return amountsIn(tokens).map((amount) => {
+    if (isDifference(tokens, amount)) throw new Declined(NO_DIFFERENCES);
+    if (tokens.some(({ index, text }) => index === amount.index - 1 && ROUGHLY.test(text)))
+      throw new Declined('Give a limit or a range, as in “above 20” or “between 18 and 22”.');
     const next = beside(tokens, amount, 1);
     const upperEnd =
       beside(tokens, amount, -1)?.text === 'between' && next?.kind === 'number' ? next : amount;
@@ -100,6 +120,18 @@ export function statedConditions(tokens: Token[], topics: Token<'topic'>[]): Con
       unit: unit === DEGREES ? null : unit,
     };
   });
+}
+
+/** "When did it hit 20" may mean up to or down to, so the guess is told. */
+export function noteOnDirection(tokens: Token[], [condition]: Condition[]): string | undefined {
+  const isSaid =
+    ofKind(tokens, 'comparison').some(({ operator }) => operator !== 'reach') ||
+    tokens.some(({ text }) => text === 'than');
+  if (!condition || isSaid || !amountsIn(tokens).length) return undefined;
+  if (!fitsUnit(condition.measure.field, DEGREES) || condition.operator !== '>=') return undefined;
+  return condition.value <= MAY_BE_COLD
+    ? `Read as ${condition.value} or warmer. For colder, ask for “below ${condition.value}”.`
+    : undefined;
 }
 
 /** The test that a word such as "rainy" or "frost" stands for. */

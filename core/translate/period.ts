@@ -13,6 +13,8 @@ export interface Period {
   note?: string;
   /** Hours were asked for, and these are the days around them. */
   isHours?: boolean;
+  /** For “2023 or 2024”: the two neighbours that were listed. */
+  listed?: [Period, Period];
   /** For a date that was given without a year: the same date in any year. */
   inYear?(year: number): Period;
 }

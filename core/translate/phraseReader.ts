@@ -4,6 +4,7 @@ import { parseQuery } from '../query/parse';
 import { printQuery } from '../query/print';
 import { listOf } from '../query/problem';
 import { resolveQuery, resolveText } from '../query/resolve';
+import { noteOnDirection } from './conditions';
 import { findPlace, mayBeName, type PlaceLookup } from './findPlace';
 import { hasCue, ofKind, type Token } from './meaning';
 import { checkedQuestion, Declined, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
@@ -85,7 +86,9 @@ export function readQuestion(text: string, today: string, lookUp?: PlaceLookup):
     : undefined;
   return {
     query: printQuery(query),
-    notes: [period.note, unitsNote].flatMap((note) => note ?? []),
+    notes: [period.note, noteOnDirection(tokens, query.where), unitsNote].flatMap(
+      (note) => note ?? [],
+    ),
     by: 'reader',
   };
 }

@@ -9,6 +9,9 @@ export class NotUnderstood extends Declined {}
 export const WHAT_CAN_BE_ASKED =
   'Ask about temperature, rain, snow, wind, cloud or humidity, for one place and time.';
 
+export const NO_DIFFERENCES =
+  'A query gives values, and can’t test or rank the difference between them. Ask for the values.';
+
 /** The question on one line, or a refusal if it is empty or too long. */
 export function checkedQuestion(text: string): string {
   const question = text.replace(/[\s\0-\x1f\x7f\u200b]+/g, ' ').trim();

@@ -109,7 +109,7 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
     unanswerable('Queries don’t cover storms or warnings. Look in Alerts and on the Radar.'),
   'tides?|waves|wave heights?|surf|swell|(?:water|sea|ocean)(?: surface)? temp(?:erature)?s?|sun ?(?:rise|set)|moon(?:rise|set)?|aurora(?= forecast| tonight)|northern lights|reservoirs?':
     unanswerable('Queries don’t cover the sun, moon or water. You’ll find them in the More tab.'),
-  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest|does it (?:get|rain|snow|freeze)|do we get':
+  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest|does it (?:get|rain|snow|freeze)|do we get|when is the (?:first|last)(?= frost| freeze| snow)':
     unanswerable(
       'A query can’t say what is usual. Name a year, or see the monthly normals under History in the More tab.',
     ),

@@ -93,11 +93,9 @@ class PeriodReader {
       const isList = /^(and|or|&)$/.test(joiner) && opening !== 'between';
       const { count } = this.days(whole);
       // "Today and tomorrow" is one stretch; "2010 and 2020" is not.
-      if (
-        !isList ||
-        (count > 1 && count <= this.days(start).count + this.days(end).count + Number(count > 28))
-      )
-        return whole;
+      if (!isList) return whole;
+      if (count > 1 && count <= this.days(start).count + this.days(end).count + Number(count > 28))
+        return { ...whole, listed: [start, end] };
     }
     this.position = before;
     return undefined;

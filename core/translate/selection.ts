@@ -2,7 +2,7 @@ import { isAmount, type Measure, type Query, type RowPick, type Step } from '../
 import { impliedCondition, statedConditions } from './conditions';
 import { beside, hasCue, ofKind, type Token, type Topic } from './meaning';
 import type { Moment } from './period';
-import { Declined, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
+import { Declined, NO_DIFFERENCES, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
 import { countIn, rankingOf, superlativesOf, type Superlative } from './ranking';
 import { GENERAL_FIELDS, topicsOf } from './topics';
 
@@ -53,6 +53,12 @@ function extremes(
       !/^(to|yester|this|last|next|since|from|between|of|for|the|before|after)/.test(next.text)
     );
   });
+  const says = (words: RegExp) => tokens.some(({ text }) => words.test(text));
+  if (
+    says(/^(range|difference)$/) ||
+    (says(/^(drops?|dip|rise|climb)$/) && says(/^(bigg|larg|great|small|fast)est$/))
+  )
+    throw new Declined(NO_DIFFERENCES);
   if (isRankingDates)
     throw new Declined(
       'A query can rank hours, days, months or years, but not one date or season across the years.',
@@ -104,7 +110,12 @@ function matches(tokens: Token[], topics: Token<'topic'>[], moment: Moment): Sel
   // "Did it rain over an inch last week" may mean in a day or in all, and the summary gives both.
   const asksTotal =
     !seeksRows && !steps.length && moment.tense !== null && (hasDates || moment.tense === 'future');
-  const tested = stated.filter(({ measure }) => !(asksTotal && isAmount(measure.field)));
+  const isOfWholePeriod = ({ field, stat }: Measure) =>
+    (asksTotal && isAmount(field)) ||
+    (!seeksRows && !steps.length && hasDates && (stat === 'sum' || stat === 'mean'));
+  const tested = stated.filter(({ measure }) => !isOfWholePeriod(measure));
+  if (hasCue(tokens, 'stay') && implied.some(({ event }) => event?.operator === '>'))
+    throw new Declined('A day’s total doesn’t say for how long it fell. Ask for an amount.');
   const where = [...tested, ...implied.map(impliedCondition)];
   if (where.length > 1 && hasCue(tokens, 'or'))
     throw new Declined('A query needs all of its conditions to hold. For “or”, ask two questions.');

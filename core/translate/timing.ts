@@ -1,6 +1,7 @@
 import { isAmount, LIMITS, type Step } from '../query/language';
 import { amountsIn } from './conditions';
 import { hasCue, ofKind, type Token } from './meaning';
+import { refuseMisleadingDates } from './misleadingDates';
 import {
   daysOf,
   NEXT_48_HOURS,
@@ -19,6 +20,8 @@ const HOURLY_BY_DEFAULT_DAYS = 3;
 const RECENT_DAYS = 60;
 
 const ONE_STRETCH = 'A query covers one unbroken stretch of dates. Ask about each in turn.';
+const ACROSS_YEARS =
+  'A query can’t follow one date or month across the years. Name a year, or see History in the More tab.';
 const WHICH_DATES = 'Say which dates you mean, such as yesterday, last month or 2024.';
 
 const stepOfLength = (days: number): Step | undefined =>
@@ -58,6 +61,7 @@ function unstatedPeriod(
     return hasCue(tokens, 'normal') ? on('today') : NEXT_48_HOURS;
   }
   const isEver = hasCue(tokens, 'ever');
+  if (isEver && tokens.some(({ text }) => text === 'latest')) throw new Declined(ACROSS_YEARS);
   const isLong = every === '1mo' || every === '1y';
   if (tense === 'future' && !isEver && !isLong)
     return pick || every === '1d' || hasCue(tokens, 'count') ? WHOLE_FORECAST : NEXT_48_HOURS;
@@ -76,7 +80,9 @@ function unstatedPeriod(
     tense === 'past' ||
     isLong ||
     ofKind(tokens, 'stat').some(({ stat }) => stat === 'mean') ||
-    tokens.some(({ text }) => text.startsWith('histor'))
+    tokens.some(({ text }) => text.startsWith('histor')) ||
+    // "How much rain does Seattle get" is not about the next 48 hours.
+    /\bdoes here (get|receive|see|have)\b/.test(tokens.map(({ text }) => text).join(' '))
   )
     throw new Declined(WHICH_DATES);
   if (every === '1d') return WHOLE_FORECAST;
@@ -97,9 +103,7 @@ function statedPeriod(
   const asksLatest = pick?.kind === 'last' && (count === 1 || period.inYear !== undefined);
   const spansYears = asksAverage || every === '1y' || hasCue(tokens, 'trend');
   if ((asksRecord && count < 365) || asksLatest || (period.inYear && spansYears))
-    throw new Declined(
-      'A query can’t follow one date or month across the years. Name a year, or see History in the More tab.',
-    );
+    throw new Declined(ACROSS_YEARS);
   if (period.inYear && last < today - RECENT_DAYS)
     return {
       ...period,
@@ -150,9 +154,17 @@ export function timingOf(
   const isSettled = hasCue(tokens, 'normal', 'trend') || amountsIn(tokens).length > 0;
   const saysThan = !isSettled && tokens.some(({ text }) => text === 'than');
 
+  const shapesRows = Boolean(selection.pick || selection.where.length || selection.every);
+  const comparesDates =
+    ofKind(tokens, 'period').some(({ text }) => hasComparative && text.includes(' or ')) ||
+    (hasCue(tokens, 'versus') &&
+      selection.fields.length === 1 &&
+      !ofKind(tokens, 'variant').length);
+  if (stated?.listed && periods.length === 1 && comparesDates && !isSettled && !shapesRows)
+    return sideBySide(stated.listed, moment.today);
+
   if (periods.length > 1 || saysThan) {
-    if (selection.pick || selection.where.length || selection.every)
-      throw new Declined(ONE_STRETCH);
+    if (shapesRows) throw new Declined(ONE_STRETCH);
     return sideBySide(periods.length > 1 ? periods : [...periods, on('today')], moment.today);
   }
   if (hasComparative && !isSettled && !stated) {
@@ -166,6 +178,7 @@ export function timingOf(
         };
   }
 
+  if (stated) refuseMisleadingDates(stated, tokens, selection.pick, moment.today);
   const days = stated
     ? statedPeriod(stated, tokens, selection, moment)
     : unstatedPeriod(tokens, selection, moment);

@@ -24,7 +24,8 @@ const VOCABULARY: Rule<Meaning>[] = [
   ...AMOUNT_WORDS,
 ];
 
-const FUTURE = /\b(will|going to|gonna|expect\w*|forecast|supposed|should|chances?|likely|next)\b/;
+const FUTURE =
+  /\b(will|going to|gonna|expect\w*|forecast|supposed|should|chances?|likely|next|(long|days) (until|till)|when does .* start)\b/;
 const PAST =
   /\b(was(?! wondering)|were|did|has|had|been|have (we|i|there)|fell|fallen|rained|snowed|got|gotten|dropped|recorded|so far|to date)\b/;
 

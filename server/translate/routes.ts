@@ -1,6 +1,7 @@
 import * as api from '../../core/api/translate';
 import { DAY, MINUTE } from '../../core/clock';
 import { Declined } from '../../core/translate/question';
+import { placesOf } from '../places/store';
 import { HttpProblem } from '../platform/errors';
 import { enforceLimit } from '../platform/rateLimit';
 import { route } from '../platform/route';
@@ -17,7 +18,10 @@ export const translateRoutes = [
   route(api.translateQuestion, async (ctx, { user, body }) => {
     await enforceLimit(ctx, QUESTIONS, user.id);
     if (ctx.settings.CHAT_COMPLETIONS_URL) await enforceLimit(ctx, CLOUD_QUESTIONS, user.id);
-    return translateText(ctx, body.text).catch((error: unknown) => {
+    // On an American evening it is already tomorrow in UTC, which would shift "next weekend" by a day.
+    const places = await placesOf(ctx, user);
+    const home = places.find(({ isCurrent }) => isCurrent) ?? places[0];
+    return translateText(ctx, body.text, home?.timeZone).catch((error: unknown) => {
       throw error instanceof Declined
         ? new HttpProblem(422, error.message, { code: api.DECLINED })
         : error;

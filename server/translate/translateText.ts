@@ -1,9 +1,10 @@
 import type { Translation } from '../../core/api/translate';
-import { toIso } from '../../core/clock';
+import { localDate } from '../../core/localTime';
 import { queryInReply } from '../../core/translate/modelReply';
 import { readQuestion } from '../../core/translate/phraseReader';
 import { translationChat } from '../../core/translate/prompt';
 import { checkedQuestion } from '../../core/translate/question';
+import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
 import { HttpProblem } from '../platform/errors';
 import { ProviderError } from '../platform/httpClient';
@@ -19,13 +20,17 @@ const cloudFailure = (status: number, what: string) =>
     },
   );
 
-/** With the cloud model if one is set, else with the phrase reader. It is told nothing of who asks. */
-export async function translateText(ctx: Context, text: string): Promise<Translation> {
-  const today = toIso(ctx.clock.now()).slice(0, 10);
+/** With the cloud model if one is set, which is told nothing of who asks, not even their zone. */
+export async function translateText(
+  ctx: Context,
+  text: string,
+  zone = 'UTC',
+): Promise<Translation> {
+  const todayIn = (name: string) => localDate(localIso(ctx.clock.now(), name));
   const address = ctx.settings.CHAT_COMPLETIONS_URL;
-  if (!address) return readQuestion(text, today, lookUpPlace);
+  if (!address) return readQuestion(text, todayIn(zone), lookUpPlace);
 
-  const messages = translationChat(checkedQuestion(text), today);
+  const messages = translationChat(checkedQuestion(text), todayIn('UTC'));
   const reply = await completeChat(ctx, address, messages).catch((error: unknown) => {
     if (!(error instanceof ProviderError)) throw error;
     ctx.log.warn({ cause: error.message }, 'The cloud model failed');

@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '../../core/api/client';
+import type { Place } from '../../core/api/places';
 import { DECLINED, translateQuestion, type Translation } from '../../core/api/translate';
-import { HOUR, toIso } from '../../core/clock';
+import { HOUR } from '../../core/clock';
+import { localDate } from '../../core/localTime';
 import { checkedQuestion, Declined } from '../../core/translate/question';
+import { useActivePlace } from '../places';
 import { PERSISTED } from '../queryClient';
 import { useServices, type Services } from '../services';
 import { keepTranslation, type Entry } from '../terminal/entries';
@@ -14,11 +17,13 @@ export const isDeclined = (error: unknown): boolean =>
 async function translate(
   { api, clock, translator }: Services,
   question: string,
+  place: Place | null,
 ): Promise<Translation> {
   const text = checkedQuestion(question);
   if (translator?.status().state === 'ready') {
     try {
-      return await translator.translate(text, toIso(clock.now()).slice(0, 10));
+      const today = localDate({ instant: clock.now(), offsetMin: place?.utcOffsetMin ?? 0 });
+      return await translator.translate(text, today);
     } catch (error) {
       if (isDeclined(error)) throw error;
     }
@@ -29,6 +34,7 @@ async function translate(
 /** Translates an entry's question once, and keeps the query with the entry. */
 export function useEntryTranslation({ id, text }: Entry) {
   const services = useServices();
+  const place = useActivePlace();
   return useQuery({
     queryKey: ['terminal', id, 'translation'],
     staleTime: Infinity,
@@ -37,7 +43,7 @@ export function useEntryTranslation({ id, text }: Entry) {
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
     async queryFn() {
-      const translation = await translate(services, text);
+      const translation = await translate(services, text, place);
       keepTranslation(id, translation);
       return translation;
     },
@@ -47,9 +53,10 @@ export function useEntryTranslation({ id, text }: Entry) {
 /** For a question that stays on screen. It is translated afresh, since "last July" moves on. */
 export function useStandingTranslation(text: string) {
   const services = useServices();
+  const place = useActivePlace();
   return useQuery<Translation>({
     queryKey: ['translation', text],
-    queryFn: () => translate(services, text),
+    queryFn: () => translate(services, text, place),
     staleTime: HOUR,
     retry: false,
     ...PERSISTED,

@@ -10,7 +10,9 @@ import { readerAnswer } from './readerAnswer';
 const TUNING = readQuestions('tuning');
 
 test('every label is a valid query, and answers are compared by meaning', () => {
-  const labels = [...TUNING, ...readQuestions('unseen')].flatMap(({ answers }) => answers);
+  const labels = [...TUNING, ...readQuestions('unseen'), ...readQuestions('independent')].flatMap(
+    ({ answers }) => answers,
+  );
   expect(labels.filter((label) => label !== '-' && resolveText(label, ASKED_ON).problem)).toEqual(
     [],
   );
@@ -54,6 +56,13 @@ test.for([
   ['How cold has it ever gotten?', 'temp.min at here from start to yesterday bottom 1 by temp.min'],
   ['wettest day of each year since 2010', 'precip.max at here from 2010 to today every 1y'],
   ['Was last year wetter than 2024?', 'precip at here from 2024 to last-year every 1y'],
+  ['Was it hotter in 2023 or 2024?', 'temp at here from 2023 to 2024 every 1y'],
+  ['compare rain in January and February', 'precip at here from 2026-01 to 2026-02 every 1mo'],
+  ['is the total rain over 10 inches this year', 'precip at here from this-year to today'],
+  ['was the average temperature above 50 last year', 'temp at here on last-year'],
+  ['when did it last snow this year', 'snow at here from this-year to today where snow > 0 last 1'],
+  ['how many days until it snows', 'snow at here from today to +9d where snow > 0 first 1'],
+  ['rain in Luxembourg', 'precip at Luxembourg'],
   ['is it colder than yesterday', 'temp at here from yesterday to today every 1d'],
   ['snow from Dec 20 to Jan 5, 2024', 'snow at here from 2023-12-20 to 2024-01-05'],
   ['wind on Thanksgiving 2023', 'wind at here on 2023-11-23'],
@@ -76,6 +85,19 @@ test.for([
   'When did it last rain on a Monday?',
   'Has it ever snowed in June?',
   'second hottest day ever',
+  'What’s the latest it has ever snowed?',
+  'first frost of 2024',
+  'When is the last frost?',
+  'How many inches of rain does Seattle get?',
+  'most rain in a week',
+  'next dry weekend',
+  'when did it last rain all day',
+  'will it be around 70 degrees tomorrow',
+  'hottest day 3 years ago',
+  'biggest temperature drop last year',
+  'Will the temperature drop 10 degrees tomorrow?',
+  'Will it be 10 degrees colder tomorrow?',
+  'Is it 5 degrees above normal?',
   'When will it stop raining?',
   'rain except on Monday',
   'temperature in 2010 and 2020',
@@ -109,6 +131,9 @@ test('what was assumed is said', () => {
   });
   expect(readQuestion('hottest day in July', ASKED_ON).notes).toEqual([
     expect.stringContaining('2025'),
+  ]);
+  expect(readQuestion('When did it last hit 20 degrees?', ASKED_ON).notes).toEqual([
+    expect.stringContaining('20 or warmer'),
   ]);
 });
 

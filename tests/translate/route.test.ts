@@ -47,6 +47,15 @@ describe('with no cloud model', () => {
     });
   });
 
+  test('“next weekend” goes by the date at the user’s place, when UTC is a day ahead', async () => {
+    const [asker, before] = [await backend.signUp(), backend.clock.now()];
+    // Wednesday evening in Oklahoma.
+    backend.clock.set(Date.parse('2026-05-21T02:00Z'));
+    const { body } = await ask('rain next weekend', asker);
+    backend.clock.set(before);
+    expect(body.query).toBe('get precip at here from +10d to +11d');
+  });
+
   test('the 31st question of a minute is refused, for that user and minute only', async () => {
     for (let i = 0; i < 30; i++) expect((await ask()).status).toBe(200);
     expect((await ask()).status).toBe(429);
