@@ -81,9 +81,9 @@ export function atmosphereAt(time: number, run?: SampleRun) {
     const lift = Math.sin(frontAngle);
     const aheadOfFront = -Math.cos(frontAngle);
     const airMass = Math.sin(4 * x - 2 * y - airMassPhase);
-    // Wet belts and deserts. One belt is centred on Oklahoma, so every front brings rain there.
+    // Wetter and drier belts. The wettest is centred on Oklahoma, so every front brings rain there.
     const moisture = 0.5 + 0.25 * (Math.cos(9 * (y - 0.615)) + Math.cos(5 * (x + 1.7)));
-    const ascent = lift + 0.07 * airMass + 0.28 * (moisture - 1);
+    const ascent = lift + 0.07 * airMass + 0.07 * (moisture - 1);
 
     const cloud = clamp(40 + 68 * ascent, 0, 100);
     const showers = 1 + 0.45 * Math.sin(13 * x + 17 * y - showerPhase);

@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
-import { max, mean, min, range, sum } from 'd3-array';
+import { greatest, max, mean, min, range } from 'd3-array';
 import { DAY, HOUR, MINUTE, toIso } from '../../core/clock';
+import { lerp } from '../../core/numbers';
 import { dateOfDay, dayAt, padded } from '../../core/query/days';
 import { snowShare } from '../../core/weatherFormulas';
 import { siteAt } from '../../server/places/site';
@@ -14,6 +15,8 @@ const FIRST_HOURLY_YEAR = 1990;
 const FIRST_WIND_YEAR = 1984;
 const DAILY_LAG = 3 * DAY;
 const HOURLY_LAG = 4 * DAY;
+/** Only the last four years are worked out: the days before them repeat those under other spells. */
+const CYCLE_DAYS = 4 * 365 + 1;
 
 interface SampleStation {
   id: string;
@@ -64,52 +67,62 @@ const hourlyStationList = () => [
 ];
 
 /** The atmosphere repeats itself, so earlier years get warm, cold, wet and dry spells of their own. */
-function pastAirAt(station: SampleStation, now: number) {
+function spellAt(time: number, now: number) {
+  const yearsAgo = Math.max(0, now - time - 60 * DAY) / (365 * DAY);
+  const strength = Math.min(1, 4 * yearsAgo);
+  const wave = (days: number) => Math.sin(time / (days * DAY));
+  const storminess = Math.max(0, 0.9 * wave(1.7) + 0.5 * wave(31) + 0.2 * wave(301));
+  return {
+    warmer: strength * (2.2 * wave(4.3) + 1.4 * wave(23) + 0.5 * wave(211)) - 0.02 * yearsAgo,
+    wetter: lerp(1, 2 * storminess ** 2, strength),
+  };
+}
+
+function airAbove(station: SampleStation) {
   const { elevationM } = siteAt(station);
-  return (time: number): Air => {
-    const air = atmosphereAt(time)(station.lat, station.lon, elevationM);
-    const yearsAgo = Math.max(0, now - time - 60 * DAY) / (365 * DAY);
-    const spell = (days: number) => Math.min(1, 4 * yearsAgo) * Math.sin(time / (days * DAY));
-    const warmer = 2.2 * spell(4.3) + 1.4 * spell(23) + 0.5 * spell(211) - 0.02 * yearsAgo;
-    air.temp += warmer;
-    air.dewPoint += warmer;
-    air.precip *= Math.max(
-      0,
-      1 - Math.min(1, 4 * yearsAgo) + 0.9 * spell(1.7) + 0.5 * spell(31) + 0.2 * spell(301),
-    );
-    return air;
+  return (time: number) => atmosphereAt(time)(station.lat, station.lon, elevationM);
+}
+
+function summariseDay(airs: Air[]) {
+  const wettest = greatest(airs, (air) => air.precip)!;
+  return {
+    high: max(airs, (air) => air.temp)!,
+    low: min(airs, (air) => air.temp)!,
+    precip: mean(airs, (air) => air.precip)! * 24,
+    wind: mean(airs, (air) => air.wind)!,
+    gust: max(airs, (air) => air.gust)!,
+    humidity: mean(airs, (air) => air.humidity)!,
+    wettest,
   };
 }
 
 function dailyFile(station: SampleStation, now: number): Buffer {
-  const airAt = pastAirAt(station, now);
-  const hoursApart = 4;
-  const moments = range(3, 24, hoursApart).map(
-    (hour) => (hour - Math.round(station.lon / 15)) * HOUR,
+  const airAt = airAbove(station);
+  const moments = range(3, 24, 4).map((hour) => (hour - Math.round(station.lon / 15)) * HOUR);
+  const lastDay = Math.floor((now - DAILY_LAG) / DAY);
+  const newestFirst = range(lastDay, lastDay - CYCLE_DAYS, -1).map((day) =>
+    summariseDay(moments.map((moment) => airAt(day * DAY + moment))),
   );
+
   const firstWindDay = dayAt(FIRST_WIND_YEAR);
-  const lines = range(dayAt(FIRST_YEAR), Math.floor((now - DAILY_LAG) / DAY) + 1).flatMap((day) => {
-    const airs = moments.map((moment) => airAt(day * DAY + moment));
-    const elements = {
-      TMAX: max(airs, (air) => air.temp * 10),
-      TMIN: min(airs, (air) => air.temp * 10),
-      PRCP: sum(airs, (air) => air.precip * hoursApart * 10),
-      SNOW: sum(
-        airs,
-        (air) => air.precip && air.precip * hoursApart * 10 * snowShare(air.temp, air.humidity),
-      ),
-      ...(day >= firstWindDay && {
-        AWND: mean(airs, (air) => air.wind * 10),
-        WSF5: max(airs, (air) => air.gust * 10),
-        RHAV: mean(airs, (air) => air.humidity),
-      }),
-    };
+  const days = range(dayAt(FIRST_YEAR), lastDay + 1).map((day) => {
+    const usual = newestFirst[(lastDay - day) % CYCLE_DAYS]!;
+    const { warmer, wetter } = spellAt((day + 0.5 - station.lon / 360) * DAY, now);
+    const precip = usual.precip * wetter;
+    const snow = precip && precip * snowShare(usual.wettest.temp + warmer, usual.wettest.humidity);
     const start = `${station.id},${dateOfDay(day).replaceAll('-', '')}`;
-    return Object.entries(elements).map(
-      ([code, value = 0]) => `${start},${code},${Math.round(value)},,,W,2400\n`,
-    );
+    const line = (code: string, value: number) =>
+      `${start},${code},${Math.round(value)},,,W,2400\n`;
+    const basics =
+      line('TMAX', (usual.high + warmer) * 10) +
+      line('TMIN', (usual.low + warmer) * 10) +
+      line('PRCP', precip * 10) +
+      line('SNOW', snow * 10);
+    if (day < firstWindDay) return basics;
+    const winds = line('AWND', usual.wind * 10) + line('WSF5', usual.gust * 10);
+    return basics + winds + line('RHAV', usual.humidity);
   });
-  return gzipSync(lines.join(''), { level: 1 });
+  return gzipSync(days.join(''), { level: 1 });
 }
 
 const SKY = ['CLR', 'FEW', 'FEW', 'SCT', 'SCT', 'BKN', 'BKN', 'BKN', 'OVC'];
@@ -132,7 +145,7 @@ const FLAGS = {
 };
 
 function hourlyFile(station: SampleStation, year: number, now: number): string[] {
-  const airAt = pastAirAt(station, now);
+  const airAt = airAbove(station);
   const header = Object.keys(VARIABLES).flatMap((name) => [
     name,
     ...Object.keys(FLAGS).map((flag) => `${name}_${flag}`),
@@ -145,6 +158,10 @@ function hourlyFile(station: SampleStation, year: number, now: number): string[]
   const flags = Object.values(FLAGS).join('|');
   const rows = times.map((time) => {
     const air = airAt(time + 7 * MINUTE);
+    const { warmer, wetter } = spellAt(time, now);
+    air.temp += warmer;
+    air.dewPoint += warmer;
+    air.precip *= wetter;
     return [
       station.id,
       station.name,
