@@ -1,4 +1,3 @@
-import { MINUTE } from '../../core/clock';
 import type { Context } from '../platform/context';
 import { ProviderError } from '../platform/httpClient';
 
@@ -18,7 +17,7 @@ export async function* hubFileParts(
     const { status, headers, bytes } = await http.request(url, {
       headers: { Range: `bytes=${start}-${Math.min(size, start + partBytes) - 1}` },
       maxBytes: partBytes,
-      timeoutMs: 2 * MINUTE,
+      timeoutMs: 4 * settings.PROVIDER_TIMEOUT_MS,
       retries: 5,
     });
     size = status === 206 ? Number(headers.get('content-range')?.split('/')[1]) : bytes.length;

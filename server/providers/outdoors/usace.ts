@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
 import { z } from 'zod';
 import type { PoolMeasure } from '../../../core/api/outdoors/reservoirs';
-import { HOUR, SECOND, toIso } from '../../../core/clock';
+import { HOUR, toIso } from '../../../core/clock';
 import { M3_PER_ACRE_FOOT, M_PER_FOOT } from '../../../core/outdoors/poolUnits';
 import {
   atLeastOne,
@@ -162,7 +162,7 @@ export function readPoolSeries(bytes: Buffer, expected?: PoolMeasure): Sample[] 
 
 export const fetchProjects = (access: Access) =>
   download(access, `${access.settings.USACE_URL}/providers/projects?fmt=geojson`, readProjects, {
-    timeoutMs: 90 * SECOND,
+    timeoutMs: 3 * access.settings.PROVIDER_TIMEOUT_MS,
   });
 
 export function fetchPoolSeries(
