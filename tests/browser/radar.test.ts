@@ -60,7 +60,7 @@ it('opens on the whole volume, and a tap on a core reads it at its height', asyn
   await expect
     .poll(bubble)
     .toMatch(
-      /Reflectivity[56]\d dBZ.*Height[\d.]+ kmEcho top1\d(\.\d)? kmGround height[234]\d\d m/,
+      /Reflectivity[56]\d dBZ.*Height[\d.]+ kmEcho top1\d(\.\d)? km( or more)?Ground height[234]\d\d m/,
     );
   await app.tap('Close values');
 });

@@ -43,6 +43,12 @@ describe('a tap', () => {
     });
   });
 
+  it('does not take the highest beam for the top of a storm', () => {
+    const cutOff = volume();
+    cutOff.wide.codes.fill(UNSEEN, 9 * 256 * 256);
+    expect(readingsAt(cutOff, center, metric)).toContainEqual(['Echo top', '9 km or more']);
+  });
+
   it('does not reach through a mountain', () => {
     const ridge = ({ lat }) => (lat < center.lat - 0.02 ? 10_000 : 400);
     expect(pickInAir(picture, null, view, onCore, ridge)).toBeNull();

@@ -40,9 +40,8 @@ function volumeTexture({ codes, window }: RadarTile) {
   return texture;
 }
 
-/** The upper edge of the highest beam, as a + b·km + c·km². */
-function ceilingOf({ site, frame }: RadarPicture): Vector3 {
-  const tiltDeg = frame.topTiltDeg + BEAM_WIDTH_DEG / 2;
+/** The height of a beam's edge above sea level, as a + b·km + c·km². */
+function beamEdge({ site }: RadarPicture, tiltDeg: number): Vector3 {
   const slope = Math.tan(toRadians(tiltDeg));
   return new Vector3(
     site.altitudeM / 1000,
@@ -78,6 +77,7 @@ export class RadarScene {
       wideCell: { value: new Vector2() },
       nearCell: { value: new Vector2() },
       ceiling: { value: new Vector3() },
+      beamFloor: { value: new Vector3() },
       wideVolume: textureSlot(),
       nearVolume: textureSlot(),
       wideSheet: textureSlot(),
@@ -135,7 +135,9 @@ export class RadarScene {
     replaceTexture(uniforms.palette, moment && byteTexture(paletteFor(moment), 256, 4));
     uniforms.blending.value = Number(moment === 'reflectivity');
     if (picture && isVolume) {
-      uniforms.ceiling.value = ceilingOf(picture);
+      const { tiltDeg, topTiltDeg } = picture.frame;
+      uniforms.ceiling.value = beamEdge(picture, topTiltDeg + BEAM_WIDTH_DEG / 2);
+      uniforms.beamFloor.value = beamEdge(picture, tiltDeg - BEAM_WIDTH_DEG / 2);
       uniforms.storminess.value = storminessOf(picture);
     } else if (picture) this.shapeSheet(picture);
     const isNextFrame = this.picture && picture?.frame.tileUrl !== this.picture.frame.tileUrl;

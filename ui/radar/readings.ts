@@ -64,5 +64,8 @@ export function readingsAt(
           ['Reflectivity', dbz(codeAt(picture, offset, at.heightKm))],
           ['Height', altitudeText(at.heightKm, units)],
         ];
-  return top ? [...rows, ['Echo top', altitudeText(top.topKm, units)]] : rows;
+  if (!top) return rows;
+  // Near the radar a storm rises out of the highest beam, and its true top is unknown.
+  const isCutOff = codeAt(picture, offset, top.topKm) === UNSEEN;
+  return [...rows, ['Echo top', altitudeText(top.topKm, units) + (isCutOff ? ' or more' : '')]];
 }

@@ -1,9 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Place } from '../../core/api/places';
+import { distanceKm } from '../../core/geo';
 import type { RadarChoice } from '../../state/radar/useRadarLoop';
 import type { Aim } from '../map/camera';
 import { TILTED_PITCH_DEG } from '../map/controls/ViewButton';
+
+/** The map follows the device's own place once that has travelled this far. */
+const TRAVELLED_KM = 25;
 
 /** What the map was last asked to show: the active place, or a storm that a link named. */
 export interface Focus extends RadarChoice {
@@ -29,10 +33,11 @@ export function useMapFocus(place: Place): [Focus, () => void] {
   const storm = useLinkedStorm();
   const link = storm && `${storm.lat},${storm.lon}`;
   const home = { lat: place.lat, lon: place.lon, isStorm: false };
-  const [state, setState] = useState({ placeId: place.id, link, focus: storm ?? home });
+  const [state, setState] = useState({ place, link, focus: storm ?? home });
 
-  if (state.link !== link) setState({ placeId: place.id, link, focus: storm ?? state.focus });
-  else if (state.placeId !== place.id) setState({ placeId: place.id, link, focus: home });
+  if (state.link !== link) setState({ place, link, focus: storm ?? state.focus });
+  else if (state.place.id !== place.id || distanceKm(state.place, place) > TRAVELLED_KM)
+    setState({ place, link, focus: home });
 
   // Cleared once taken, so that the same link works again after the user has moved the map.
   useEffect(() => {

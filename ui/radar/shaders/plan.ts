@@ -11,9 +11,14 @@ uniform sampler2D plan;
 float echoTopKm(vec2 spot) {
   return TOP_KM * textureLod(plan, 0.5 + 0.5 * spot / RANGE_KM, 0.0).r;
 }
+
+// How much of the air between the lowest and highest beams the scan lacks.
+float missedShare(vec2 spot) {
+  return textureLod(plan, 0.5 + 0.5 * spot / RANGE_KM, 0.0).g;
+}
 `;
 
-/** A coarse map of echo tops, drawn once for each frame, that lets rays skip empty air. */
+/** A coarse map, drawn once for each frame, of echo tops (rays skip the air above) and holes. */
 export const PLAN_FRAGMENT = /* glsl */ `
 ${RADAR_PLANE}
 ${VOLUME_FIELD}
@@ -29,6 +34,10 @@ void main() {
     // Low, as a lone cell is diluted by its empty neighbours.
     if (most > 8.0) break;
   }
-  gl_FragColor = vec4(spot.z > 0.0 ? (spot.z + 1.0) / TOP_KM : 0.0, 0.0, 0.0, 1.0);
+  float low = floorKm(spot.xy), high = min(ceilingKm(spot.xy), 0.5 * TOP_KM), missed = 0.0;
+  for (float share = 0.125; share < 1.0; share += 0.25) {
+    missed += 0.25 * step(storedCodeAt(vec3(spot.xy, mix(low, high, share))), 0.25);
+  }
+  gl_FragColor = vec4(spot.z > 0.0 ? (spot.z + 1.0) / TOP_KM : 0.0, missed, 0.0, 1.0);
 }
 `;

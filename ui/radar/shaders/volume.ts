@@ -3,6 +3,7 @@ import { SAMPLING } from '../../map/shaders/sampling';
 import { PLAN } from './plan';
 import { RADAR_PLANE } from './radarPlane';
 import { STORM_LIGHT } from './stormLight';
+import { UNSEEN_AIR } from './unseen';
 import { VOLUME_FIELD } from './volumeField';
 
 /** An echo this strong is drawn solid. */
@@ -20,6 +21,7 @@ ${RADAR_PLANE}
 ${VOLUME_FIELD}
 ${PLAN}
 ${STORM_LIGHT}
+${UNSEEN_AIR}
 uniform sampler2D palette;
 uniform float flatness, storminess;
 uniform vec4 section; // a cross-section's ends: all on the camera's side of it is cut away
@@ -54,7 +56,8 @@ vec4 skinAt(int skin, vec3 spot, vec3 way) {
   return vec4(light, mix(SKIN_FACING[skin], SKIN_EDGE_ON[skin], edgeOn));
 }
 
-vec4 march(vec3 from, vec3 to) {
+// \`front\` becomes the spot where the ray first meets rain that hides what is behind it.
+vec4 march(vec3 from, vec3 to, inout vec3 front) {
   float total = distance(from, to);
   vec3 way = (to - from) / max(total, 1e-6);
   float travelled = 0.0, peak = 0.0;
@@ -77,6 +80,7 @@ vec4 march(vec3 from, vec3 to) {
     if (here.w < wanted) break;
     surface = mix(before.xyz, here.xyz, (wanted - before.w) / (here.w - before.w));
     skins[skin] = skinAt(skin, surface, way);
+    if (skin == 1) front = surface;
   }
   // A core takes the colour of what lies just inside, so that hail shows on its face.
   if (skins[SKINS - 1].a > 0.0) peak = codeOfDbz(SKIN_DBZ[SKINS - 1]) + SKIN_SOFTNESS[SKINS - 1];
@@ -128,15 +132,26 @@ void main() {
     if (after >= 0.0) isOpen = false;
     else if (before > 0.0) from = mix(from, to, before / (before - after));
   }
+  vec3 way = (to - from) / max(distance(from, to), 1e-6);
+  float exitKm = coneExitKm(from, way);
+  vec3 onCone = from + way * exitKm;
+  float kmPerPixel = clamp(fwidth(length(onCone.xy)), 1e-4, 0.5);
+
   vec2 stormy = stormySpan(from, isOpen ? to : from);
-  vec4 sum = march(mix(from, to, stormy.x), mix(from, to, stormy.y));
+  vec3 front = to;
+  vec4 sum = march(mix(from, to, stormy.x), mix(from, to, stormy.y), front);
+
+  if (isOpen && exitKm > 0.0 && exitKm < distance(from, to)) {
+    vec4 funnel = funnelAt(onCone, kmPerPixel) * clearness(toScene(onCone).xy);
+    funnel *= 1.0 - sum.a * smoothstep(2.0, 6.0, exitKm - distance(from, front));
+    sum = funnel + (1.0 - funnel.a) * sum;
+  }
 
   vec3 ground = eye + ray * depth, spot = toSpot(ground);
   float clear = clearness(ground.xy);
   if (sum.a < 0.985 && clear > 0.0) {
-    vec4 shade = length(spot.xy) > RANGE_KM
-      ? unseenAt(gl_FragCoord.xy / pixelsPerPoint)
-      : vec4(0.02, 0.05, 0.13, 1.0) * 0.44 * shadowOn(spot);
+    vec4 shade = unseenOver(spot);
+    if (length(spot.xy) < RANGE_KM) shade += vec4(0.02, 0.05, 0.13, 1.0) * 0.44 * shadowOn(spot);
     sum += (1.0 - sum.a) * shade * clear;
   }
   gl_FragColor = sum * (1.0 - flatness);

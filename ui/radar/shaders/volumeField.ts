@@ -2,7 +2,7 @@
 export const VOLUME_FIELD = /* glsl */ `
 uniform sampler3D wideVolume, nearVolume;
 uniform vec2 wideCell, nearCell; // width and height in km
-uniform vec3 ceiling; // a polynomial in the distance from the radar
+uniform vec3 ceiling, beamFloor; // polynomials in the distance from the radar
 
 vec2 cellAt(vec2 spot) {
   return isNear(spot) ? nearCell : wideCell;
@@ -20,6 +20,12 @@ float storedCodeAt(vec3 spot) {
 float ceilingKm(vec2 spot) {
   float km = length(spot);
   return ceiling.x + km * (ceiling.y + km * ceiling.z);
+}
+
+// The underside of the lowest beam.
+float floorKm(vec2 spot) {
+  float km = length(spot);
+  return beamFloor.x + km * (beamFloor.y + km * beamFloor.z);
 }
 
 // Cells meet the cone in a staircase, so the last stretch is read from below it and cut smoothly.
