@@ -19,6 +19,9 @@ export interface LocationAccess {
 const ACCESS_KEY = ['device', 'locationAccess'];
 const FIX_TIME_LIMIT = 20 * SECOND;
 const FIX_MAX_AGE = 5 * MINUTE;
+// Android's "turn on location" dialog would never go away: closing it brings the app to the front,
+// which reads the position again.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 // A browser reports background access as granted, yet never gives a position there.
 const HAS_BACKGROUND = Platform.OS !== 'web';
@@ -77,7 +80,7 @@ async function readPosition() {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: FIX_MAX_AGE })) ??
       (await Promise.race([
-        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+        Location.getCurrentPositionAsync(FIX_OPTIONS),
         new Promise<never>((_, reject) => (timer = setTimeout(reject, FIX_TIME_LIMIT))),
       ]));
     return { lat: coords.latitude, lon: coords.longitude };

@@ -66,3 +66,10 @@ export async function invalidate(...endpoints: Endpoint[]): Promise<void> {
     endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })),
   );
 }
+
+/** For pull to refresh. Tiles never change, so only the endpoints on show are asked again. */
+export const refreshShown = (): Promise<void> =>
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ queryKey: [path] }) => String(path).startsWith('/'),
+  });

@@ -21,12 +21,16 @@ async function wipeDevice() {
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }
 
+// iOS can start the app in the background before the first unlock, while the Keychain is shut.
+let wasUnreadable = false;
+
 /** Reads the stored token, once. Background tasks call it too. Tells whether anyone is signed in. */
 export async function restoreSession(): Promise<boolean> {
-  if (!useSession.getState().restored) {
-    // A keystore that was restored from another phone's backup cannot be read.
-    const token = await tokenStore.read().catch(() => null);
-    useSession.setState({ restored: true, token });
+  const { restored, token } = useSession.getState();
+  if (!restored || (wasUnreadable && token === null)) {
+    const stored = await tokenStore.read().catch(() => undefined);
+    wasUnreadable = stored === undefined;
+    useSession.setState({ restored: true, token: stored ?? null });
   }
   return useSession.getState().token !== null;
 }

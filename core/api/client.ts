@@ -4,6 +4,8 @@ import { bytesReply, type Endpoint, type ReplyOf, type RequestOf } from './endpo
 import { problemSchema, type Problem } from './problem';
 
 const TIME_LIMIT = 20 * SECOND;
+/** The largest tiles are near 1 MB, which takes 40 s on a weak mobile link. */
+const TILE_TIME_LIMIT = 60 * SECOND;
 
 const NO_CONNECTION: Problem = { status: 0, title: 'No connection', detail: 'No connection' };
 
@@ -121,7 +123,11 @@ export function createApi({ baseUrl, token: currentToken, onStatus }: ApiSetting
     call,
     /** Fetches a tile URL that the server named, such as "/v1/radar/…". */
     tile: (tileUrl: string, options?: CallOptions) =>
-      send(tileUrl, { method: 'GET', access: 'weather' }, options),
+      send(
+        tileUrl,
+        { method: 'GET', access: 'weather' },
+        { timeLimitMs: TILE_TIME_LIMIT, ...options },
+      ),
   };
 }
 

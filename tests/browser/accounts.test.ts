@@ -123,6 +123,7 @@ test('a 402 in use leads to the Paywall, and a 401 back to sign-in', async () =>
 
   await user.post('/auth/sign-out');
   await tapIfThere('Restore purchases');
+  await app.see('You were signed out');
   await app.see('Create an account');
 });
 

@@ -3,7 +3,7 @@ import { ApiError } from '../../core/api/client';
 import { arrangeCards } from '../../core/cardOrder';
 import { useForecast } from '../../state/forecast/useForecast';
 import { usePreferences } from '../../state/preferences';
-import { queryClient } from '../../state/queryClient';
+import { refreshShown } from '../../state/queryClient';
 import { HomeStorms } from '../alerts/HomeStorms';
 import { ScreenFrame } from '../ScreenFrame';
 import { EmptyState, QueryState } from '../States';
@@ -62,7 +62,7 @@ function PlaceCards() {
 
 export function ForecastScreen() {
   return (
-    <ScreenFrame swipe onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <ScreenFrame swipe onRefresh={refreshShown}>
       <PlaceCards />
     </ScreenFrame>
   );

@@ -1,5 +1,5 @@
 import { useActivePlace } from '../../state/places';
-import { queryClient } from '../../state/queryClient';
+import { refreshShown } from '../../state/queryClient';
 import { Group, Row } from '../Group';
 import { opens } from '../navigation';
 import { MoreData } from '../outdoors/MoreData';
@@ -8,11 +8,7 @@ import { ScreenFrame } from '../ScreenFrame';
 export function MoreScreen() {
   const place = useActivePlace();
   return (
-    <ScreenFrame
-      title="More data"
-      needsPlace={false}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <ScreenFrame title="More data" needsPlace={false} onRefresh={refreshShown}>
       {place && <MoreData />}
       <Group title="Skyweft">
         <Row icon="ribbon" label="Accuracy" {...opens('/accuracy')} />

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -49,7 +50,10 @@ function Session({ signedIn }: { signedIn: boolean }) {
 export function RootLayout() {
   const { restored, token } = useSession();
   const ready = useAppFonts() && restored;
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession();
+    return focusManager.subscribe(() => void restoreSession());
+  }, []);
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);
