@@ -18,3 +18,6 @@ export const MOTION = {
   radarFrameMs: 450,
   spring: { damping: 20, stiffness: 220, mass: 1 },
 } as const;
+
+/** On a shorter screen the map's legend shrinks and its panel starts folded. */
+export const ROOMY_HEIGHT = 660;

@@ -18,11 +18,13 @@ interface CardTitleProps {
 
 export function CardTitle({ title, icon, link, children }: CardTitleProps) {
   return (
-    <View className="flex-row items-center gap-2">
-      {icon && <Icon name={icon} size={16} />}
-      <Text role="heading" variant="overline" className="flex-1">
-        {title}
-      </Text>
+    <View className="flex-row flex-wrap items-center gap-2">
+      <View className="max-w-full grow flex-row items-center gap-2">
+        {icon && <Icon name={icon} size={16} />}
+        <Text role="heading" variant="overline" className="shrink grow">
+          {title}
+        </Text>
+      </View>
       {children}
       {link && (
         <Pressable

@@ -33,7 +33,12 @@ export function Segments<Value extends string | number>(props: ChoiceProps<Value
               className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-3 ${chosen ? 'bg-raised' : ''}`}
             >
               {option.icon && <Icon name={option.icon} size={15} tone={tone} filled={chosen} />}
-              <Text variant="control" tone={tone} className="shrink text-center">
+              <Text
+                variant="control"
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+                className="shrink text-center"
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, useWindowDimensions, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from '../state/theme';
 import type { ColorRole } from '../theme/colors';
 import { TYPE_SCALE, type TextVariant } from '../theme/typography';
@@ -11,12 +11,17 @@ interface Props extends TextProps {
   tone?: ColorRole;
 }
 
+const LARGEST_SCALE = 2;
+
+/** How much the system's text size enlarges ordinary text, for columns that must line up. */
+export const useTextScale = (): number => Math.min(LARGEST_SCALE, useWindowDimensions().fontScale);
+
 export function Text({ variant = 'body', tone, className = '', style, ...rest }: Props) {
   const { colors } = useTheme();
   return (
     <NativeText
       // Large type is already legible, so it grows less with the system's text size.
-      maxFontSizeMultiplier={TYPE_SCALE[variant].size > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={TYPE_SCALE[variant].size > 20 ? 1.4 : LARGEST_SCALE}
       className={`type-${variant} ${className}`}
       style={[styles.tabular, tone && { color: colors[tone] }, style]}
       {...rest}

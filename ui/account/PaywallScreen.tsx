@@ -98,6 +98,7 @@ export function PaywallScreen() {
       </Text>
       <View className="-mt-2 flex-row flex-wrap justify-center gap-x-5">
         <Button kind="link" label="Restore purchases" onPress={billing.restore} />
+        <Button kind="link" label="Privacy" onPress={() => router.push('/privacy')} />
         {expired ? (
           <>
             <Button kind="link" label="Account" onPress={() => router.push('/account')} />

@@ -21,9 +21,9 @@ export function BandCell({ label, field, band, scale, onPress }: Props) {
       aria-label={`${label} ${spoken(band)}`}
       disabled={!band}
       onPress={onPress}
-      className="flex-1 items-center gap-0.5 rounded-panel px-2 py-2 active:bg-line"
+      className="flex-1 items-center justify-end gap-0.5 rounded-panel px-2 py-2 active:bg-line"
     >
-      <Text variant="caps" numberOfLines={1} className="-mx-2">
+      <Text variant="caps" className="-mx-2 text-center max-[359px]:tracking-[0.2px]">
         {label}
       </Text>
       <BandValue field={field} band={band} variant="figure" className="-mx-2 text-center" />

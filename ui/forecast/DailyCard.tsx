@@ -7,7 +7,7 @@ import { setListField, useListField } from '../../state/forecast/listField';
 import { useFormat } from '../../state/preferences';
 import { Card, CardTitle, RowLine } from '../Card';
 import { Chips } from '../Chips';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 import { BandBar, BandValue, ChanceTag } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
 import { DaySpan } from './DaySpan';
@@ -34,6 +34,7 @@ interface RowProps {
 function DayRow({ day, name, field, scale }: RowProps) {
   const format = useFormat();
   const { spoken } = useFieldText(field);
+  const textScale = useTextScale();
   const date = format.times.date(day.date);
   const measure = field === 'temp' ? '' : ` ${DAY_MEASURES[field]} ${spoken(day[field])}.`;
   return (
@@ -44,11 +45,11 @@ function DayRow({ day, name, field, scale }: RowProps) {
       onPress={() => openDay(day.date)}
       className="min-h-14 flex-row items-center gap-2 py-1 active:bg-line"
     >
-      <View className="min-w-[46px]">
+      <View style={{ minWidth: 46 * textScale }}>
         <Text variant="label">{name}</Text>
         <Text variant="tiny">{date}</Text>
       </View>
-      <View className="min-w-9 items-center">
+      <View className="items-center" style={{ minWidth: 36 * textScale }}>
         <ConditionIcon condition={day.condition} size={28} />
         <ChanceTag percent={day.precipChance} />
       </View>

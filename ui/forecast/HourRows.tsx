@@ -6,7 +6,7 @@ import { localHour } from '../../core/localTime';
 import type { Field } from '../../core/weather';
 import { useFormat } from '../../state/preferences';
 import { RowLine } from '../Card';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 import { BandBar, BandValue, ChanceTag, WindFrom } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
 import { useFieldText, type Scale } from './fields';
@@ -37,6 +37,7 @@ interface ListProps {
 function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Hour }) {
   const { times } = useFormat();
   const { spoken } = useFieldText(field);
+  const textScale = useTextScale();
   const { validTime, condition, isNight, precipChance } = hour;
   const isNow = hour.instant === current.instant;
   const description = [
@@ -54,13 +55,13 @@ function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Ho
       onPress={() => onOpen(hour)}
       className="min-h-[50px] flex-row items-center gap-2 py-0.5 active:bg-line"
     >
-      <View className="min-w-[46px]">
+      <View style={{ minWidth: 46 * textScale }}>
         <Text variant="control" tone="strong" className={isNow ? 'font-bold' : ''}>
           {isNow ? 'Now' : times.hour(validTime)}
         </Text>
         {localHour(validTime) === 0 && <Text variant="tiny">{times.weekday(validTime)}</Text>}
       </View>
-      <View className="min-w-9 items-center">
+      <View className="items-center" style={{ minWidth: 36 * textScale }}>
         <ConditionIcon condition={condition} isNight={isNight} size={28} />
         <ChanceTag percent={precipChance} />
       </View>

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { SHADOWS } from '../../theme/metrics';
+import { useWindowDimensions, View } from 'react-native';
+import { ROOMY_HEIGHT, SHADOWS } from '../../theme/metrics';
 import { Text } from '../Text';
 import type { Ramp } from './ramp';
 import { Fill } from './slots';
@@ -22,6 +22,7 @@ interface Props {
 type AtLeastTwo<Item> = [Item, Item, ...Item[]];
 
 export function Legend({ name, unit, ramp, labels, order, children }: Props) {
+  const rampHeight = useWindowDimensions().height < ROOMY_HEIGHT ? 64 : 120;
   const values = ramp.map(([value]) => value);
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return (
@@ -42,7 +43,7 @@ export function Legend({ name, unit, ramp, labels, order, children }: Props) {
             locations={values.map((value) => (value - low) / (high - low)) as AtLeastTwo<number>}
             start={{ x: 0, y: 1 }}
             end={{ x: 0, y: 0 }}
-            style={{ width: 8, height: 120, borderRadius: 4 }}
+            style={{ width: 8, height: rampHeight, borderRadius: 4 }}
           />
           <View className="flex-col-reverse justify-between">
             {labels.map((label, i) => (

@@ -3,14 +3,12 @@ import { ActivityIndicator, Pressable, ScrollView, useWindowDimensions, View } f
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../../state/theme';
-import { MOTION, SHADOWS } from '../../theme/metrics';
+import { MOTION, ROOMY_HEIGHT, SHADOWS } from '../../theme/metrics';
 import { IconButton } from '../Button';
 import { Slider } from '../Slider';
 import { Text } from '../Text';
 import { Fill } from './slots';
 
-/** On a shorter screen the panel starts folded, to leave room for the map. */
-const ROOMY_HEIGHT = 660;
 /** The bars, the time row and a strip of map. Controls that would take more than the rest scroll. */
 const OUTSIDE_CONTROLS = 460;
 const TWO_ROWS = 120;

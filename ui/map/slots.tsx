@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 /** The places in the map's frame that layers fill. */
-type SlotName = 'legend' | 'notice' | 'panel' | 'reading';
+type SlotName = 'legend' | 'key' | 'notice' | 'panel' | 'reading';
 
 interface Entry {
   id: string;

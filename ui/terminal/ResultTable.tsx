@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import type { QueryResult, ResultRow } from '../../core/api/query';
 import { isAmount, STEPS } from '../../core/query/language';
 import { printMeasure } from '../../core/query/print';
 import { decimalsOf, isForecastRow, quantityOf } from '../../core/query/wording';
 import { useFormat } from '../../state/preferences';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 import { rowTimeWriter, toneOfMeasure } from './looks';
 
 const NARROWEST_COLUMN = 58;
@@ -15,7 +15,7 @@ const LETTER_WIDTH = 6.8;
 
 function useLayout(result: QueryResult) {
   const { units, times } = useFormat();
-  const scale = Math.min(2, useWindowDimensions().fontScale);
+  const scale = useTextScale();
   return useMemo(() => {
     const time = rowTimeWriter(result, times);
     const { rows, forecastFrom } = result;

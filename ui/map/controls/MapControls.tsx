@@ -48,8 +48,9 @@ export function MapControls({ onRecenter, ...choice }: LayerChoice & { onRecente
         style={{ bottom: bottom + 8 }}
       >
         <View pointerEvents="box-none" className="w-full max-w-md">
-          <View pointerEvents="none" className="items-start">
+          <View pointerEvents="none" className="flex-row items-end justify-between gap-2">
             <ScaleBar />
+            <Slot name="key" />
           </View>
           <Slot name="panel" limit={1} />
         </View>
