@@ -3,7 +3,7 @@ import { MAP_MODELS, type MapModel, type MapRun } from '../../core/api/maps';
 import { HOUR } from '../../core/clock';
 import { isMapField } from '../../core/models/fields';
 import { localIso } from '../places/zones';
-import { SURFACE_PART, wholeRuns, type Block } from '../models/blocks';
+import { SURFACE_PART, wholeRuns, type Block, type StoredStep } from '../models/blocks';
 import { chosenModels } from '../models/coverage';
 import { lateAfter } from '../models/schedule';
 import type { Context } from '../platform/context';
@@ -16,10 +16,18 @@ export function runName({ runTime, grid }: Block): string {
   return `${date}${hour}-${createHash('sha1').update(JSON.stringify(grid)).digest('hex').slice(0, 6)}`;
 }
 
-export const mappedSteps = ({ model, part, steps }: Block) =>
-  steps.filter(
-    ({ step }) => part !== SURFACE_PART && step <= (WEATHER_MODELS[model].mapHours ?? -1),
-  );
+/** Rain that spans a missing step changes when the step comes, which a cached tile cannot. */
+function settled({ model, runTime, retryAt }: Block, stored: StoredStep): StoredStep {
+  if (retryAt === null) return stored;
+  const before = WEATHER_MODELS[model].steps(runTime).findLast((step) => step < stored.step) ?? 0;
+  if (stored.precipHours <= stored.step - before) return stored;
+  return { ...stored, precipHours: 0, fields: stored.fields.filter((field) => field !== 'precip') };
+}
+
+export function mappedSteps(block: Block): StoredStep[] {
+  const last = block.part === SURFACE_PART ? -1 : (WEATHER_MODELS[block.model].mapHours ?? -1);
+  return block.steps.filter(({ step }) => step <= last).map((stored) => settled(block, stored));
+}
 
 /** The newest whole run. A part of a run shows only when there is no whole one that is recent. */
 function shownRun({ clock, settings }: Context, blocks: Block[], model: MapModel, zone: string) {

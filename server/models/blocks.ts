@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sort } from 'd3-array';
-import { floorTo, HOUR } from '../../core/clock';
+import { DAY, floorTo, HOUR } from '../../core/clock';
 import { MODELS, type ModelId } from '../../core/weather';
 import { runStamp } from '../providers/models/model';
 import { WEATHER_MODELS } from '../providers/models/registry';
@@ -95,6 +95,25 @@ export function blocksInUse(blocks: Block[], from: number): ModelBlocks[] {
     );
     return grid && weather.length ? [{ model, grid, surface, weather, times }] : [];
   });
+}
+
+const MOST_LAG = 2 * DAY;
+const FORECAST_HOURS = 240;
+
+/**
+ * Weights go by the hours since the issue, so a run that is days old would count as a fresh one.
+ * It is left out once a much newer world model can take its place.
+ */
+export function withoutOutdated(models: ModelBlocks[]): ModelBlocks[] {
+  const worldwide = models
+    .filter(({ model }) => !WEATHER_MODELS[model].region)
+    .flatMap(({ weather }) => weather);
+  const replaces = ({ runTime, steps }: Block, { weather, times }: ModelBlocks) =>
+    runTime - (weather[0]?.runTime ?? 0) > MOST_LAG &&
+    steps.some(
+      ({ step }) => step >= FORECAST_HOURS || runTime + step * HOUR >= (times.at(-1) ?? 0),
+    );
+  return models.filter((old) => !worldwide.some((block) => replaces(block, old)));
 }
 
 /** The start times of a model's runs that have every part, newest first. */

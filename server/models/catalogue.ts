@@ -1,5 +1,5 @@
 import type { Queryable } from '../platform/database';
-import { blocksInUse, type Block, type ModelBlocks } from './blocks';
+import { blocksInUse, withoutOutdated, type Block, type ModelBlocks } from './blocks';
 import { listBlocks, modelsStamp } from './store';
 
 /** What is stored. The same object is returned until that changes, so it can key a cache. */
@@ -20,7 +20,7 @@ export async function readCatalogue(db: Queryable): Promise<Catalogue> {
   const catalogue = {
     blocks,
     inUse(from: number) {
-      if (last?.from !== from) last = { from, models: blocksInUse(blocks, from) };
+      if (last?.from !== from) last = { from, models: withoutOutdated(blocksInUse(blocks, from)) };
       return last.models;
     },
   };

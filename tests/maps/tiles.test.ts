@@ -94,9 +94,10 @@ it('refuses an unknown run, and a caller with no token', async () => {
 
 it('shows a new run only once it is whole, and says when a run is old', async () => {
   backend.clock.advance(HOUR);
-  await ingestModel(backend.ctx, hrrr, { carryOn: () => false });
+  const shortRun = { ...hrrr, steps: () => [0, 1, 2] };
+  await ingestModel(backend.ctx, shortRun, { carryOn: () => false });
   expect((await runsFor(user))[0]).toEqual(regional);
-  await ingestModel(backend.ctx, hrrr);
+  await ingestModel(backend.ctx, shortRun);
   expect((await runsFor(user))[0]).toMatchObject({
     runTime: expect.stringContaining('T10:00'),
     isLate: false,

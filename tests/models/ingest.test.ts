@@ -4,6 +4,7 @@ import { sum } from '../../core/numbers';
 import { MODELS } from '../../core/weather';
 import { atmosphereAt } from '../../dev/sample/atmosphere';
 import { answerForModels } from '../../dev/sample/models/answer';
+import { shownRuns } from '../../server/maps/runs';
 import { dropUnusedRuns, ingestModel } from '../../server/models/ingest';
 import { ingestModelJob, pollModelsJob } from '../../server/models/jobs';
 import {
@@ -14,7 +15,8 @@ import {
   readModelSeriesAt,
 } from '../../server/models/read';
 import { describeDailyTraffic } from '../../server/models/schedule';
-import { listShelves } from '../../server/models/store';
+import { listBlocks, listShelves } from '../../server/models/store';
+import { aifs } from '../../server/providers/models/aifs';
 import { gfs } from '../../server/providers/models/gfs';
 import { stepsFrom } from '../../server/providers/models/model';
 import { startBackend, TEST_NOW } from '../support/backend';
@@ -94,6 +96,16 @@ describe('all seven models', () => {
     expect(await heights(NEW_ORLEANS, 72)).toBeNull();
   });
 
+  it('keeps runs that are days old only until a fresh world model reaches as far', async () => {
+    const modelsRead = async () => (await seriesAt(backend)).map(({ model }) => model);
+    const fresh = { ...aifs, steps: () => [0, 6, 240] };
+    backend.clock.advance(72 * HOUR);
+    await ingestModel(backend.ctx, fresh, { carryOn: () => false });
+    expect(await modelsRead()).toEqual(MODELS.filter((model) => model !== 'HRRR'));
+    await ingestModel(backend.ctx, fresh);
+    expect(await modelsRead()).toEqual(['AIFS']);
+  });
+
   it('says what a day downloads', () => {
     expect(describeDailyTraffic(backend.ctx.settings)).toMatch(
       /about \d+\.\d GB a day \(GFS 4\.1, HRRR/,
@@ -137,14 +149,13 @@ describe('trouble at a provider', () => {
   beforeAll(async () => {
     const answer = (request) => (isNew(request) ? fault?.(request) : undefined);
     backend = await startBackend({ answer, settings: { MODEL_RUN_HOURS: '6,12' } });
+    await ingest();
   });
   afterAll(() => backend.close());
   beforeEach(async () => {
     fault = undefined;
-    await backend.ctx.db.run('truncate model_blocks, model_tiles');
-    backend.clock.set(Date.parse(TEST_NOW));
-    await ingest();
-    backend.clock.advance(HOUR);
+    await backend.ctx.db.run('delete from model_blocks where run_time > $1', [new Date(OLD_RUN)]);
+    backend.clock.set(Date.parse(TEST_NOW) + HOUR);
     before = await current();
     backend.logs.length = backend.providerRequests.length = 0;
   });
@@ -194,6 +205,12 @@ describe('trouble at a provider', () => {
     expect(backend.logs.join()).toContain('f009.idx: HTTP 404');
     expect([patched.runTime, ninth(patched)]).toEqual([NEW_RUN, ninth(before)]);
 
+    const mappedTenth = async () =>
+      shownRuns(backend.ctx, await listBlocks(backend.ctx.db), 'UTC')[0].hours.find(
+        ({ hour }) => hour === 10,
+      );
+    expect((await mappedTenth()).fields).not.toContain('precip');
+
     const stamp = await modelsStamp(backend.ctx.db);
     fault = undefined;
     backend.clock.advance(HOUR / 4);
@@ -201,6 +218,7 @@ describe('trouble at a provider', () => {
     expect(ninth(await current())).not.toBe(ninth(before));
     expect(sum((await current()).precip)).toBeCloseTo(sum(patched.precip), 3);
     expect(await modelsStamp(backend.ctx.db)).not.toBe(stamp);
+    expect((await mappedTenth()).fields).toContain('precip');
   });
 
   it('stores the nearest hours first, and resumes after being stopped', async () => {
