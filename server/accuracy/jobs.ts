@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import { MINUTE } from '../../core/clock';
 import { messageOf } from '../platform/errors';
+import { ProviderError } from '../platform/httpClient';
 import { defineJob } from '../platform/job';
 import { freezeOfficial } from './official';
 import { scoreStation } from './scoreStation';
@@ -9,6 +10,10 @@ import type { StationPoint } from './store';
 
 /** Fetched any later, the official forecast would not be of the same moment as ours. */
 const FREEZE_WITHIN = 30 * MINUTE;
+
+/** Pressing on past a refusal could get us blocked, and storm warnings come from the same host. */
+const isRefusal = (error: unknown) =>
+  error instanceof ProviderError && (error.status === 403 || error.status === 429);
 
 /** A station that fails is tried again on each run, until it is too late. */
 export const freezeJob = defineJob({
@@ -19,12 +24,14 @@ export const freezeJob = defineJob({
     const oldest = () => ctx.clock.now() - FREEZE_WITHIN;
     const stations = await stationsAwaitingOfficial(ctx.db, oldest());
     const failures: string[] = [];
+    let isRefused = false;
     // Few at once, so that storm warnings from the same host never wait behind them.
     await new PQueue({ concurrency: 4 }).addAll(
       stations.map((station) => async () => {
-        if (signal.aborted || station.issuedAt <= oldest()) return;
+        if (signal.aborted || isRefused || station.issuedAt <= oldest()) return;
         await freezeOfficial(ctx, station, signal).catch((error: unknown) => {
           failures.push(`${station.id}: ${messageOf(error)}`);
+          isRefused ||= isRefusal(error);
         });
       }),
     );

@@ -4,8 +4,11 @@ import { defineJob } from '../platform/job';
 import { issueAtStation, tuneStation } from './learning';
 import { deleteOldWork, stationsToIssue, stationsToTune } from './store';
 
-// By 09 and 21 UTC the slowest models have delivered their 00 and 12 UTC runs.
-const ISSUES = { every: 12 * HOUR, offset: 9 * HOUR };
+// NWS offices renew their forecasts by about 4 am and 4 pm. An earlier issue would be scored
+// against official forecasts that were made from older runs than ours.
+const ISSUES = { every: 12 * HOUR, offset: 11 * HOUR };
+/** Each issue draws a request to the NWS, which must be answered within minutes. */
+const ISSUES_PER_RUN = 250;
 const TUNINGS = { every: DAY, offset: 8 * HOUR };
 
 const lastDue = ({ every, offset }: typeof ISSUES, now: number) =>
@@ -20,9 +23,12 @@ export const issueJob = defineJob({
     const now = clock.now();
     const due = await stationsToIssue(db, now, lastDue(ISSUES, now));
     if (!due.length) return;
+    let issued = 0;
     for await (const [station, models] of readModelSeriesAt(db, due, now)) {
-      if (signal.aborted) return;
-      if (models.length) await issueAtStation(db, station, models, clock.now());
+      if (signal.aborted || issued === ISSUES_PER_RUN) return;
+      if (!models.length) continue;
+      await issueAtStation(db, station, models, clock.now());
+      issued++;
     }
   },
 });

@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { DAY, floorTo, HOUR } from '../../core/clock';
 import { followedPoints } from '../places/store';
 import type { Context } from '../platform/context';
@@ -10,19 +11,21 @@ import * as store from './store';
 const BACKFILL_DAYS = 14;
 /** Reports arrive late and get corrected, so hours already fetched are asked for again. */
 const OVERLAP = HOUR;
-// At three reports an hour, this many stations still fit in one answer.
-const STATIONS_PER_REQUEST = 40;
+// At three reports an hour, this many still fit in one answer.
+const STATION_HOURS_PER_REQUEST = 120;
+/** A longer gap is filled one station at a time. */
+const LONGEST_SHARED_GAP = 12 * HOUR;
 
 const recentFrom = (now: number) => floorTo(now, HOUR) - OVERLAP;
 const isBehind = (fetchedUntil: number | null, now: number) =>
-  (fetchedUntil ?? 0) < recentFrom(now);
+  (fetchedUntil ?? 0) < now - LONGEST_SHARED_GAP;
 
 async function fetchAndSave(ctx: Context, ids: string[], from: number, now: number) {
   await saveObservations(ctx.db, await fetchObservations(ctx, ids, from, now));
   await store.markFetched(ctx.db, ids, now);
 }
 
-/** Fetches the past of a station that is newly followed, or was missed during an outage. */
+/** Fetches the past of a station that is newly followed, or was missed during a long outage. */
 export const backfillJob = defineJob<{ stationId: string }>({
   name: 'stations.backfill',
   timeLimitSeconds: 300,
@@ -56,10 +59,15 @@ export const observeJob = defineJob({
     const stations = await store.followedStations(ctx.db, now);
     await queueBackfills(ctx, stations, now);
 
-    const ids = stations.flatMap(({ id, fetchedUntil }) => (isBehind(fetchedUntil, now) ? [] : id));
+    const byFirstHour = groups(
+      stations.filter(({ fetchedUntil }) => !isBehind(fetchedUntil, now)),
+      ({ fetchedUntil }) => recentFrom(Math.min(fetchedUntil ?? now, now)),
+    );
     const batches = [];
-    while (ids.length) {
-      batches.push(fetchAndSave(ctx, ids.splice(0, STATIONS_PER_REQUEST), recentFrom(now), now));
+    for (const [from, alike] of byFirstHour) {
+      const ids = alike.map(({ id }) => id);
+      const perRequest = Math.floor(STATION_HOURS_PER_REQUEST / Math.ceil((now - from) / HOUR + 1));
+      while (ids.length) batches.push(fetchAndSave(ctx, ids.splice(0, perRequest), from, now));
     }
     // A batch that fails must not cost the others theirs.
     await Promise.allSettled(batches);

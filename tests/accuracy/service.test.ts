@@ -5,7 +5,7 @@ import { freezeJob, retentionJob } from '../../server/accuracy/jobs';
 import { scoreStation } from '../../server/accuracy/scoreStation';
 import { readOfficial, stationsToScore } from '../../server/accuracy/store';
 import { saveObservations } from '../../server/stations/observations';
-import { markFetched } from '../../server/stations/store';
+import { markFetched, saveStations } from '../../server/stations/store';
 import { startBackend } from '../support/backend';
 import { followSince } from './station';
 
@@ -136,6 +136,13 @@ describe('the official forecast', () => {
     await freeze(() => problem('NotFound', 404));
     expect(await freeze(() => problem('InvalidPoint', 404))).toEqual(['points']);
     expect(await freeze()).toEqual([]);
+  });
+
+  test('is not asked for at every station once the NWS refuses', async () => {
+    const others = Array.from({ length: 20 }, (_, i) => ({ ...norman, id: `K${100 + i}` }));
+    await saveStations(backend.ctx.db, others);
+    await issue();
+    expect(await freeze(() => new Response('', { status: 403 }))).toHaveLength(4);
   });
 
   test('is deleted with the issues that it stood beside', async () => {

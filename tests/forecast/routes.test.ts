@@ -12,6 +12,7 @@ import { readIssues, readTunings, saveTunings } from '../../server/forecast/stor
 import { readModelSeries } from '../../server/models/read';
 import { backfillJob, observeJob } from '../../server/stations/jobs';
 import { saveObservations } from '../../server/stations/observations';
+import { followStations, saveStations } from '../../server/stations/store';
 import { startBackend } from '../support/backend';
 
 let backend, user, atSea, beforeModels;
@@ -208,14 +209,14 @@ test('a stuck thermometer does not become today’s past', async () => {
 
 test('a station’s forecast is frozen twice a day, however often the job runs', async () => {
   const { station } = await forecastOf(user.place);
-  const since = backend.clock.now();
   await backend.runJob(issueJob);
-  backend.clock.set(Date.parse('2026-05-20T21:02Z'));
-  await backend.runJob(issueJob);
-  backend.clock.advance(5 * MINUTE);
-  await backend.runJob(issueJob);
+  const since = backend.clock.now() + MINUTE;
+  for (const time of ['22:57', '23:02', '23:07']) {
+    backend.clock.set(Date.parse(`2026-05-20T${time}Z`));
+    await backend.runJob(issueJob);
+  }
   const issues = await readIssues(backend.ctx.db, station.id, 'temp', since);
-  expect(issues.map(({ issuedAt }) => issuedAt)).toEqual([Date.parse('2026-05-20T21:02Z')]);
+  expect(issues.map(({ issuedAt }) => issuedAt)).toEqual([Date.parse('2026-05-20T23:02Z')]);
   expect(Object.keys(issues[0].members)).toEqual(['GFS', 'HRRR', 'ICON']);
   expect(issues[0].value.filter(Number.isFinite).length).toBeGreaterThan(240);
 });
@@ -240,6 +241,23 @@ test('runs a day old are still shown, and marked as old', async () => {
   const { models, daily } = await forecastOf(user.place);
   expect(models.map(({ old }) => old)).toEqual([true, true, true]);
   expect(daily).toHaveLength(10);
+});
+
+test('many stations are frozen in turns, and those that no model reaches take none', async () => {
+  const { db } = backend.ctx;
+  const stations = Array.from({ length: 260 }, (_, i) => ({
+    ...{ id: `S${i}`, name: 'Airfield', elevationM: 0, country: null },
+    ...(i < 5 ? { lat: -30, lon: 80 } : { lat: 35, lon: -45 }),
+  }));
+  await saveStations(db, stations);
+  await followStations(
+    db,
+    stations.map(({ id }) => id),
+    backend.clock.now(),
+  );
+  await backend.runJob(issueJob);
+  const now = new Date(backend.clock.now());
+  expect(await db.rows('select from stations where issued_at = $1', [now])).toHaveLength(250);
 });
 
 test('old issues and tunings are deleted', async () => {

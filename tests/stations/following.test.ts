@@ -97,6 +97,15 @@ describe('following stations', () => {
     expect(await knownHours(1)).toBe(25);
   });
 
+  test('after an outage of hours the stations catch up in one request', async () => {
+    backend.clock.advance(5 * HOUR);
+    const before = backend.providerRequests.length;
+    await backend.runJob(observeJob);
+    await backend.drain(backfillJob);
+    expect(backend.providerRequests).toHaveLength(before + 1);
+    expect(await knownHours(1)).toBe(25);
+  });
+
   test('after an outage of days the station is kept and the gap is filled', async () => {
     backend.clock.advance(4 * DAY);
     expect(await knownHours(3)).toBe(0);
