@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { forecastSchema } from '../../core/api/forecast';
 import { HOUR } from '../../core/clock';
 import { outlookAt } from '../../core/forecast/outlook';
@@ -8,14 +8,18 @@ import { readIssues } from '../../server/forecast/store';
 import { startBackend } from '../support/backend';
 import { readSample, samplePath } from '../support/samples';
 
-test('the georgia archive replays into its real blend and learned weights', async () => {
-  const { endsAt, places, load } = openForecastArchive(samplePath('blend', 'georgia.csv.gz'));
-  expect(endsAt).toBe(Date.parse('2026-08-08T10:56Z'));
-  const backend = await startBackend({ now: endsAt });
-  onTestFinished(() => backend.close());
-  const user = await backend.signUp(places);
-  await load(backend.ctx, user.places);
+let backend, user, endsAt;
+beforeAll(async () => {
+  const recording = openForecastArchive(samplePath('blend', 'georgia.csv.gz'));
+  endsAt = recording.endsAt;
+  backend = await startBackend({ now: endsAt });
+  user = await backend.signUp(recording.places);
+  await recording.load(backend.ctx, user.places);
+});
+afterAll(() => backend.close());
 
+test('the georgia archive replays into its real blend and learned weights', async () => {
+  expect(endsAt).toBe(Date.parse('2026-08-08T10:56Z'));
   const forecast = forecastSchema.parse((await user.get(`/places/${user.place.id}/forecast`)).body);
   expect(forecast).toMatchObject({ station: { id: 'KWDR', days: 12 }, missingModels: [] });
   const { hours, days } = outlookAt(forecast, endsAt);
@@ -36,4 +40,12 @@ test('the georgia archive replays into its real blend and learned weights', asyn
   const [backtested] = await readIssues(backend.ctx.db, 'KWDR', 'temp', endsAt);
   const index = (Date.parse(hour.validTime) - backtested.start) / HOUR;
   expect(Math.abs(hour.value - backtested.value[index])).toBeLessThan(0.1);
+});
+
+test('and gives real scores against the NWS', async () => {
+  const { station, stats } = (await user.get(`/places/${user.places[1].id}/accuracy`)).body;
+  expect(station.id).toBe('STATHAM');
+  expect(stats[1]).toMatchObject({ field: 'temp', window: '30d', days: 30, leadDays: 7 });
+  expect(stats[1].officialMae).toBeCloseTo(1.59, 2);
+  expect(stats[1].appMae).toBeLessThan(1.47);
 });

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { gribParts, packSimply } from '../../dev/sample/models/gribWriter';
+import { readGlm } from '../../server/formats/glm';
 import { readMessages } from '../../server/formats/grib2/messages';
 import { decodeValues } from '../../server/formats/grib2/values';
 import { readCells } from '../../server/models/cells';
@@ -9,7 +10,9 @@ import { rectangularSource } from '../../server/models/layout';
 import { readModelSeries } from '../../server/models/read';
 import { listBlocks } from '../../server/models/store';
 import { WEATHER_MODELS } from '../../server/providers/models/registry';
-import { readSample, samplePath } from '../support/samples';
+import { runOps } from '../support/ops';
+import { readSample, readSampleJson, samplePath } from '../support/samples';
+import { expectNoSeam, expectTaps } from './mapChecks';
 import { expected, recorded, startOnRecordings } from './modelRecordings';
 
 const places = Object.entries(expected.places);
@@ -73,9 +76,12 @@ it.each([
   ).toEqual(absent);
 });
 
-describe('from a local server, through the real client, into PostgreSQL', () => {
-  let backend;
-  beforeAll(async () => void (backend = await startOnRecordings()));
+describe('from a local server, through the real client, into PostgreSQL and onto the map', () => {
+  let backend, user;
+  beforeAll(async () => {
+    backend = await startOnRecordings();
+    user = await backend.signUp();
+  });
   afterAll(() => backend.close());
   const tempAt = async (point) =>
     (await readModelSeries(backend.ctx.db, point, backend.clock.now()))[0]?.temp[0];
@@ -99,6 +105,8 @@ describe('from a local server, through the real client, into PostgreSQL', () => 
   ])('%s temperatures read back at eight places', async (id, name) => {
     await backend.ingest(id, { temp: recorded(name) });
     await expectTemperatures(recorded(name));
+    if (WEATHER_MODELS[id].mapHours) await expectTaps(user, 'temp', recorded(name), -KELVIN);
+    if (id === 'GFS') await expectNoSeam(user);
   });
 
   it('asks for the very bytes that the real IFS index points to', async () => {
@@ -120,6 +128,7 @@ describe('from a local server, through the real client, into PostgreSQL', () => 
     '%s precipitation reads back in millimetres, with its window',
     async (id, precip, hours, toMm) => {
       await backend.ingest(id, { precip });
+      if (WEATHER_MODELS[id].mapHours) await expectTaps(user, 'precip', precip);
       const blocks = await listBlocks(backend.ctx.db);
       for (const [place, point] of places.filter(([name]) => precip.points[name])) {
         const cell = cellAt(blocks[0].grid, positionOf(blocks[0].grid, point));
@@ -172,4 +181,22 @@ describe('from a local server, through the real client, into PostgreSQL', () => 
       backend.ops('inspect', 'grib', samplePath('models', 'SOURCES.md')),
     ).rejects.toThrow('Not a GRIB file');
   });
+});
+
+const more = readSampleJson('more-data', 'expected.json');
+const lightningFiles = Object.entries(more).filter(([name]) => name.startsWith('glm/'));
+
+it.each(lightningFiles)('ops inspect glm gives the flashes of %s', async (name, facts) => {
+  const flashes = await runOps(['inspect', 'glm', samplePath('more-data', name)]);
+  expect(flashes).toHaveLength(facts.flashes);
+  for (const { index, lat, lon, secondsAfterStart } of facts.someFlashes ?? []) {
+    expect(flashes[index]).toMatchObject({ lat, lon });
+    expect((Date.parse(flashes[index].time) - Date.parse(facts.start)) / 1000).toBeCloseTo(
+      secondsAfterStart,
+      2,
+    );
+  }
+  await expect(readGlm(readSample('more-data', name).subarray(0, 50_000))).rejects.toThrow(
+    'cut short',
+  );
 });
