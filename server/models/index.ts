@@ -1,5 +1,5 @@
 import { HOUR, toIso } from '../../core/clock';
-import { readInputFile, wholeNumberBetween } from '../platform/commandInput';
+import { wholeNumberBetween } from '../platform/commandInput';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { onlyField, type WeatherModel } from '../providers/models/model';
@@ -7,7 +7,7 @@ import { WEATHER_MODELS } from '../providers/models/registry';
 import { chosenModels } from './coverage';
 import { wholeRuns } from './blocks';
 import { findNewestRun, startIngest } from './ingest';
-import { inspectGrib } from './inspect';
+import { inspectGrib, readGribFile } from './inspect';
 import { ingestModelJob, modelRetentionJob, pollModelsJob } from './jobs';
 import { dailyTraffic, lateAfter } from './schedule';
 import { listBlocks } from './store';
@@ -37,7 +37,7 @@ export const models: Feature = {
       .description('decode each message of a GRIB2 file')
       .option('--repeat <n>', 'report the best time of n runs', wholeNumberBetween(1, 1000), 1)
       .action(async (file: string, { repeat }: { repeat: number }) =>
-        printJson(await inspectGrib(readInputFile(file), repeat)),
+        printJson(await inspectGrib(await readGribFile(file), repeat)),
       );
     program
       .command('model-traffic')

@@ -5,7 +5,7 @@ import { readMessages } from '../../server/formats/grib2/messages';
 import { decodeValues } from '../../server/formats/grib2/values';
 import { readCells } from '../../server/models/cells';
 import { cellAt, positionOf } from '../../core/models/grid';
-import { summarise } from '../../server/models/inspect';
+import { readGribFile, summarise } from '../../server/models/inspect';
 import { rectangularSource } from '../../server/models/layout';
 import { readModelSeries } from '../../server/models/read';
 import { listBlocks } from '../../server/models/store';
@@ -18,10 +18,10 @@ import { expected, recorded, startOnRecordings } from './modelRecordings';
 const places = Object.entries(expected.places);
 const KELVIN = 273.15;
 
-it.each(Object.keys(expected.files).filter((name) => name.endsWith('.grib2')))(
+it.each(Object.keys(expected.files).filter((name) => name.includes('.grib2')))(
   'decodes %s as ecCodes does',
   async (name) => {
-    const messages = readMessages(readSample('models', name));
+    const messages = readMessages(await readGribFile(samplePath('models', name)));
     expect(messages).toHaveLength(expected.files[name].length);
     for (const [i, message] of messages.entries()) {
       const { stats, at, points, referenceTime, validTime } = expected.files[name][i];
