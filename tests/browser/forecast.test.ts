@@ -12,7 +12,7 @@ const numbersIn = async (app, testId: string) =>
 
 beforeAll(async () => {
   backend = await startBackend({
-    settings: { MODELS: 'GFS,HRRR,ICON', MODEL_AREA: '25,-105,45,-90' },
+    settings: { MODELS: 'GFS,HRRR,ICON', MODEL_AREA: '25,-105,45,-35' },
   });
   user = await backend.signUp();
   await user.patch('/preferences', {
@@ -60,6 +60,7 @@ test('there are 48 hours and 10 days, each with its range, and a day opens its d
     app.page.getByTestId(row).filter({ has: app.page.getByTestId('range-band') });
   await app.tap('Show all 48 hours');
   await withRange('hour-row').nth(47).waitFor();
+  await withRange('day-row').nth(9).waitFor();
   expect([await withRange('hour-row').count(), await withRange('day-row').count()]).toEqual([
     48, 10,
   ]);

@@ -1,7 +1,15 @@
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+import { buildSync } from 'esbuild';
 import { describe, expect, test } from 'vitest';
-import { readArchive } from '../../server/forecast/backtest/archive';
-import { backtest } from '../../server/forecast/backtest/backtest';
 import { samplePath } from '../support/samples';
+
+// Bundled as in the release: under the test runner, each use of an import costs a getter call.
+const outfile = resolve('.cache/backtest.cjs');
+const contents = `export * from './archive'; export * from './backtest';`;
+const stdin = { contents, resolveDir: resolve('server/forecast/backtest') };
+buildSync({ stdin, outfile, bundle: true, platform: 'node' });
+const { readArchive, backtest } = createRequire(outfile)(outfile);
 
 // The best that EMOS, BMA or a plain 14-day bias reaches on the same cases. The exception is
 // northwest's first week, where that is 3.00 and the bound is the plain mean's error.
