@@ -11,6 +11,13 @@ const NOT_THE_APP = new RegExp(
 exports.metroConfigFor = (expoRoot) => {
   const config = getDefaultConfig(expoRoot);
   config.watchFolders = [__dirname];
+  // Metro's own cache is shared by every project and user of the machine, and a build empties it.
+  const root = path.join(
+    __dirname,
+    '.cache/metro',
+    path.relative(__dirname, expoRoot) || 'release',
+  );
+  config.cacheStores = ({ FileStore }) => [new FileStore({ root })];
   // The base map's packs.
   config.resolver.assetExts.push('bin');
   config.resolver.blockList = [config.resolver.blockList, NOT_THE_APP].flat();
