@@ -47,8 +47,8 @@ export async function openBackend({ clock, log, label, providers, ...options }: 
   const mailbox = await openMailbox(options.onMail);
   const environment: Environment = {
     MAIL_FROM: 'hello@skyweft.test',
-    SMTP_URL: mailbox.url,
     ...options.environment,
+    SMTP_URL: mailbox.url,
     DATABASE_URL: databaseUrl,
   };
   const settings = readSettings(environment);

@@ -15,7 +15,7 @@ async function cutToRange(response: Response, range: string | null): Promise<Res
   return new Response(whole.slice(start, end), { status: 206, headers });
 }
 
-/** A `fetch` that never touches the network: the first answer wins, and the rest is 404. */
+/** The first answer wins, and the rest is 404. Only a cloud model that was set is really called. */
 export const standInFetch =
   (answers: (Answer | undefined)[], settings: Settings, clock: Clock): typeof fetch =>
   async (input, init) => {
@@ -25,5 +25,7 @@ export const standInFetch =
       const response = await answer?.(request);
       if (response) return cutToRange(response, headers.get('Range'));
     }
+    const cloudModel = settings.CHAT_COMPLETIONS_URL;
+    if (cloudModel && request.url.href.startsWith(cloudModel)) return fetch(input, init);
     return new Response('Not found', { status: 404 });
   };

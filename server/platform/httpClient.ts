@@ -150,7 +150,7 @@ export function createHttpClient(
   async function attempt(host: Host, url: string, options: RequestOptions): Promise<HttpReply> {
     const rest = host.restsUntil - performance.now();
     if (rest > LONGEST_WAIT) throw new ProviderError(url, 'the host asked us to wait', 429);
-    if (rest > 0) await sleep(rest, undefined, { signal: closing });
+    if (rest > 0) await sleep(rest, undefined, { signal: options.signal ?? closing });
 
     const reply = await exchange(url, options);
     const { status, headers } = reply;

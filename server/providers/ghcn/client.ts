@@ -42,7 +42,11 @@ export function ghcnClient(
 
   return {
     version: () =>
-      get(`${DAILY}/ghcnd-version.txt`, (bytes) => bytes.toString().trim().split('\n')[0]),
+      get(`${DAILY}/ghcnd-version.txt`, (bytes) => {
+        const [line] = /.*version of GHCN.*/i.exec(bytes.toString()) ?? [];
+        if (!line) throw new Error('it names no version');
+        return line.trim();
+      }),
 
     async dailyStations(): Promise<DailyStation[] | null> {
       const [inventory, list] = await Promise.all([
