@@ -26,14 +26,22 @@ const UNPACKED_PER_PACKED_BYTE = 4;
 
 const unpackedFiles = perContext(
   ({ db }) =>
-    new LRUCache<string, { value: unknown; size: number }, ArchiveFile<unknown>>({
+    new LRUCache<
+      string,
+      { value: unknown; size: number; fetchedAt: number },
+      { file: ArchiveFile<unknown>; fetchedAt: number }
+    >({
       maxSize: 192 * 2 ** 20,
       sizeCalculation: ({ size }) => size,
       ignoreFetchAbort: true,
-      async fetchMethod(_key, _stale, { context: file }) {
+      async fetchMethod(_key, _stale, { context: { file, fetchedAt } }) {
         const bytes = await readPacked(db, file.key);
         return (
-          bytes && { value: file.unpack(bytes), size: bytes.length * UNPACKED_PER_PACKED_BYTE }
+          bytes && {
+            value: file.unpack(bytes),
+            size: bytes.length * UNPACKED_PER_PACKED_BYTE,
+            fetchedAt,
+          }
         );
       },
     }),
@@ -66,7 +74,10 @@ export async function obtainFirst<Value>(
     }
     if (!state.isPresent) continue;
     const { fetchedAt } = state;
-    const held = await unpackedFiles(ctx).fetch(`${file.key} ${fetchedAt}`, { context: file });
+    const held = await unpackedFiles(ctx).fetch(file.key, {
+      context: { file, fetchedAt },
+      forceRefresh: unpackedFiles(ctx).peek(file.key)?.fetchedAt !== fetchedAt,
+    });
     if (held) return { status: 'ready', value: held.value as Value, index, fetchedAt };
   }
   return { status: 'none' };

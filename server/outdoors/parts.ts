@@ -13,12 +13,15 @@ const USE_NOTED_EVERY = HOUR;
 
 const parsedValues = perContext(
   ({ db }) =>
-    new LRUCache<string, { value: unknown; size: number }, string>({
+    new LRUCache<string, { value: unknown; size: number; fetchedAt: number }, number>({
       // In characters of JSON; parsed, they take a few times more.
       maxSize: 32 * 2 ** 20,
       sizeCalculation: ({ size }) => size,
       ignoreFetchAbort: true,
-      fetchMethod: (_version, _stale, { context: key }) => feedValue(db, key),
+      async fetchMethod(key, _stale, { context: fetchedAt }) {
+        const stored = await feedValue(db, key);
+        return stored && { ...stored, fetchedAt };
+      },
     }),
 );
 
@@ -67,7 +70,10 @@ async function partOf<Value>(
   if (held && now - held.usedAt > USE_NOTED_EVERY) await markFeedUsed(ctx.db, key, now);
   const state = await askIfDue(ctx, key, held);
   if (held?.fetchedAt == null) return { data: null, fetchedAt: null, state };
-  const copy = await parsedValues(ctx).fetch(`${key} ${held.fetchedAt}`, { context: key });
+  const copy = await parsedValues(ctx).fetch(key, {
+    context: held.fetchedAt,
+    forceRefresh: parsedValues(ctx).peek(key)?.fetchedAt !== held.fetchedAt,
+  });
   if (copy) return { data: copy.value as Value, fetchedAt: toIso(held.fetchedAt), state };
   // The row has gone, as after a restore from backup.
   knownStates(ctx).delete(key);
