@@ -81,7 +81,7 @@ test('a question is saved as a preset, run from Presets and pinned', async () =>
   await app.tap('Options for Last soaking');
   await app.tap('Pin to Forecast');
   await app.see('Pinned to Forecast');
-  await app.tap('Last soaking');
+  await app.tap(/^Last soaking/);
   await app.see('The last was on');
   expect((await user.get('/presets')).body[0].lastRunAt).not.toBeNull();
 

@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import type { Band, Field } from '../../core/weather';
+import { FigureButton } from '../FigureButton';
 import { Text } from '../Text';
 import { BandBar, BandValue } from './BandParts';
 import { useFieldText, type Scale } from './fields';
@@ -16,18 +16,18 @@ interface Props {
 export function BandCell({ label, field, band, scale, onPress }: Props) {
   const { spoken } = useFieldText(field);
   return (
-    <Pressable
-      role="button"
-      aria-label={`${label} ${spoken(band)}`}
+    <FigureButton
+      label={`${label} ${spoken(band)}`}
       disabled={!band}
       onPress={onPress}
-      className="flex-1 items-center justify-end gap-0.5 rounded-panel px-2 py-2 active:bg-line"
+      className="flex-1 justify-end rounded-panel active:bg-line"
+      figureClassName="items-center gap-0.5 p-2"
     >
       <Text variant="caps" className="-mx-2 text-center max-[359px]:tracking-[0.2px]">
         {label}
       </Text>
       <BandValue field={field} band={band} variant="figure" className="-mx-2 text-center" />
       <BandBar centred field={field} band={band} scale={scale} className="mt-1 self-stretch" />
-    </Pressable>
+    </FigureButton>
   );
 }

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Day } from '../../core/forecast/outlook';
 import { daySummary } from '../../core/forecast/sentences';
 import type { Field } from '../../core/weather';
@@ -7,6 +7,7 @@ import { setListField, useListField } from '../../state/forecast/listField';
 import { useFormat } from '../../state/preferences';
 import { Card, CardTitle, RowLine } from '../Card';
 import { Chips } from '../Chips';
+import { FigureButton } from '../FigureButton';
 import { Text, useTextScale } from '../Text';
 import { BandBar, BandValue, ChanceTag } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
@@ -38,12 +39,12 @@ function DayRow({ day, name, field, scale }: RowProps) {
   const date = format.times.date(day.date);
   const measure = field === 'temp' ? '' : ` ${DAY_MEASURES[field]} ${spoken(day[field])}.`;
   return (
-    <Pressable
-      role="button"
+    <FigureButton
       testID="day-row"
-      aria-label={`${name}, ${date}. ${daySummary(day, format)}${measure}`}
+      label={`${name}, ${date}. ${daySummary(day, format)}${measure}`}
       onPress={() => openDay(day.date)}
-      className="min-h-14 flex-row items-center gap-2 py-1 active:bg-line"
+      className="active:bg-line"
+      figureClassName="min-h-14 flex-row items-center gap-2 py-1"
     >
       <View style={{ minWidth: 46 * textScale }}>
         <Text variant="label">{name}</Text>
@@ -61,7 +62,7 @@ function DayRow({ day, name, field, scale }: RowProps) {
           <BandBar field={field} band={day[field]} scale={scale} className="flex-1 pt-2" />
         </>
       )}
-    </Pressable>
+    </FigureButton>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { ApiError } from '../../core/api/client';
 import { arrangeCards } from '../../core/cardOrder';
 import { useForecast } from '../../state/forecast/useForecast';
@@ -11,6 +11,7 @@ import { ForecastFooter, FreshnessNotice } from './Freshness';
 import { HOME_CARDS } from './homeCards';
 
 const CARDS_IN_FIRST_VIEW = 3;
+const FIRST_PAINT_MS = 250;
 
 const NOTHING_TO_SHOW: Record<string, string> = {
   'no-model-data': 'The first forecast is on its way',
@@ -46,8 +47,14 @@ function ForecastStatus() {
 function PlaceCards() {
   const { data: forecast, isFetched } = useForecast();
   const cards = arrangeCards(HOME_CARDS, usePreferences()).filter(({ hidden }) => !hidden);
-  // Cards below the screen's edge follow after the first paint.
-  const drawn = useDeferredValue(isFetched ? Infinity : CARDS_IN_FIRST_VIEW, CARDS_IN_FIRST_VIEW);
+  // Cards below the screen's edge follow after the first paint. As a deferred render, they would
+  // start over with every answer that arrives, and be seconds late on a slow device.
+  const [drawn, setDrawn] = useState(CARDS_IN_FIRST_VIEW);
+  useEffect(() => {
+    if (!isFetched) return;
+    const timer = setTimeout(() => setDrawn(Infinity), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [isFetched]);
   return (
     <>
       <HomeStorms />

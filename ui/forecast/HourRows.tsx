@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { conditionLabel } from '../../core/forecast/conditions';
 import type { Hour } from '../../core/forecast/outlook';
 import { localHour } from '../../core/localTime';
 import type { Field } from '../../core/weather';
 import { useFormat } from '../../state/preferences';
 import { RowLine } from '../Card';
+import { FigureButton } from '../FigureButton';
 import { Text, useTextScale } from '../Text';
 import { BandBar, BandValue, ChanceTag, WindFrom } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
@@ -47,13 +48,13 @@ function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Ho
     precipChance && `${precipChance}% chance of precipitation`,
   ];
   return (
-    <Pressable
-      role="button"
+    <FigureButton
       testID="hour-row"
-      aria-label={description.filter(Boolean).join(', ')}
+      label={description.filter(Boolean).join(', ')}
       disabled={!hour[field]}
       onPress={() => onOpen(hour)}
-      className="min-h-[50px] flex-row items-center gap-2 py-0.5 active:bg-line"
+      className="active:bg-line"
+      figureClassName="min-h-[50px] flex-row items-center gap-2 py-0.5"
     >
       <View style={{ minWidth: 46 * textScale }}>
         <Text variant="control" tone="strong" className={isNow ? 'font-bold' : ''}>
@@ -70,7 +71,7 @@ function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Ho
         <Aside hour={hour} field={field} />
       </View>
       <BandBar field={field} band={hour[field]} scale={scale} className="flex-1 pt-2" />
-    </Pressable>
+    </FigureButton>
   );
 }
 

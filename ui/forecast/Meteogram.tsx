@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { isWetCondition } from '../../core/forecast/conditions';
 import { turningPoints } from '../../core/forecast/landmarks';
 import type { Hour } from '../../core/forecast/outlook';
@@ -11,6 +11,7 @@ import { useTheme } from '../../state/theme';
 import { bandRole, NIGHT } from '../../theme/colors';
 import type { Plot } from '../charts/ChartFrame';
 import { Lines } from '../charts/LineChart';
+import { FigureButton } from '../FigureButton';
 import { Text } from '../Text';
 import { ChanceTag } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
@@ -196,13 +197,13 @@ export function Meteogram({
   };
   const layer = { hours, plot };
   return (
-    <Pressable
-      role="button"
-      aria-label={`Chart of ${FIELD_FACTS[field].label.toLowerCase()} and the chance of precipitation`}
+    <FigureButton
+      label={`Chart of ${FIELD_FACTS[field].label.toLowerCase()} and the chance of precipitation`}
       onPress={onPress}
       // A hidden screen measures zero, and would lose its drawing for nothing.
       onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
-      className="pb-5 active:opacity-70"
+      className="active:opacity-70"
+      figureClassName="pb-5"
     >
       <View
         pointerEvents="none"
@@ -219,6 +220,6 @@ export function Meteogram({
         )}
       </View>
       {width > 0 && <TimeAxis {...layer} />}
-    </Pressable>
+    </FigureButton>
   );
 }

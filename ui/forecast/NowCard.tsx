@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { conditionLabel, precipitationKind } from '../../core/forecast/conditions';
 import type { Outlook } from '../../core/forecast/outlook';
 import { headline } from '../../core/forecast/sentences';
@@ -6,6 +6,7 @@ import { compassPoint } from '../../core/geo';
 import type { Field } from '../../core/weather';
 import { useFormat } from '../../state/preferences';
 import { Card, CardTitle, Divider } from '../Card';
+import { FigureButton } from '../FigureButton';
 import { Icon } from '../Icon';
 import { RangeBar } from '../RangeBar';
 import { Text } from '../Text';
@@ -33,9 +34,8 @@ function Temperature({ current, hours, days: [today] }: Outlook) {
   const { temp, condition, isNight } = current;
   const [high, low] = [today?.high?.value, today?.low?.value];
   return (
-    <Pressable
-      role="button"
-      aria-label={`Temperature now ${spoken(temp)}. High ${figure(high)}, low ${figure(low)}`}
+    <FigureButton
+      label={`Temperature now ${spoken(temp)}. High ${figure(high)}, low ${figure(low)}`}
       onPress={() => openConfidence({ field: 'temp' })}
       className="active:opacity-60"
     >
@@ -68,7 +68,7 @@ function Temperature({ current, hours, days: [today] }: Outlook) {
           </View>
         </View>
       )}
-    </Pressable>
+    </FigureButton>
   );
 }
 

@@ -19,7 +19,6 @@ export function CommandRow({ command: { text, mode }, title, note, onPress, chil
     <View className="flex-row items-center">
       <Pressable
         role="button"
-        aria-label={title ?? text}
         onPress={onPress}
         className="min-h-[54px] flex-1 justify-center gap-0.5 px-4 py-3 active:bg-line"
       >

@@ -48,7 +48,7 @@ export function MapControls({ onRecenter, ...choice }: LayerChoice & { onRecente
         style={{ bottom: bottom + 8 }}
       >
         <View pointerEvents="box-none" className="w-full max-w-md">
-          <View pointerEvents="none" className="flex-row items-end justify-between gap-2">
+          <View pointerEvents="none" className="flex-row flex-wrap items-end justify-between gap-1">
             <ScaleBar />
             <Slot name="key" />
           </View>

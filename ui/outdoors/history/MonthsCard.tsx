@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Climate } from '../../../core/api/outdoors/history';
 import { MONTH_NAMES } from '../../../core/localTime';
 import { shortMonth } from '../../../core/outdoors/seasons';
@@ -7,6 +7,7 @@ import { dayOfDate, partsOfDay } from '../../../core/query/days';
 import { useToday } from '../../../state/outdoors/useTab';
 import { useFormat } from '../../../state/preferences';
 import { Card, CardTitle } from '../../Card';
+import { FigureButton } from '../../FigureButton';
 import { Icon } from '../../Icon';
 import { RangeBar } from '../../RangeBar';
 import { Text } from '../../Text';
@@ -35,12 +36,12 @@ export function MonthsCard({ months }: Pick<Climate, 'months'>) {
           );
           return (
             <View key={i} className="border-t border-line">
-              <Pressable
-                role="button"
+              <FigureButton
                 aria-expanded={open === i}
-                aria-label={`${MONTH_NAMES[i]}: low ${low}, high ${high}, ${precip}`}
+                label={`${MONTH_NAMES[i]}: low ${low}, high ${high}, ${precip}`}
                 onPress={() => setOpen(open === i ? null : i)}
-                className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+                className="active:opacity-60"
+                figureClassName="min-h-11 flex-row items-center gap-2"
               >
                 <Text variant="control" tone="strong" className="min-w-8">
                   {shortMonth(i)}
@@ -63,7 +64,7 @@ export function MonthsCard({ months }: Pick<Climate, 'months'>) {
                   {precip}
                 </Text>
                 <Icon name={open === i ? 'chevron-up' : 'chevron-down'} size={15} tone="outline" />
-              </Pressable>
+              </FigureButton>
               {open === i && (
                 <View className="mb-3 gap-2.5 rounded-panel border border-line bg-well p-3">
                   <Text variant="caps">{MONTH_NAMES[i]} records</Text>
