@@ -55,9 +55,6 @@ export const boundsOf = ({ z, x, y, columns, rows }: TileRange): WorldBounds => 
   south: (y + rows) / 2 ** z,
 });
 
-export const rangeKey = ({ z, x, y, columns, rows }: TileRange): string =>
-  `${z}/${x}/${y}/${columns}x${rows}`;
-
 export interface CoverLimits {
   minZoom: number;
   maxZoom: number;
