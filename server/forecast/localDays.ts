@@ -34,11 +34,13 @@ function daysFrom(zone: string, now: number, count: number): LocalDay[] {
   return days;
 }
 
-const recentDays = new LRUCache<string, LocalDay[], Parameters<typeof daysFrom>>({
-  max: 200,
-  memoMethod: (_key, _stale, { context }) => daysFrom(...context),
-});
+const recentDays = new LRUCache<string, { now: number; days: LocalDay[] }>({ max: 200 });
 
 /** The zone's today and the days after it. Every forecast of a zone and hour has the same ones. */
-export const localDays = (zone: string, now: number, count: number): LocalDay[] =>
-  recentDays.memo(`${zone} ${now} ${count}`, { context: [zone, now, count] });
+export function localDays(zone: string, now: number, count: number): LocalDay[] {
+  const known = recentDays.get(`${zone} ${count}`);
+  if (known?.now === now) return known.days;
+  const days = daysFrom(zone, now, count);
+  recentDays.set(`${zone} ${count}`, { now, days });
+  return days;
+}

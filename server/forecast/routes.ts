@@ -1,10 +1,10 @@
-import { LRUCache } from 'lru-cache';
 import { getConfidence, getForecast, type Forecast } from '../../core/api/forecast';
 import { floorTo, SECOND } from '../../core/clock';
 import { modulo } from '../../core/numbers';
 import { expectedModels } from '../models/read';
 import { requirePlace } from '../places/store';
-import { perContext, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { passingCache } from '../platform/passingCache';
 import { HttpProblem } from '../platform/errors';
 import { GzippedReply } from '../platform/gzippedReply';
 import { route } from '../platform/route';
@@ -52,27 +52,19 @@ const reuseKey = ({ clock }: Context, { lat, lon, elevationM, timeZone }: Place)
   `${lat} ${lon} ${elevationM} ${timeZone} ${floorTo(clock.now(), REUSE_PERIOD)}`;
 
 /** Everyone who saved a town has the same point, and their replies differ only in the place's id. */
-const recentPoints = perContext(
-  (ctx) =>
-    new LRUCache<string, Forecast, Place>({
-      max: 200,
-      ignoreFetchAbort: true,
-      fetchMethod: async (_key, _stale, { context: place }) =>
-        forecastReply(await forecastPlace(ctx, place)),
-    }),
-);
+const recentPoints = passingCache<Forecast, Place>(REUSE_PERIOD, (ctx) => ({
+  max: 200,
+  fetchMethod: async (_key, _stale, { context: place }) =>
+    forecastReply(await forecastPlace(ctx, place)),
+}));
 
-const recentReplies = perContext(
-  (ctx) =>
-    new LRUCache<string, GzippedReply, Place>({
-      max: 2000,
-      ignoreFetchAbort: true,
-      async fetchMethod(_key, _stale, { context: place }) {
-        const shared = await recentPoints(ctx).forceFetch(reuseKey(ctx, place), { context: place });
-        return GzippedReply.json({ ...shared, placeId: place.id });
-      },
-    }),
-);
+const recentReplies = passingCache<GzippedReply, Place>(REUSE_PERIOD, (ctx) => ({
+  max: 2000,
+  async fetchMethod(_key, _stale, { context: place }) {
+    const shared = await recentPoints(ctx).forceFetch(reuseKey(ctx, place), { context: place });
+    return GzippedReply.json({ ...shared, placeId: place.id });
+  },
+}));
 
 export const forecastRoutes = [
   route(getForecast, async (ctx, { user, params }) => {

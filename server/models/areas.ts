@@ -5,6 +5,7 @@ import { readTiles, type TileKey } from './store';
 
 /** A block's squares for one small area, and where each of them starts. */
 export interface Area {
+  block: number;
   bytes: Uint8Array;
   starts: number[];
 }
@@ -16,10 +17,10 @@ const recentAreas = new WeakMap<Queryable, LRUCache<string, Area>>();
 
 const nameOf = ({ shelf, block, tile }: TileKey) => `${shelf} ${block} ${tile}`;
 
-function openArea(bytes: Uint8Array): Area {
+function openArea(block: number, bytes: Uint8Array): Area {
   const starts = [];
   for (let start = 0; start < bytes.length; start = squareEnd(bytes, start)) starts.push(start);
-  return { bytes, starts };
+  return { block, bytes, starts };
 }
 
 /** As `readTiles`. Neighbours share an area and a block never changes, so recent ones are kept. */
@@ -37,9 +38,15 @@ export async function readAreas(db: Queryable, keys: TileKey[]): Promise<(Area |
   const absent = new Map(keys.filter((_, i) => !held[i]).map((key) => [nameOf(key), key]));
   const tiles = await readTiles(db, [...absent.values()]);
   const fetched = new Map<string, Area>();
-  for (const [i, name] of [...absent.keys()].entries()) {
-    if (tiles[i]) fetched.set(name, openArea(tiles[i]));
+  for (const [i, [name, { block }]] of [...absent].entries()) {
+    if (tiles[i]) fetched.set(name, openArea(block, tiles[i]));
   }
   for (const [name, area] of fetched) recent.set(name, area);
   return names.map((name, i) => held[i] ?? fetched.get(name));
+}
+
+/** Frees the areas of blocks that are no longer stored. */
+export function keepAreasOf(db: Queryable, blocks: ReadonlySet<number>): void {
+  const recent = recentAreas.get(db);
+  for (const [name, { block }] of [...(recent ?? [])]) if (!blocks.has(block)) recent?.delete(name);
 }

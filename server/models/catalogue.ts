@@ -1,4 +1,5 @@
 import type { Queryable } from '../platform/database';
+import { keepAreasOf } from './areas';
 import { blocksInUse, withoutOutdated, type Block, type ModelBlocks } from './blocks';
 import { listBlocks, modelsStamp } from './store';
 
@@ -16,6 +17,7 @@ export async function readCatalogue(db: Queryable): Promise<Catalogue> {
   if (cached?.stamp === stamp) return cached.catalogue;
 
   const blocks = await listBlocks(db);
+  keepAreasOf(db, new Set(blocks.map(({ id }) => id)));
   let last: { from: number; models: ModelBlocks[] } | undefined;
   const catalogue = {
     blocks,

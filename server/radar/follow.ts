@@ -1,9 +1,9 @@
-import { LRUCache } from 'lru-cache';
 import { SILENT_AFTER_MS } from '../../core/api/radar';
 import { MINUTE, SECOND } from '../../core/clock';
 import { sum } from '../../core/numbers';
 import type { RecordContent } from '../formats/level2/record';
-import { perContext, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { passingCache } from '../platform/passingCache';
 import {
   fetchChunk,
   findNewestVolume,
@@ -27,21 +27,16 @@ const SEARCH_EVERY_MS = MINUTE;
 const CHUNKS_AT_ONCE = 18;
 
 /** Saves fetching an unfinished sweep's chunks at each poll. Another worker just fetches them again. */
-const readChunks = perContext(
-  (ctx) =>
-    new LRUCache<string, RecordContent[]>({
-      maxSize: 256 * 2 ** 20,
-      sizeCalculation: (contents) => 1000 + sum(contents.map(({ inflatedBytes }) => inflatedBytes)),
-      ignoreFetchAbort: true,
-      async fetchMethod(key) {
-        const records = recordsOf(ctx, key, await fetchChunk(ctx, key));
-        const contents = await readRecords(ctx.threads, records);
-        for (const { fault } of contents)
-          if (fault) ctx.log.warn({ key }, `A radar chunk ${fault}`);
-        return contents;
-      },
-    }),
-);
+const readChunks = passingCache<RecordContent[]>(2 * MINUTE, (ctx) => ({
+  maxSize: 256 * 2 ** 20,
+  sizeCalculation: (contents) => 1000 + sum(contents.map(({ inflatedBytes }) => inflatedBytes)),
+  async fetchMethod(key) {
+    const records = recordsOf(ctx, key, await fetchChunk(ctx, key));
+    const contents = await readRecords(ctx.threads, records);
+    for (const { fault } of contents) if (fault) ctx.log.warn({ key }, `A radar chunk ${fault}`);
+    return contents;
+  },
+}));
 
 /** The chunks still needed, up to the first hole that a late one may yet fill. */
 function usableChunks(needed: Chunk[], cursor: ChunkCursor, waitsFrom: number): Chunk[] {

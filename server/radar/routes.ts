@@ -1,10 +1,10 @@
-import { LRUCache } from 'lru-cache';
 import type { RequestOf } from '../../core/api/endpoint';
 import { getRadarLoop, getRadarTile, type RadarLoop } from '../../core/api/radar';
 import { HOUR, MINUTE, toIso } from '../../core/clock';
 import { sum } from '../../core/numbers';
 import { MAX_TILE_BYTES, tileBytes } from '../../core/radar/tileWindow';
-import { perContext, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { passingCache } from '../platform/passingCache';
 import { HttpProblem, notFound } from '../platform/errors';
 import { GzippedReply } from '../platform/gzippedReply';
 import { enforceLimit } from '../platform/rateLimit';
@@ -21,17 +21,13 @@ import type { SweepFacts } from './sweep';
 const NEW_TILES = { name: 'radar-tiles', max: 1200, windowMs: MINUTE };
 const LONGEST_FILLING = 5 * MINUTE;
 
-const recentSweeps = perContext(
-  ({ db, clock }) =>
-    new LRUCache<string, SweepFacts[], string>({
-      max: 200,
-      ignoreFetchAbort: true,
-      fetchMethod: (_key, _stale, { context: siteId }) =>
-        readSweepFacts(db, siteId, clock.now() - LOOP_SPAN_MS, clock.now() + HOUR),
-    }),
-);
+const recentSweeps = passingCache<SweepFacts[], string>(5 * MINUTE, ({ db, clock }) => ({
+  max: 200,
+  fetchMethod: (_key, _stale, { context: siteId }) =>
+    readSweepFacts(db, siteId, clock.now() - LOOP_SPAN_MS, clock.now() + HOUR),
+}));
 
-const settledSlots = perContext(() => new LRUCache<string, RadarLoop['slots']>({ max: 1000 }));
+const settledSlots = passingCache<RadarLoop['slots']>(5 * MINUTE, () => ({ max: 1000 }));
 
 /** All but the last slot are the same for a radar's viewers, until its sweeps or the marks change. */
 function slotsOf(
@@ -96,15 +92,11 @@ async function cutAskedTile(ctx: Context, { params, query: window }: TileRequest
   return ctx.threads.run(cutTileTask, { tilts, moment, slice, window, altitudeM });
 }
 
-const tiles = perContext(
-  (ctx) =>
-    new LRUCache<string, Uint8Array, TileRequest>({
-      maxSize: 128 * 2 ** 20,
-      sizeCalculation: ({ length }) => length + 500,
-      ignoreFetchAbort: true,
-      fetchMethod: (_key, _stale, { context }) => cutAskedTile(ctx, context),
-    }),
-);
+const tiles = passingCache<Uint8Array, TileRequest>(LOOP_SPAN_MS, (ctx) => ({
+  maxSize: 128 * 2 ** 20,
+  sizeCalculation: ({ length }) => length + 500,
+  fetchMethod: (_key, _stale, { context }) => cutAskedTile(ctx, context),
+}));
 
 const tileRoute = route(getRadarTile, async (ctx, { params, query, user }) => {
   const key = JSON.stringify([params, query]);

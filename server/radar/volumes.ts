@@ -1,26 +1,23 @@
-import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../../core/clock';
-import { perContext, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { passingCache } from '../platform/passingCache';
 import { filteredSweepTask } from './filteredSweep';
 import { readSweep } from './store';
 import type { Sweep, SweepFacts } from './sweep';
 
-const unpackedSweeps = perContext(
-  ({ db, threads }) =>
-    new LRUCache<string, Sweep, { siteId: string; facts: SweepFacts }>({
-      // A radar with storms reads about 25 MB of these again at each new sweep.
-      maxSize: 384 * 2 ** 20,
-      sizeCalculation: ({ reflectivity, velocity }) =>
-        1 + reflectivity.length + (velocity?.length ?? 0),
-      ttl: 2 * MINUTE,
-      updateAgeOnGet: true,
-      ttlAutopurge: true,
-      ignoreFetchAbort: true,
-      async fetchMethod(_key, _stale, { context: { siteId, facts } }) {
-        const packed = await readSweep(db, siteId, facts);
-        return packed && threads.run(filteredSweepTask, packed);
-      },
-    }),
+const unpackedSweeps = passingCache<Sweep, { siteId: string; facts: SweepFacts }>(
+  2 * MINUTE,
+  ({ db, threads }) => ({
+    // A radar with storms reads about 25 MB of these again at each new sweep.
+    maxSize: 384 * 2 ** 20,
+    sizeCalculation: ({ reflectivity, velocity }) =>
+      1 + reflectivity.length + (velocity?.length ?? 0),
+    ttlAutopurge: true,
+    async fetchMethod(_key, _stale, { context: { siteId, facts } }) {
+      const packed = await readSweep(db, siteId, facts);
+      return packed && threads.run(filteredSweepTask, packed);
+    },
+  }),
 );
 
 /** These stored sweeps, filtered and unpacked. */

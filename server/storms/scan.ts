@@ -1,8 +1,9 @@
-import { LRUCache } from 'lru-cache';
+import { MINUTE } from '../../core/clock';
 import { GROUPING_WINDOW } from '../../core/alerts/rules';
 import { codeOfValue } from '../../core/radar/codes';
 import { readIsothermHeights } from '../models/read';
-import { perContext, type Context } from '../platform/context';
+import type { Context } from '../platform/context';
+import { passingCache } from '../platform/passingCache';
 import { readFeeds } from '../radar/feeds';
 import { readSweepFacts } from '../radar/store';
 import { isSameTilt, type Sweep, type SweepFacts, type Volume } from '../radar/sweep';
@@ -32,13 +33,10 @@ function neededOf(held: SweepFacts[]): SweepFacts[] {
   );
 }
 
-const knownCouplets = perContext(
-  ({ threads }) =>
-    new LRUCache<string, Couplet[], Sweep>({
-      max: 10_000,
-      fetchMethod: (_key, _stale, { context }) => threads.run(findCoupletsTask, context),
-    }),
-);
+const knownCouplets = passingCache<Couplet[], Sweep>(15 * MINUTE, ({ threads }) => ({
+  max: 10_000,
+  fetchMethod: (_key, _stale, { context }) => threads.run(findCoupletsTask, context),
+}));
 
 const searched = (ctx: Context, { site, sweeps }: Volume, since: number) =>
   Promise.all(
