@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
@@ -11,6 +12,8 @@ const NOT_THE_APP = new RegExp(
 exports.metroConfigFor = (expoRoot) => {
   const config = getDefaultConfig(expoRoot);
   config.watchFolders = [__dirname];
+  // Metro's own choice leaves a core idle, which is half of a small machine.
+  config.maxWorkers = Math.max(config.maxWorkers, Math.min(4, availableParallelism()));
   // Metro's own cache is shared by every project and user of the machine, and a build empties it.
   const root = path.join(
     __dirname,

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { join } from 'node:path';
+import pRetry from 'p-retry';
 
 /** Serves the dev app to browsers and phones. Gives the function that stops it. */
 export function startExpo(port: number, apiPort: number, onExit: () => void): () => void {
@@ -21,4 +22,17 @@ export function startExpo(port: number, apiPort: number, onExit: () => void): ()
   expo.on('exit', onExit);
   process.on('exit', stop);
   return stop;
+}
+
+/** Metro compiles nothing until it is asked, so this asks while the weather is still being stored. */
+export async function compileWebApp(port: number): Promise<void> {
+  const origin = `http://localhost:${port}`;
+  const page = await pRetry(() => fetch(origin), {
+    retries: 200,
+    factor: 1,
+    minTimeout: 300,
+    unref: true,
+  });
+  const script = /<script[^>]* src="([^"]+)"/.exec(await page.text())?.[1];
+  if (script) await (await fetch(new URL(script, origin))).body?.cancel();
 }

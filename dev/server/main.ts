@@ -7,7 +7,7 @@ import { startWorker } from '../../server/platform/worker';
 import { TEST_LOGIN, TEST_PROMO } from '../testLogin';
 import { openBackend } from './backend';
 import { createDevClock } from './devClock';
-import { startExpo } from './expo';
+import { compileWebApp, startExpo } from './expo';
 import { dropDatabase } from './ownDatabase';
 import { ensureTestAccount } from './testAccount';
 import { liveMode, replayMode, sampleMode } from './weatherModes';
@@ -37,6 +37,8 @@ runUntilStopped(async () => {
   });
   const appPort = options.app ? await getPort({ port: portNumbers(8081, 8099) }) : undefined;
   const stopExpo = appPort && startExpo(appPort, backend.port, () => process.emit('SIGINT'));
+  // Expo reports its own failures.
+  if (appPort) compileWebApp(appPort).catch(() => {});
 
   await mode.prepare(backend.ctx, await ensureTestAccount(backend.ctx, mode.places));
   const worker = await startWorker(backend.ctx);
