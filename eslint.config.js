@@ -99,6 +99,11 @@ module.exports = defineConfig([
     files: ['{server,dev/server,tests,bench,scripts}/**'],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
+  {
+    // Metro finds an asset only through `require`.
+    files: ['assets/basemap/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.bin$'] }] },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   banPackages(['core/**'], '^(react|expo|@expo|node:)', 'core/ runs in the app and the server.'),
   banPackages(['server/formats/**'], '^(pg|express|node:(fs|http|net))', 'Decoders do no I/O.'),

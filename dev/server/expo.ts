@@ -14,6 +14,7 @@ export function startExpo(port: number, apiPort: number, onExit: () => void): ()
         // Skips Expo's account and version look-ups, which stall with no internet.
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_API_PORT: String(apiPort),
       },
     },

@@ -38,10 +38,11 @@ runUntilStopped(async () => {
   const appPort = options.app ? await getPort({ port: portNumbers(8081, 8099) }) : undefined;
   const stopExpo = appPort && startExpo(appPort, backend.port, () => process.emit('SIGINT'));
   // Expo reports its own failures.
-  if (appPort) compileWebApp(appPort).catch(() => {});
+  const compiled = appPort ? compileWebApp(appPort).catch(() => {}) : Promise.resolve();
 
   await mode.prepare(backend.ctx, await ensureTestAccount(backend.ctx, mode.places));
-  const worker = await startWorker(backend.ctx);
+  // Its first rounds would hold up the first page.
+  const worker = compiled.then(() => startWorker(backend.ctx));
 
   console.log(`\nSkyweft is running: ${mode.label ?? 'Live weather'}`);
   if (appPort) console.log(`  App    http://localhost:${appPort}`);
@@ -51,7 +52,7 @@ runUntilStopped(async () => {
 
   return async () => {
     if (stopExpo) stopExpo();
-    await worker.stop();
+    await (await worker).stop();
     await backend.close();
   };
 });

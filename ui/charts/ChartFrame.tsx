@@ -97,7 +97,8 @@ export function ChartFrame(props: Props) {
   const count = Math.max(0, ...series.map(({ values }) => values.length));
   const lists = [...series.map(({ values }) => values), ...extent];
   const { ticks: round, decimals } = ticksFor(lists, props.min, props.max);
-  const [bottom = 0, top = 1] = props.snug ? [props.min, props.max] : [round[0], round.at(-1)];
+  const bottom = Number((props.snug ? props.min : round[0]) ?? 0);
+  const top = Number((props.snug ? props.max : round.at(-1)) ?? 1);
   const ticks = round.filter((tick) => tick >= bottom && tick <= top);
   const slot = width / Math.max(1, slotted ? count : count - 1);
   const inset = slotted || count === 1 ? slot / 2 : 0;
