@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { nodeFileTrace } from '@vercel/nft';
 import { Command } from 'commander';
 import ts from 'typescript';
 
@@ -17,6 +16,20 @@ const filesUnder = (folder: string) =>
 function refuseDevCode(bundle: string, sources: string[]): void {
   const strays = sources.filter((source) => /^\/?(dev|tests|bench)\//.test(source));
   if (strays.length) throw new Error(`${bundle} holds development code: ${strays.join(', ')}`);
+}
+
+/** The folders of the packages that these files import, and of theirs. Whole, for their WebAssembly. */
+function librariesOf(sources: string[]): string[] {
+  const names = sources
+    .flatMap(
+      (path) => ts.preProcessFile(readFileSync(join(ROOT, path), 'utf8'), true, true).importedFiles,
+    )
+    .flatMap(({ fileName }) => /^(?!\.|node:)(@[^/]+\/)?[^/]+/.exec(fileName)?.[0] ?? []);
+  const selector = [...new Set(names)].map(
+    (name) => `:root > [name="${name}"], :root > [name="${name}"] *`,
+  );
+  const found = execFileSync('npm', ['query', selector.join()], { cwd: ROOT, maxBuffer: Infinity });
+  return JSON.parse(found.toString()).map(({ location }: { location: string }) => location);
 }
 
 /** File for file rather than as one bundle, so that worker threads and data are found as in source. */
@@ -43,10 +56,7 @@ async function buildBackend(): Promise<void> {
   refuseDevCode('The server', sources);
   program.emit();
 
-  const entries = ENTRY_POINTS.map((name) => join(out, 'server', `${name}.js`));
-  const { fileList } = await nodeFileTrace(entries, { base: ROOT });
-  const libraries = [...fileList].filter((file) => file.startsWith('node_modules'));
-  for (const path of [...libraries, 'assets', 'server/platform/migrations']) {
+  for (const path of [...librariesOf(sources), 'assets', 'server/platform/migrations']) {
     cpSync(join(ROOT, path), join(out, path), {
       recursive: true,
       filter: (source) => !APP_ONLY_ASSETS.test(source),
