@@ -25,15 +25,12 @@ export function startExpo(port: number, apiPort: number, onExit: () => void): ()
   return stop;
 }
 
+/** The web app's page, once Expo answers. */
+export const fetchAppPage = (port: number): Promise<Response> =>
+  pRetry(() => fetch(`http://localhost:${port}`), { retries: 1000, factor: 1, minTimeout: 300 });
+
 /** Metro compiles nothing until it is asked, so this asks while the weather is still being stored. */
-export async function compileWebApp(port: number): Promise<void> {
-  const origin = `http://localhost:${port}`;
-  const page = await pRetry(() => fetch(origin), {
-    retries: 200,
-    factor: 1,
-    minTimeout: 300,
-    unref: true,
-  });
+export async function compileScriptOf(page: Response): Promise<void> {
   const script = /<script[^>]* src="([^"]+)"/.exec(await page.text())?.[1];
-  if (script) await (await fetch(new URL(script, origin))).body?.cancel();
+  if (script) await (await fetch(new URL(script, page.url))).body?.cancel();
 }

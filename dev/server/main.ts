@@ -7,7 +7,7 @@ import { startWorker } from '../../server/platform/worker';
 import { TEST_LOGIN, TEST_PROMO } from '../testLogin';
 import { openBackend } from './backend';
 import { createDevClock } from './devClock';
-import { compileWebApp, startExpo } from './expo';
+import { compileScriptOf, fetchAppPage, startExpo } from './expo';
 import { dropDatabase } from './ownDatabase';
 import { ensureTestAccount } from './testAccount';
 import { liveMode, replayMode, sampleMode } from './weatherModes';
@@ -37,13 +37,15 @@ runUntilStopped(async () => {
   });
   const appPort = options.app ? await getPort({ port: portNumbers(8081, 8099) }) : undefined;
   const stopExpo = appPort && startExpo(appPort, backend.port, () => process.emit('SIGINT'));
+  const page = appPort ? fetchAppPage(appPort) : undefined;
   // Expo reports its own failures.
-  const compiled = appPort ? compileWebApp(appPort).catch(() => {}) : Promise.resolve();
+  const compiled = Promise.allSettled([page?.then(compileScriptOf)]);
 
   await mode.prepare(backend.ctx, await ensureTestAccount(backend.ctx, mode.places));
   // Its first rounds would hold up the first page.
   const worker = compiled.then(() => startWorker(backend.ctx));
 
+  await page;
   console.log(`\nSkyweft is running: ${mode.label ?? 'Live weather'}`);
   if (appPort) console.log(`  App    http://localhost:${appPort}`);
   console.log(`  API    http://localhost:${backend.port}`);
