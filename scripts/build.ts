@@ -43,8 +43,8 @@ async function buildBackend(): Promise<void> {
       rootDir: ROOT,
       outDir: out,
       target: ts.ScriptTarget.ES2023,
-      module: ts.ModuleKind.CommonJS,
-      moduleResolution: ts.ModuleResolutionKind.Bundler,
+      // CommonJS that keeps `import()`, which packages with no CommonJS entry need.
+      module: ts.ModuleKind.Node16,
       resolveJsonModule: true,
       noCheck: true,
     },
