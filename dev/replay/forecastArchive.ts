@@ -43,15 +43,17 @@ async function storeSeries(db: Queryable, series: ArchiveSeries, now: number): P
   );
 }
 
-/** An archive as the server would have stored it, with a place at each of its first stations. */
+/** An archive as the server would have stored it, with a place at each of its best stations. */
 export function openForecastArchive(path: string): Recording {
   // Totals over several hours, such as precip24, have no place among hourly values.
   const hourly = readArchive(path).filter(({ name, field }) => name === field);
   const temperatures = hourly.filter(({ field, issues }) => field === 'temp' && issues.length);
   const lastIssue = ({ issues }: ArchiveSeries) => issues.at(-1)?.issuedAt ?? 0;
+  const hoursSeen = ({ observed }: ArchiveSeries) =>
+    Array.from(observed.values).filter(Number.isFinite).length;
   const endsAt = Math.max(...temperatures.map(lastIssue));
   const stations = temperatures
-    .sort((a, b) => lastIssue(b) - lastIssue(a))
+    .sort((a, b) => lastIssue(b) - lastIssue(a) || hoursSeen(b) - hoursSeen(a))
     .flatMap(({ station: id, lat, lon, official }) =>
       lat === null || lon === null
         ? []
