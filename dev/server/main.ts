@@ -41,11 +41,15 @@ runUntilStopped(async () => {
   // Expo reports its own failures.
   const compiled = Promise.allSettled([page?.then(compileScriptOf)]);
 
-  await mode.prepare(backend.ctx, await ensureTestAccount(backend.ctx, mode.places));
-  // Its first rounds would hold up the first page.
-  const worker = compiled.then(() => startWorker(backend.ctx));
+  const places = await ensureTestAccount(backend.ctx, mode.places);
+  await mode.prepare(backend.ctx, places);
+  // These would hold up the first page.
+  const worker = compiled.then(async () => {
+    await mode.finish?.(backend.ctx, places);
+    return startWorker(backend.ctx);
+  });
 
-  await page;
+  await (page ?? worker);
   console.log(`\nSkyweft is running: ${mode.label ?? 'Live weather'}`);
   if (appPort) console.log(`  App    http://localhost:${appPort}`);
   console.log(`  API    http://localhost:${backend.port}`);

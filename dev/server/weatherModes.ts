@@ -6,24 +6,31 @@ import type { Context } from '../../server/platform/context';
 import { devFeatures } from '../features';
 import { TEST_PLACES } from '../testLogin';
 import { SAMPLE_LABEL, sampleAnswers, type BackendOptions } from './backend';
-import type { Recording } from './devFeature';
+import type { DevFeature, Recording } from './devFeature';
 
 /** Where the weather comes from. Each kind has a database of its own, so they never mix. */
 export interface WeatherMode extends Pick<BackendOptions, 'label' | 'providers'> {
   kind: 'sample' | 'live' | 'replay';
   clockStandsAt?: number;
   places: Recording['places'];
-  prepare(ctx: Context, places: Place[]): Promise<void>;
+  prepare: Recording['load'];
+  /** What the first screen can do without. */
+  finish?: Recording['load'];
 }
+
+const FOR_THE_FORECAST = [devFeatures.models, devFeatures.forecast];
+
+const seeding = (features: DevFeature[]) => async (ctx: Context, places: Place[]) => {
+  for (const feature of features) await feature.seed?.(ctx, places);
+};
 
 export const sampleMode = (): WeatherMode => ({
   kind: 'sample',
   label: SAMPLE_LABEL,
   providers: sampleAnswers(),
   places: TEST_PLACES,
-  async prepare(ctx, places) {
-    for (const feature of Object.values(devFeatures)) await feature.seed?.(ctx, places);
-  },
+  prepare: seeding(FOR_THE_FORECAST),
+  finish: seeding(Object.values(devFeatures).filter((each) => !FOR_THE_FORECAST.includes(each))),
 });
 
 export const liveMode = (): WeatherMode => ({
