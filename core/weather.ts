@@ -1,4 +1,3 @@
-import { clamp } from './numbers';
 import type { Quantity } from './units';
 
 export const FIELDS = ['temp', 'precip', 'wind', 'gust', 'cloud', 'humidity'] as const;
@@ -35,9 +34,6 @@ export const FIELD_QUANTITIES = {
 
 export const isPossible = (field: Field, value: number): boolean =>
   value >= FIELD_FACTS[field].min && value <= FIELD_FACTS[field].max;
-
-export const clampToField = (field: Field, value: number): number =>
-  clamp(value, FIELD_FACTS[field].min, FIELD_FACTS[field].max);
 
 export const byField = <T>(make: (field: Field) => T): Record<Field, T> =>
   Object.fromEntries(FIELDS.map((field) => [field, make(field)])) as Record<Field, T>;

@@ -4,7 +4,7 @@ import type { Queryable } from '../platform/database';
 import { stationOf, type NearbyStation, type Site } from '../stations/choice';
 import { OBSERVATION_RETENTION, readObservations } from '../stations/observations';
 import { floats, screenObserved, type Hourly } from './engine';
-import { forecastSite, hoursLater, type SiteForecast } from './siteForecast';
+import { hoursLater, type SiteForecast } from './siteForecast';
 import type { Span } from './steps';
 
 /**
@@ -67,12 +67,6 @@ export function hourlyOf(forecast: SiteForecast): HourlyForecast {
     ),
     windDirection: aligned('wind', forecast.windDirection),
   };
-}
-
-/** From 25 hours ago to about 12 days ahead. Null when no model reaches the site. */
-export async function hourlyForecast(db: Queryable, site: Site, now: number) {
-  const forecast = await forecastSite(db, site, now);
-  return forecast && hourlyOf(forecast);
 }
 
 export interface HourlyObservations extends Span, NearbyStation {

@@ -45,7 +45,6 @@ const frostDates = z.object({
   late: z.iso.date(),
   latest: z.iso.date().nullable(),
 });
-export type FrostDates = z.infer<typeof frostDates>;
 
 const frost = z.object({
   winters: z.number(),

@@ -7,7 +7,6 @@ import { measured, nearbyStation, part, reading, stationChoice, tabEndpoint, tre
 export const TIDE_STEP = 15 * MINUTE;
 
 const tideTurn = z.object({ time: isoTime, heightM: z.number(), type: z.enum(['high', 'low']) });
-export type TideTurn = z.infer<typeof tideTurn>;
 
 const tideDay = placeDaySchema.extend({ turns: z.array(tideTurn), heightsM: z.array(measured) });
 export type TideDay = z.infer<typeof tideDay>;
