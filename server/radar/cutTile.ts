@@ -2,8 +2,9 @@ import { gzipSync } from 'node:zlib';
 import type { Moment } from '../../core/radar/codes';
 import { layerKmOf, layersOf, type TileWindow } from '../../core/radar/tileWindow';
 import { threadTask } from '../platform/threads';
+import { footprintOf } from './footprint';
 import { RUN_LENGTH, unpackPlane } from './packedSweep';
-import { footprintOf, meanReflectivity, nearestGates } from './resample';
+import { meanReflectivity, nearestGates } from './resample';
 import { stackTilts } from './stack';
 import { GATE_KM, type PolarGrid } from './sweep';
 
@@ -34,7 +35,10 @@ export function tileCodes({ moment, slice, window, altitudeM, ...order }: TileOr
     rays,
     gates,
     tiltDeg,
-    codes: unpackPlane({ rays, gates }, packed, weather),
+    // A tilt that passes over or under the whole tile is never unpacked.
+    get codes() {
+      return unpackPlane({ rays, gates }, packed, weather);
+    },
   }));
   if (slice === 'tilt') {
     const isAveraged = moment === 'reflectivity' && window.cellKm > GATE_KM;

@@ -28,10 +28,20 @@ export function unpackPlane(
 ): Uint8Array {
   const inflated = inflateRawSync(packed, { chunkSize: rays * gates + 64 });
   const plane = new Uint8Array(inflated.buffer, inflated.byteOffset, inflated.length);
-  if (!weather) return plane;
-  const isKept = unpackPlane({ rays, gates }, weather);
-  for (let at = 0; at < plane.length; at++) {
-    if (!isKept[at] && plane[at]! >= FIRST_VALUE) plane[at] = NO_ECHO;
-  }
+  if (weather) keepWeather(plane, unpackPlane({ rays, gates }, weather));
   return plane;
+}
+
+const inFours = ({ buffer, byteOffset, length }: Uint8Array) =>
+  new Int32Array(buffer, byteOffset, length / 4);
+
+function keepWeather(plane: Uint8Array, weather: Uint8Array): void {
+  const [codes, kinds] = [inFours(plane), inFours(weather)];
+  for (let four = 0; four < codes.length; four++) {
+    // Most runs of four gates are all weather, or hold no echo.
+    if (kinds[four] === 0x01010101 || !(codes[four]! & ~0x01010101)) continue;
+    for (let at = 4 * four; at < 4 * four + 4; at++) {
+      if (!weather[at] && plane[at]! >= FIRST_VALUE) plane[at] = NO_ECHO;
+    }
+  }
 }

@@ -2,7 +2,7 @@ import { modulo } from '../../core/numbers';
 import { codeOfValue, FIRST_VALUE, NO_ECHO, UNSEEN } from '../../core/radar/codes';
 import type { MomentData, RayRun } from '../formats/level2/messages';
 import { BAD_DATA, RANGE_FOLDED, type MomentName } from '../formats/level2/radial';
-import { GATE_KM, MAX_GATES, type PolarGrid } from './sweep';
+import { GATE_KM, MAX_GATES, MAX_RAYS, type PolarGrid } from './sweep';
 
 const GATE_M = GATE_KM * 1000;
 // Old radars scanned at uneven azimuths, so a ray may have to serve a slot that it is not in.
@@ -34,7 +34,7 @@ export function gridOf(runs: readonly RayRun[]): PolarGrid {
     }
   }
   return {
-    rays: runs[0]?.spacingDeg === 0.5 ? 720 : 360,
+    rays: runs[0]?.spacingDeg === 0.5 ? MAX_RAYS : 360,
     gates: Math.min(MAX_GATES, Math.ceil(reachM / GATE_M)),
   };
 }

@@ -3,6 +3,7 @@ import { RADAR_RANGE_KM } from '../../core/radar/beam';
 
 export const GATE_KM = 0.25;
 export const MAX_GATES = RADAR_RANGE_KM / GATE_KM;
+export const MAX_RAYS = 720;
 
 /**
  * Every layout of the format is put on one polar grid, ray after ray: ray i is centred on

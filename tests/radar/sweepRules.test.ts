@@ -6,7 +6,7 @@ import { codeOfValue, NO_ECHO, UNSEEN, valueOfCode } from '../../core/radar/code
 import { cellIndexAt, tileBytes, WHOLE_RANGE, windowFor } from '../../core/radar/tileWindow';
 import { unfoldVelocity } from '../../server/radar/dealias';
 import { findWeather } from '../../server/radar/filter';
-import { footprintOf } from '../../server/radar/resample';
+import { footprintOf } from '../../server/radar/footprint';
 import { stackTilts } from '../../server/radar/stack';
 
 const GRID = { rays: 360, gates: 200, tiltDeg: 0.5 };
