@@ -2,7 +2,7 @@ import { defineJob } from '../platform/job';
 import { deleteEndedLimits } from '../platform/rateLimit';
 
 export const pruneAccounts = defineJob({
-  name: 'prune-accounts',
+  name: 'accounts.retention',
   everySeconds: 3600,
   timeLimitSeconds: 300,
   async run({ db, clock }) {

@@ -34,7 +34,7 @@ const hashCode = (id: string, code: string) =>
     .digest();
 
 export const sendCode = defineJob<{ id: string }>({
-  name: 'send-code',
+  name: 'accounts.send-code',
   ...MAIL_JOB_POLICY,
   async run({ db, clock, mailer }, { id }) {
     const code = String(randomInt(10 ** MAIL_CODE_LENGTH)).padStart(MAIL_CODE_LENGTH, '0');

@@ -7,7 +7,7 @@ import type { Mail } from '../platform/mailer';
 export const MAIL_JOB_POLICY = { timeLimitSeconds: 60, retries: 15, concurrency: 4 };
 
 export const sendMail = defineJob<{ id: string }>({
-  name: 'send-mail',
+  name: 'accounts.send-mail',
   ...MAIL_JOB_POLICY,
   async run({ db, clock, mailer }, { id }) {
     const mail = await db.one<Mail>(

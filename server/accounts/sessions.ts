@@ -1,7 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { DAY } from '../../core/clock';
 import { entitlementAt } from '../../core/entitlement';
 import type { FindCaller } from '../platform/api';
+import { perContext } from '../platform/context';
 import { prepared, type Queryable } from '../platform/database';
 
 const IDLE_LIMIT = 180 * DAY;
@@ -19,6 +21,8 @@ export async function openSession(db: Queryable, userId: string, now: number): P
 }
 
 interface SessionRow {
+  /** Among the hashes that were asked for, from 1. */
+  position: number;
   id: string;
   trialEndsAt: number;
   paidUntil: number | null;
@@ -26,19 +30,33 @@ interface SessionRow {
   expiresAt: number;
 }
 
-const FIND_SESSION = prepared(`
-  select u.id, u.trial_ends_at as "trialEndsAt", u.paid_until as "paidUntil",
+// The subquery hides the array's length, or PostgreSQL would plan the statement anew for each.
+const FIND_SESSIONS = prepared(`
+  select position, u.id, u.trial_ends_at as "trialEndsAt", u.paid_until as "paidUntil",
     u.places_revision as "placesRevision", s.expires_at as "expiresAt"
-  from sessions s join users u on u.id = s.user_id where s.token_hash = $1`);
+  from unnest((select $1::bytea[])) with ordinality as asked (token_hash, position)
+  join sessions s using (token_hash) join users u on u.id = s.user_id`);
 
-export const findCaller: FindCaller = async ({ db, clock }, token) => {
-  const now = clock.now();
+/** Requests that arrive together share a query. Nothing is kept, so a sign-out holds at once. */
+const sessionLoader = perContext(
+  ({ db }) =>
+    new DataLoader(
+      async (hashes: readonly Buffer[]) => {
+        const rows = await db.rows<SessionRow>(FIND_SESSIONS, [hashes]);
+        return hashes.map((_, i) => rows.find(({ position }) => position === i + 1));
+      },
+      { cache: false, maxBatchSize: 100, batchScheduleFn: (send) => setImmediate(send) },
+    ),
+);
+
+export const findCaller: FindCaller = async (ctx, token) => {
+  const now = ctx.clock.now();
   const tokenHash = hashToken(token);
-  const row = await db.one<SessionRow>(FIND_SESSION, [tokenHash]);
+  const row = await sessionLoader(ctx).load(tokenHash);
   if (!row || row.expiresAt <= now) return undefined;
 
   if (row.expiresAt < now + IDLE_LIMIT - RENEW_AFTER) {
-    await db.run('update sessions set expires_at = $2 where token_hash = $1', [
+    await ctx.db.run('update sessions set expires_at = $2 where token_hash = $1', [
       tokenHash,
       new Date(now + IDLE_LIMIT),
     ]);

@@ -67,7 +67,7 @@ async function deliverBatch(ctx: Context, rows: AlertRow[]): Promise<number> {
 
 /** Sent with each new alert. It repeats too, to pick up after a failure or a killed worker. */
 export const deliverAlerts = defineJob({
-  name: 'deliver-alerts',
+  name: 'alerts.deliver',
   timeLimitSeconds: 120,
   everySeconds: 10,
   async run(ctx, _, signal) {

@@ -9,7 +9,7 @@ import { deleteAlertsBefore } from './store';
 
 /** Sent with every new sweep. If a run is lost, the next one covers its sweeps too. */
 export const alertOnRadar = defineJob<{ siteId: string }>({
-  name: 'alert-on-radar',
+  name: 'alerts.scan-radar',
   timeLimitSeconds: 60,
   retryDelaySeconds: 1,
   concurrency: 4,
@@ -22,7 +22,7 @@ export const alertOnRadar = defineJob<{ siteId: string }>({
 });
 
 export const pruneAlerts = defineJob({
-  name: 'prune-alerts',
+  name: 'alerts.retention',
   timeLimitSeconds: 600,
   everySeconds: 3600,
   async run({ db, clock }) {

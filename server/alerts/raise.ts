@@ -43,7 +43,7 @@ export async function raiseAlertsFor(ctx: Context, userId: string): Promise<void
 }
 
 export const alertOnePlace: Job<{ placeId: string }> = defineJob({
-  name: 'alert-one-place',
+  name: 'alerts.match-place',
   timeLimitSeconds: 30,
   concurrency: 2,
   async run(ctx, { placeId }) {

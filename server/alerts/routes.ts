@@ -32,7 +32,7 @@ export const alertRoutes = [
     if (body.email && !(await requireUser(ctx.db, user.id)).emailConfirmed) {
       throw fieldProblem(409, 'email', 'Confirm your e-mail address in Account first.');
     }
-    const settings = await changeAlertSettings(ctx.db, user.id, body);
+    const settings = await changeAlertSettings(ctx, user, body);
     await raiseAlertsFor(ctx, user.id);
     return settings;
   }),

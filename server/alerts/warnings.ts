@@ -5,34 +5,27 @@ import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
 import { prepared } from '../platform/database';
 import { defineJob } from '../platform/job';
+import { sharedRead } from '../platform/sharedRead';
 import { fetchWarnings, WARNING_EVENTS } from '../providers/nws/warnings';
-import { boundsAround, type Bounds } from '../storms/bounds';
+import { boundsAround, boundsOverlap, type Bounds } from '../storms/bounds';
 import { kmToOutline } from './outline';
 import type { WatchedPlace } from './settingsStore';
 
 /** A position is rounded by up to this much, so one this near an outline may be inside it. */
 const POSITION_ERROR_KM = 0.8;
 
-const boxOf = ([south, north, west, east]: Bounds) => `(${west},${south}),(${east},${north})`;
-
 export const refreshWarnings = defineJob({
-  name: 'refresh-warnings',
+  name: 'alerts.refresh-warnings',
   timeLimitSeconds: 60,
   // The service caches its answer for this long.
   everySeconds: 30,
   async run(ctx, _, signal) {
     const { warnings, unreadable } = await fetchWarnings(ctx, signal);
-    const rows = warnings.map((warning) => ({
-      id: warning.id,
-      bounds: boxOf(boundsAround(warning.outlines.flat(), 0)),
-      ends_at: warning.endsAt,
-      warning,
-    }));
     await ctx.db.transaction(async (tx) => {
       await tx.run('delete from official_warnings');
       await tx.run(
-        'insert into official_warnings select * from jsonb_populate_recordset(null::official_warnings, $1)',
-        [JSON.stringify(rows)],
+        `insert into official_warnings select value ->> 'id', value from jsonb_array_elements($1)`,
+        [JSON.stringify(warnings)],
       );
       // A list with a hole is shown, but does not count as a check: nobody is told "no warnings".
       if (unreadable) return ctx.log.warn({ unreadable }, 'Some official warnings are unreadable');
@@ -45,18 +38,31 @@ export const refreshWarnings = defineJob({
   },
 });
 
-const WITHIN = prepared(
-  `select coalesce(jsonb_agg(warning order by id), '[]') as warnings,
+const ALL_WARNINGS = prepared(
+  `select coalesce(json_agg(warning order by id), '[]') as warnings,
      (select checked_at from official_warnings_check) as "checkedAt"
-   from official_warnings where bounds && $1 and ends_at > $2`,
+   from official_warnings`,
 );
 
-export async function warningsWithin({ db, clock }: Context, bounds: Bounds | null) {
-  const found = await db.one<{ warnings: OfficialWarning[]; checkedAt: number | null }>(WITHIN, [
-    bounds && boxOf(bounds),
-    new Date(clock.now()),
-  ]);
-  return found ?? { warnings: [], checkedAt: null };
+const storedWarnings = sharedRead(async ({ db }) => {
+  const found = await db.one<{ warnings: OfficialWarning[]; checkedAt: number | null }>(
+    ALL_WARNINGS,
+  );
+  const placed = (found?.warnings ?? []).map((warning) => ({
+    warning,
+    bounds: boundsAround(warning.outlines.flat(), 0),
+    endsAt: Date.parse(warning.endsAt),
+  }));
+  return { placed, checkedAt: found?.checkedAt ?? null };
+});
+
+export async function warningsWithin(ctx: Context, area: Bounds | null) {
+  const { placed, checkedAt } = await storedWarnings.get(ctx);
+  const now = ctx.clock.now();
+  const warnings = placed
+    .filter(({ bounds, endsAt }) => area && endsAt > now && boundsOverlap(bounds, area))
+    .map(({ warning }) => warning);
+  return { warnings, checkedAt };
 }
 
 function seenFrom(place: WatchedPlace, warning: OfficialWarning, now: number): NearbyWarning {

@@ -5,7 +5,7 @@ import { distanceKm } from '../../core/geo';
 import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
 import { radarWatching } from '../radar/coverage';
-import { readScanProgress } from '../storms/scanStore';
+import { progressBySite } from '../storms/scanStore';
 import { watchedPlacesOf, type WatchedPlace } from './settingsStore';
 import { warningsNear } from './warnings';
 
@@ -18,7 +18,7 @@ async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> 
   if (!site) return { ...about, state: 'outOfRange', radar: null };
 
   const isSilent = feedState === 'stale' || site === silentSite;
-  const progress = await readScanProgress(ctx.db, site.id);
+  const progress = (await progressBySite.get(ctx)).get(site.id);
   const scannedAt = progress?.scannedAt ?? (feedState === 'stale' ? chosen.newestAt : null);
   const coverage: Coverage = {
     ...about,

@@ -44,7 +44,7 @@ async function fetchNewFiles(ctx: Context, satellite: Satellite, signal: AbortSi
 
 /** Queued by the route, so nothing is downloaded while nobody looks at lightning. */
 export const fetchLightningJob = defineJob<{ satellite: Satellite }>({
-  name: 'lightning-fetch',
+  name: 'lightning.fetch',
   timeLimitSeconds: 90,
   retries: 0,
   concurrency: 2,
@@ -57,7 +57,7 @@ export const fetchLightningJob = defineJob<{ satellite: Satellite }>({
 });
 
 export const lightningRetentionJob = defineJob({
-  name: 'lightning-retention',
+  name: 'lightning.retention',
   timeLimitSeconds: 60,
   everySeconds: 15 * 60,
   async run({ db, clock }) {

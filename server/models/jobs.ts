@@ -9,7 +9,7 @@ import { dropUnusedRuns, ingestModel } from './ingest';
 const TURN = MINUTE;
 
 export const ingestModelJob: Job<{ model: ModelId }> = defineJob({
-  name: 'models-ingest',
+  name: 'models.ingest',
   timeLimitSeconds: 30 * 60,
   retries: 0,
   concurrency: 2,
@@ -22,7 +22,7 @@ export const ingestModelJob: Job<{ model: ModelId }> = defineJob({
 });
 
 export const pollModelsJob = defineJob({
-  name: 'models-poll',
+  name: 'models.poll',
   timeLimitSeconds: 60,
   everySeconds: 5 * 60,
   async run(ctx) {
@@ -32,7 +32,7 @@ export const pollModelsJob = defineJob({
 });
 
 export const modelRetentionJob = defineJob({
-  name: 'models-retention',
+  name: 'models.retention',
   timeLimitSeconds: 120,
   everySeconds: 7 * 60,
   run: dropUnusedRuns,

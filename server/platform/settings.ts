@@ -64,6 +64,7 @@ const settingsSchema = z.object({
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
   WORKER_THREADS: count(1, 256).default(Math.min(4, availableParallelism())),
+  SHARED_READ_MS: count(0, 5000).default(1000),
   PROVIDER_TIMEOUT_MS: count(50, 600_000).default(30_000),
   PROVIDER_RETRY_DELAY_MS: count(1, 60_000).default(2000),
 

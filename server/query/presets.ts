@@ -6,7 +6,7 @@ import { printQuery } from '../../core/query/print';
 import { unitsFor } from '../../core/units';
 import { readPreferences } from '../accounts/users';
 import type { Context } from '../platform/context';
-import type { Queryable } from '../platform/database';
+import { prepared, type Queryable } from '../platform/database';
 import { HttpProblem, notFound } from '../platform/errors';
 import { refusal } from './run';
 
@@ -26,13 +26,12 @@ function presetOf(row: PresetRow | undefined): Preset {
   };
 }
 
+const LIST_PRESETS = prepared(
+  `select ${COLUMNS} from presets where user_id = $1 order by position`,
+);
+
 export const listPresetsOf = async (db: Queryable, userId: string) =>
-  (
-    await db.rows<PresetRow>(
-      `select ${COLUMNS} from presets where user_id = $1 order by position`,
-      [userId],
-    )
-  ).map(presetOf);
+  (await db.rows<PresetRow>(LIST_PRESETS, [userId])).map(presetOf);
 
 export const readPreset = async (db: Queryable, userId: string, id: string) =>
   presetOf(

@@ -3,7 +3,7 @@ import { SILENT_AFTER_MS, type RadarLoop, type RadarSite } from '../../core/api/
 import { MINUTE } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { Context } from '../platform/context';
-import { readFeeds, type Feed } from './feeds';
+import { feedsBySite, type Feed } from './feeds';
 import { isRetired, sitesInRange } from './sites';
 
 // With no worker running, a radar must not seem to be loading for ever.
@@ -70,9 +70,7 @@ export async function radarWatching(
 ): Promise<Coverage> {
   const isPreferred = ({ id }: RadarSite) => Number(id === preferredSiteId);
   const sites = sitesInRange(point).sort((a, b) => isPreferred(b) - isPreferred(a));
-  const feeds = await readFeeds(
-    ctx.db,
-    sites.map(({ id }) => id),
-  );
+  const known = await feedsBySite.get(ctx);
+  const feeds = sites.flatMap(({ id }) => known.get(id) ?? []);
   return chooseRadar(sites, feeds, ctx.clock.now());
 }

@@ -1,7 +1,9 @@
+import { index } from 'd3-array';
 import type { RadarSite } from '../../core/api/radar';
 import { HOUR, MINUTE } from '../../core/clock';
 import type { Context } from '../platform/context';
 import { prepared, type Queryable } from '../platform/database';
+import { sharedRead } from '../platform/sharedRead';
 import type { ChunkVolume } from '../providers/nexrad';
 
 export interface Feed {
@@ -34,6 +36,12 @@ const FEEDS_BY_ID = prepared(`${SELECT_FEEDS} where site_id = any($1)`);
 export const readFeeds = (db: Queryable, siteIds: string[]) =>
   db.rows<Feed>(FEEDS_BY_ID, [siteIds]);
 
+const ALL_FEEDS = prepared(SELECT_FEEDS);
+
+export const feedsBySite = sharedRead(async ({ db }) =>
+  index(await db.rows<Feed>(ALL_FEEDS), ({ siteId }) => siteId),
+);
+
 export const wantedFeeds = ({ db, clock }: Context) =>
   db.rows<Feed>(`${SELECT_FEEDS} where wanted_until > $1 order by site_id`, [
     new Date(clock.now()),
@@ -56,6 +64,7 @@ export async function wantFeeds(
        wanted_until = greatest(feed.wanted_until, $3)`,
     [siteIds, new Date(now), new Date(now + WANTED_FOR[by])],
   );
+  feedsBySite.forget(ctx);
 }
 
 export const readProgress = (db: Queryable, siteId: string) =>

@@ -23,7 +23,7 @@ function describeNewest(volume?: { volumeStart: number } | null): string {
 export const radar: Feature = {
   routes: radarRoutes,
   jobs: [chooseRadarsJob, pollRadarsJob, followRadarJob, backfillRadarJob, expireRadarJob],
-  refetchableTables: ['radar_feeds', 'radar_sweeps*'],
+  refetchableTables: ['radar_feeds', 'radar_sweeps*', 'radar_tiles'],
   onPlaceSaved: watchFromPlace,
   status: async (ctx) =>
     (await wantedFeeds(ctx)).map(({ siteId, newestAt }) => ({

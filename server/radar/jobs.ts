@@ -12,6 +12,7 @@ import { followChunks } from './follow';
 import { LOOP_SPAN_MS } from './frames';
 import { dropPartitionsBefore } from './partitions';
 import { sitesAround, sitesInRange } from './sites';
+import { deleteTilesBefore } from './tileStore';
 
 // Nearer than this, even the top tilt passes under a storm's hail, so a second radar is needed.
 const CONE_OF_SILENCE_KM = 30;
@@ -20,7 +21,7 @@ const FALTERING_MS = 3 * MINUTE;
 const BACKFILL_EVERY_MS = 2 * MINUTE;
 
 export const followRadarJob = defineJob<{ siteId: string }>({
-  name: 'radar-follow',
+  name: 'radar.follow',
   timeLimitSeconds: 120,
   retries: 0,
   concurrency: 8,
@@ -28,7 +29,7 @@ export const followRadarJob = defineJob<{ siteId: string }>({
 });
 
 export const backfillRadarJob = defineJob<{ siteId: string }>({
-  name: 'radar-backfill',
+  name: 'radar.backfill',
   timeLimitSeconds: 600,
   retries: 0,
   concurrency: 2,
@@ -36,7 +37,7 @@ export const backfillRadarJob = defineJob<{ siteId: string }>({
 });
 
 export const pollRadarsJob = defineJob({
-  name: 'radar-poll',
+  name: 'radar.poll',
   timeLimitSeconds: 30,
   everySeconds: 3,
   async run(ctx) {
@@ -49,7 +50,7 @@ export const pollRadarsJob = defineJob({
 });
 
 export const chooseRadarsJob = defineJob({
-  name: 'radar-choose',
+  name: 'radar.choose',
   timeLimitSeconds: 60,
   everySeconds: 60,
   async run(ctx) {
@@ -74,10 +75,13 @@ export const chooseRadarsJob = defineJob({
 });
 
 export const expireRadarJob = defineJob({
-  name: 'radar-expire',
+  name: 'radar.retention',
   timeLimitSeconds: 60,
   everySeconds: 600,
-  run: ({ db, clock }) => dropPartitionsBefore(db, clock.now() - LOOP_SPAN_MS),
+  async run({ db, clock }) {
+    await deleteTilesBefore(db, clock.now() - LOOP_SPAN_MS);
+    await dropPartitionsBefore(db, clock.now() - LOOP_SPAN_MS);
+  },
 });
 
 export async function watchFromPlace(ctx: Context, place: LatLon): Promise<void> {

@@ -16,6 +16,7 @@ import { watchFromMap } from './jobs';
 import { parseScanName } from './scanName';
 import { readSweepFacts, readTilts } from './store';
 import type { SweepFacts } from './sweep';
+import { readStoredTile, storeTile } from './tileStore';
 
 // A loop that follows a moving view asks for about 24 every few seconds.
 const NEW_TILES = { name: 'radar-tiles', max: 1200, windowMs: MINUTE };
@@ -95,13 +96,21 @@ async function cutAskedTile(ctx: Context, { params, query: window }: TileRequest
 const tiles = passingCache<Uint8Array, TileRequest>(LOOP_SPAN_MS, (ctx) => ({
   maxSize: 128 * 2 ** 20,
   sizeCalculation: ({ length }) => length + 500,
-  fetchMethod: (_key, _stale, { context }) => cutAskedTile(ctx, context),
+  async fetchMethod(name, _stale, { context }) {
+    const tile = await cutAskedTile(ctx, context);
+    await storeTile(ctx.db, name, tile, ctx.clock.now());
+    return tile;
+  },
 }));
 
 const tileRoute = route(getRadarTile, async (ctx, { params, query, user }) => {
-  const key = JSON.stringify([params, query]);
-  if (!tiles(ctx).has(key)) await enforceLimit(ctx, NEW_TILES, user.id);
-  return GzippedReply.immutable(await tiles(ctx).forceFetch(key, { context: { params, query } }));
+  const name = JSON.stringify([params, query]);
+  if (!tiles(ctx).has(name)) {
+    const stored = await readStoredTile(ctx.db, name);
+    if (stored) tiles(ctx).set(name, stored);
+    else await enforceLimit(ctx, NEW_TILES, user.id);
+  }
+  return GzippedReply.immutable(await tiles(ctx).forceFetch(name, { context: { params, query } }));
 });
 
 export const radarRoutes = [loopRoute, tileRoute];

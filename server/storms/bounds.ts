@@ -12,3 +12,6 @@ export function boundsAround(points: readonly LatLon[], marginKm: number): Bound
   const lonMargin = latMargin / Math.cos(toRadians(Math.min(89, Math.max(north, -south))));
   return [south, north, Math.min(...lons) - lonMargin, Math.max(...lons) + lonMargin];
 }
+
+export const boundsOverlap = ([south, north, west, east]: Bounds, other: Bounds): boolean =>
+  south <= other[1] && other[0] <= north && west <= other[3] && other[2] <= east;

@@ -1,4 +1,6 @@
+import { index } from 'd3-array';
 import { prepared, type Queryable } from '../platform/database';
+import { sharedRead } from '../platform/sharedRead';
 
 /** How far a radar's sweeps have been searched for storms. */
 export interface ScanProgress {
@@ -8,9 +10,14 @@ export interface ScanProgress {
   stormyAt: number | null;
 }
 
-const READ_PROGRESS =
-  prepared(`select site_id as "siteId", scanned_at as "scannedAt", stormy_at as "stormyAt"
-     from storm_scans where site_id = $1`);
+const SELECT_PROGRESS = `select site_id as "siteId", scanned_at as "scannedAt",
+  stormy_at as "stormyAt" from storm_scans`;
+const ALL_PROGRESS = prepared(SELECT_PROGRESS);
+const READ_PROGRESS = prepared(`${SELECT_PROGRESS} where site_id = $1`);
+
+export const progressBySite = sharedRead(async ({ db }) =>
+  index(await db.rows<ScanProgress>(ALL_PROGRESS), ({ siteId }) => siteId),
+);
 
 export const readScanProgress = (db: Queryable, siteId: string) =>
   db.one<ScanProgress>(READ_PROGRESS, [siteId]);

@@ -55,6 +55,6 @@ test('status says when a source is late, and what waits in the queue', async () 
 
   await user.post('/account/send-confirmation');
   expect((await backend.ops('status')).queue).toContainEqual(
-    expect.objectContaining({ job: 'send-code', waiting: 1, failedLastHour: 0 }),
+    expect.objectContaining({ job: 'accounts.send-code', waiting: 1, failedLastHour: 0 }),
   );
 });

@@ -84,6 +84,7 @@ export async function startBackend(options: TestBackendOptions = {}) {
       HOST: '127.0.0.1',
       PORT: '0',
       PROVIDER_RETRY_DELAY_MS: '1',
+      SHARED_READ_MS: '0',
       WORKER_THREADS: '2',
       ...options.settings,
     },
