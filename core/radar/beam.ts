@@ -39,6 +39,12 @@ export function beamHeightKm(groundKm: number, tiltDeg: number): number {
   return (RADIUS_KM * Math.cos(tilt)) / Math.cos(tilt + groundKm / RADIUS_KM) - RADIUS_KM;
 }
 
+/** The tilt whose beam is at this height above the antenna, over a point of the ground. */
+export function tiltTowardDeg(groundKm: number, heightKm: number): number {
+  const arc = groundKm / RADIUS_KM;
+  return toDegrees(Math.atan2(Math.cos(arc) - RADIUS_KM / (RADIUS_KM + heightKm), Math.sin(arc)));
+}
+
 /** A position on the plane that keeps distance and bearing from the radar true. */
 export interface Offset {
   eastKm: number;

@@ -1,4 +1,5 @@
 import { threadTask } from '../platform/threads';
+import { markBlocked, withBlockedUnseen } from './blockage';
 import type { Cut } from './cuts';
 import { unfoldVelocity } from './dealias';
 import { findWeather } from './filter';
@@ -12,9 +13,13 @@ export interface SweepOrder {
   /** Given when this cut is the second turn at a tilt, whose echo the first has already sorted. */
   firstTurn?: PackedSweep;
   deepEcho?: Uint8Array;
+  shadow?: Float32Array;
 }
 
-function sortEcho(slots: RaySlots, grid: PolarGrid, { cut, deepEcho }: SweepOrder) {
+const packMoment = (plane: Uint8Array, weather: Uint8Array) =>
+  packPlane(withBlockedUnseen(plane, weather));
+
+function sortEcho(slots: RaySlots, grid: PolarGrid, { cut, deepEcho, shadow }: SweepOrder) {
   const { tiltDeg, runs } = cut;
   const gateStep = Math.ceil((runs[0]?.moments.REF?.gateM ?? 1) / 1000 / GATE_KM);
   const reflectivity = planeOf('REF', slots, grid) ?? new Uint8Array(grid.rays * grid.gates);
@@ -23,11 +28,12 @@ function sortEcho(slots: RaySlots, grid: PolarGrid, { cut, deepEcho }: SweepOrde
   const phase = planeOf('PHI', slots, grid);
   const polarimetry = correlation && zdr && phase && { correlation, zdr, phase };
   const weather = findWeather({ ...grid, tiltDeg, gateStep, reflectivity, polarimetry, deepEcho });
+  if (shadow) markBlocked(weather, grid, shadow);
   return {
     weather,
     packed: {
-      reflectivity: packPlane(reflectivity),
-      correlation: correlation && packPlane(correlation),
+      reflectivity: packMoment(reflectivity, weather),
+      correlation: correlation && packMoment(correlation, weather),
       weather: packPlane(weather),
     },
   };
@@ -69,7 +75,7 @@ export function buildSweep(order: SweepOrder): PackedSweep {
     ),
     endsVolume,
     ...packed,
-    velocity: velocity && packPlane(velocity),
+    velocity: velocity && packMoment(velocity, weather),
   };
 }
 

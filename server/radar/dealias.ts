@@ -2,15 +2,16 @@ import { gateHeightKm } from '../../core/radar/beam';
 import { MARKS, SCALES } from '../../core/radar/codes';
 import { FoldGraph } from './foldGraph';
 import { labelRegions } from './regions';
-import { GATE_KM, type PolarGrid } from './sweep';
+import { GATE_KM, KINDS, type PolarGrid } from './sweep';
 import { WindProfile, type WindSample } from './windProfile';
 
 const { FIRST_VALUE } = MARKS;
+const { WEATHER } = KINDS;
 
 export interface FoldedSweep extends PolarGrid {
   tiltDeg: number;
   velocity: Uint8Array;
-  /** Only these gates are unfolded, since clutter would mislead its neighbours. */
+  /** Only weather is unfolded, since clutter would mislead its neighbours. */
   weather: Uint8Array;
   /** By ray: a radar may change its pulse rate from one sector to the next. */
   nyquistMs: Float32Array;
@@ -34,7 +35,7 @@ function bandsOf({ rays, gates, velocity, weather, nyquistMs }: FoldedSweep): Ui
     const firstBand = 1 + (rates.indexOf(nyquist) % 32) * BANDS;
     const bandsPerMs = BANDS / (2 * nyquist);
     for (let at = ray * gates, end = at + gates; at < end; at++) {
-      if (!weather[at] || velocity[at]! < FIRST_VALUE) continue;
+      if (weather[at] !== WEATHER || velocity[at]! < FIRST_VALUE) continue;
       const band = ((velocity[at]! - ZERO + nyquist) * bandsPerMs) | 0;
       bands[at] = firstBand + Math.max(0, Math.min(BANDS - 1, band));
     }

@@ -3,11 +3,13 @@ import { MAX_VOLUME_BYTES, type Level2Record } from '../formats/level2/container
 import { refuseTooManyRays } from '../formats/level2/messages';
 import { readRecord, type RecordContent } from '../formats/level2/record';
 import type { Threads } from '../platform/threads';
+import { shadowOf, skylineOf } from './blockage';
 import { buildSweepTask } from './buildSweep';
 import { gatherCuts, type Cut } from './cuts';
 import { findDeepEcho } from './deepEcho';
 import type { PackedSweep } from './packedSweep';
 import { buffersOf, readRecordTask } from './recordTask';
+import { locateSite } from './sites';
 
 // A volume never queues more than this, so a live sweep does not wait behind all of an old one.
 const TASKS_AT_ONCE = 8;
@@ -76,12 +78,15 @@ const isSecondTurn = (cut: Cut, before: Turn) =>
  * Uses the cuts up: their gates move to other threads. `stored` is the sweep just before them,
  * when they continue a volume.
  */
-export function buildSweeps(
+export async function buildSweeps(
   threads: Threads,
   volumeStart: number,
   cuts: readonly Cut[],
   stored?: PackedSweep,
 ): Promise<PackedSweep[]> {
+  const run = cuts[0]?.runs[0];
+  const site = run?.siteId ? locateSite(run.siteId, run.antenna) : undefined;
+  const skyline = site && (await skylineOf(threads, site));
   const queue = new PQueue({ concurrency: TASKS_AT_ONCE });
   const lacksPolarimetry = cuts.every(({ runs }) => !runs[0]?.moments.RHO) && !stored;
   const deepEcho = lacksPolarimetry && cuts.length > 1 ? findDeepEcho(cuts) : undefined;
@@ -93,12 +98,13 @@ export function buildSweeps(
   };
   return Promise.all(
     cuts.map((cut) => {
+      const shadow = skyline && shadowOf(skyline, cut.tiltDeg);
       const build = (firstTurn?: PackedSweep) =>
         queue.add(
           () =>
             threads.run(
               buildSweepTask,
-              { volumeStart, cut, firstTurn, deepEcho },
+              { volumeStart, cut, firstTurn, deepEcho, shadow },
               buffersOf(cut.runs),
             ),
           {

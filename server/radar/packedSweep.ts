@@ -1,15 +1,16 @@
 import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
 import { MARKS } from '../../core/radar/codes';
-import type { PolarGrid, SweepFacts } from './sweep';
+import { KINDS, type PolarGrid, type SweepFacts } from './sweep';
 
-const { FIRST_VALUE, NO_ECHO } = MARKS;
+const { FIRST_VALUE, NO_ECHO, UNSEEN } = MARKS;
+const { CLEAR, WEATHER } = KINDS;
 
 /** A sweep as it is stored: each plane deflated. The raw product is the planes as they stand. */
 export interface PackedSweep extends SweepFacts {
   reflectivity: Uint8Array;
   velocity: Uint8Array | null;
   correlation: Uint8Array | null;
-  /** 1 where the filtered product keeps the gate. */
+  /** One of KINDS for each gate. */
   weather: Uint8Array;
 }
 
@@ -41,7 +42,8 @@ function keepWeather(plane: Uint8Array, weather: Uint8Array): void {
     // Most runs of four gates are all weather, or hold no echo.
     if (kinds[four] === 0x01010101 || !(codes[four]! & ~0x01010101)) continue;
     for (let at = 4 * four; at < 4 * four + 4; at++) {
-      if (!weather[at] && plane[at]! >= FIRST_VALUE) plane[at] = NO_ECHO;
+      if (weather[at] === WEATHER || plane[at]! < FIRST_VALUE) continue;
+      plane[at] = weather[at] === CLEAR ? NO_ECHO : UNSEEN;
     }
   }
 }

@@ -88,6 +88,7 @@ export async function readRecording(
     throw new Error('The file does not name its radar: give the site, such as --site KTLX.');
   const site = locateSite(siteId, run.antenna);
   if (!site) throw new Error(`No radar site ${siteId} is known, and the file gives no position.`);
+  run.siteId ??= siteId;
 
   if (!read.cuts.at(-1)?.endsVolume) faults.push('The volume has no end.');
   const start = header && Math.abs(header.time - first.time) < HOUR ? header.time : first.time;

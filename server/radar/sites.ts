@@ -58,12 +58,15 @@ export function locateSite(id: string, antenna: Antenna | null): RadarSite | und
   const site = siteById(id);
   if (!antenna) return site;
   const isOnEarth = Math.abs(antenna.lat) <= 90 && Math.abs(antenna.lon) <= 180;
-  if (!isOnEarth || (site && distanceKm(site, antenna) > 50)) return site;
+  const altitudeM = antenna.groundM + antenna.towerM;
+  const isAstray =
+    site && (distanceKm(site, antenna) > 50 || Math.abs(altitudeM - site.altitudeM) > 300);
+  if (!isOnEarth || isAstray) return site;
   return {
     id,
     name: site?.name ?? id,
     lat: roundTo(antenna.lat, 5),
     lon: roundTo(antenna.lon, 5),
-    altitudeM: antenna.groundM + antenna.towerM,
+    altitudeM,
   };
 }

@@ -14,6 +14,9 @@ export interface PolarGrid {
   gates: number;
 }
 
+/** What a gate is to the filtered product, which keeps weather and leaves blocked air unseen. */
+export const KINDS = { CLEAR: 0, WEATHER: 1, BLOCKED: 2 };
+
 export interface SweepFacts extends PolarGrid {
   /** With `cut`, this names the sweep for good. */
   volumeStart: number;

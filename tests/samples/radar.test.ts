@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { toIso } from '../../core/clock';
 import { distanceKm } from '../../core/geo';
+import { NO_ECHO, UNSEEN } from '../../core/radar/codes';
 import { createThreads } from '../../server/platform/threads';
 import { unfoldVelocity } from '../../server/radar/dealias';
 import { buildSweeps } from '../../server/radar/decode';
@@ -88,6 +89,24 @@ describe('a recording', () => {
   );
 });
 
+// Denver's recording cannot judge this: its clear-air echo ends before the mountains do.
+test.each([
+  ['archive/KVBX20191002_081520_V06', 70],
+  ['chunks/KHDX/351', 230],
+])('echo thins out where the ground is found to block %s', async (path, withinKm) => {
+  const [{ sweep, codes }] = echoOf((await sweepsOf(path)).slice(0, 1));
+  const [open, blocked] = [0, 1].map(() => ({ gates: 0, echoes: 0 }));
+  // Of the outer third, which lies past the mountains' own echo.
+  for (let start = 0; start < codes.length; start += sweep.gates) {
+    const ray = codes.subarray(start + (8 / 3) * withinKm, start + 4 * withinKm);
+    const tally = ray.includes(NO_ECHO) || !ray.includes(UNSEEN) ? open : blocked;
+    tally.gates += ray.length;
+    tally.echoes += ray.filter((code) => code > NO_ECHO).length;
+  }
+  expect(blocked.gates).toBeGreaterThan(open.gates / 20);
+  expect(blocked.echoes / blocked.gates).toBeLessThan(open.echoes / open.gates / 4);
+});
+
 test('every US radar of NCEI’s list is ours, within 200 m and 30 m of height', () => {
   const rows = readSample('radar', 'nexrad-stations.txt').toString().split('\n');
   const operational = rows.filter(
@@ -114,7 +133,7 @@ test('the 2013 supercells, folded again at 26 m/s, unfold as the weather service
     );
     const velocity = measured.slice();
     const nyquistMs = new Float32Array(sweep.rays).fill(26);
-    unfoldVelocity({ ...sweep, velocity, weather: measured, nyquistMs });
+    unfoldVelocity({ ...sweep, velocity, weather: measured.map(() => 1), nyquistMs });
     official!.forEach((code, at) => {
       if (code < 2) return;
       gates++;

@@ -4,6 +4,7 @@ import { mean } from '../../core/numbers';
 import { codeOfValue, valueOfCode } from '../../core/radar/codes';
 import type { Cut } from '../../server/radar/cuts';
 import { unpackPlane, type PackedSweep } from '../../server/radar/packedSweep';
+import { KINDS } from '../../server/radar/sweep';
 
 export function expectCut({ number, runs }: Cut, expected: any) {
   const rays = runs.flatMap((run) => run.rays);
@@ -68,6 +69,7 @@ export function keptShare(
   const [first, end] = near
     ? [near.rangeKm - 3, near.rangeKm + 3].map((km) => Math.round(4 * km))
     : [0, 920];
+  const { WEATHER } = KINDS;
   let [all, kept] = [0, 0];
   for (const { sweep, codes, weather } of echo) {
     for (let ray = 0; ray < sweep.rays; ray++) {
@@ -77,7 +79,7 @@ export function keptShare(
       for (let at = start + first!, last = start + Math.min(end!, sweep.gates); at < last; at++) {
         if (codes[at]! < least) continue;
         all++;
-        kept += weather[at]!;
+        kept += +(weather[at] === WEATHER);
       }
     }
   }
