@@ -19,5 +19,5 @@ export const MOTION = {
   spring: { damping: 20, stiffness: 220, mass: 1 },
 } as const;
 
-/** On a shorter screen the map's legend shrinks and its panel starts folded. */
+/** On a shorter screen, decoration shrinks and panels start folded. */
 export const ROOMY_HEIGHT = 660;

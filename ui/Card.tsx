@@ -30,7 +30,7 @@ export function CardTitle({ title, icon, link, children }: CardTitleProps) {
         <Pressable
           role="button"
           onPress={() => link.onPress()}
-          className="-my-3.5 min-h-11 flex-row items-center gap-0.5 pl-3 active:opacity-60"
+          className="-my-3.5 min-h-11 flex-row items-center gap-0.5 active:opacity-60"
         >
           <Text variant="control" tone="link">
             {link.label}

@@ -17,7 +17,11 @@ export interface FigureProps {
 export function Figure({ label, value, unit, note, tone }: FigureProps) {
   return (
     <View accessible className="items-center gap-0.5">
-      <Text variant="caps" className="text-center">
+      <Text
+        variant="caps"
+        maxFontSizeMultiplier={1.6}
+        className="text-center max-[359px]:tracking-[0.2px]"
+      >
         {label}
       </Text>
       <Text variant="figure" tone={tone} className="text-center">

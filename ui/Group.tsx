@@ -52,14 +52,17 @@ interface RowLabelProps {
   danger?: boolean;
 }
 
-export function RowLabel({ icon, label, hint, danger }: RowLabelProps) {
+function RowLabel({ icon, label, hint, value, danger }: RowLabelProps & { value?: string }) {
   return (
     <>
       {icon && <Icon name={icon} tone={danger ? 'danger' : 'link'} />}
       <View className="flex-1 py-1">
-        <Text variant="label" tone={danger ? 'danger' : 'strong'}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="label" tone={danger ? 'danger' : 'strong'} className="max-w-full">
+            {label}
+          </Text>
+          {value ? <Text tone="quiet">{value}</Text> : null}
+        </View>
         {hint ? <Text variant="note">{hint}</Text> : null}
       </View>
     </>
@@ -76,15 +79,10 @@ interface RowProps extends RowLabelProps {
   children?: ReactNode;
 }
 
-export function Row({ value, onPress, chevron = true, disabled, children, ...label }: RowProps) {
+export function Row({ onPress, chevron = true, disabled, children, ...label }: RowProps) {
   const content = (
     <>
       <RowLabel {...label} />
-      {value ? (
-        <Text tone="quiet" numberOfLines={1} className="max-w-[55%]">
-          {value}
-        </Text>
-      ) : null}
       {children}
     </>
   );
@@ -131,9 +129,11 @@ interface TickRowProps extends RowLabelProps {
   role?: 'radio' | 'checkbox';
   checked: boolean;
   onPress(): void;
+  /** Shown after the tick. */
+  children?: ReactNode;
 }
 
-export function TickRow({ role = 'radio', checked, onPress, ...label }: TickRowProps) {
+export function TickRow({ role = 'radio', checked, onPress, children, ...label }: TickRowProps) {
   return (
     <Pressable
       role={role}
@@ -150,6 +150,7 @@ export function TickRow({ role = 'radio', checked, onPress, ...label }: TickRowP
       ) : (
         checked && <Icon name="checkmark" size={22} tone="link" />
       )}
+      {children}
     </Pressable>
   );
 }

@@ -22,11 +22,13 @@ const CLOSING_SPEED = 800;
 interface Props extends HeadingProps {
   /** Shown before the title, such as a weather icon. */
   leading?: ReactNode;
+  /** Opens at full height, so that it does not jump when its content arrives. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a route that is presented as a sheet. `action` replaces its close button. */
-export function Sheet({ children, action, ...heading }: Props) {
+export function Sheet({ children, action, tall, ...heading }: Props) {
   const safe = useSafeAreaInsets();
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, { duration: MOTION.panelMs })), [drop]);
@@ -44,13 +46,13 @@ export function Sheet({ children, action, ...heading }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end overflow-hidden">
       <Pressable aria-hidden tabIndex={-1} onPress={goBack} className="absolute inset-0 bg-scrim" />
-      <Animated.View style={[{ maxHeight: '88%' }, position]}>
+      <Animated.View style={[{ maxHeight: '88%', flexGrow: tall ? 1 : 0 }, position]}>
         <View
           role="dialog"
           aria-modal
           aria-label={heading.title}
           onAccessibilityEscape={goBack}
-          className="column shrink overflow-hidden rounded-t-card bg-page"
+          className="column shrink grow overflow-hidden rounded-t-card bg-page"
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="gap-2 px-4 pb-1 pt-2">

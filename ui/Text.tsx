@@ -16,12 +16,15 @@ const LARGEST_SCALE = 2;
 /** How much the system's text size enlarges ordinary text, for columns that must line up. */
 export const useTextScale = (): number => Math.min(LARGEST_SCALE, useWindowDimensions().fontScale);
 
+/** Large type is already legible, and commands are wide, so both grow less than ordinary text. */
+const largestScaleOf = (variant: TextVariant) =>
+  TYPE_SCALE[variant].size > 20 ? 1.4 : variant === 'mono' ? 1.5 : LARGEST_SCALE;
+
 export function Text({ variant = 'body', tone, className = '', style, ...rest }: Props) {
   const { colors } = useTheme();
   return (
     <NativeText
-      // Large type is already legible, so it grows less with the system's text size.
-      maxFontSizeMultiplier={TYPE_SCALE[variant].size > 20 ? 1.4 : LARGEST_SCALE}
+      maxFontSizeMultiplier={largestScaleOf(variant)}
       className={`type-${variant} ${className}`}
       style={[styles.tabular, tone && { color: colors[tone] }, style]}
       {...rest}

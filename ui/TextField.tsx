@@ -26,6 +26,7 @@ export function TextField(props: TextFieldProps) {
       </Text>
       <View className={`flex-row items-center rounded-input border-[1.5px] ${border}`}>
         <TextInput
+          maxFontSizeMultiplier={1.5}
           aria-label={label}
           placeholderTextColor={colors.quiet}
           secureTextEntry={secureTextEntry && !revealed}

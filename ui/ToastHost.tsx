@@ -19,7 +19,7 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
         name={failed ? 'alert-circle' : 'checkmark-circle'}
         tone={failed ? 'danger' : 'observed'}
       />
-      <Text variant="control" tone="strong" className="shrink">
+      <Text variant="control" tone="strong" maxFontSizeMultiplier={1.4} className="shrink">
         {text1}
       </Text>
     </View>

@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { goBack } from '../navigation';
 import { Notice } from '../Notice';
+import { useStacked } from '../room';
 import { Text } from '../Text';
 import { Doorway } from './Doorway';
 import { PLAN_OFFERS } from './plans';
@@ -23,6 +24,7 @@ const BENEFITS = [
 
 function Offer({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoose(): void }) {
   const { name, price, period } = PLAN_OFFERS[plan];
+  const stacked = useStacked();
   return (
     <Pressable
       role="radio"
@@ -31,7 +33,7 @@ function Offer({ plan, chosen, onChoose }: { plan: Plan; chosen: boolean; onChoo
         haptics.tick();
         onChoose();
       }}
-      className="grow basis-32 active:opacity-80"
+      className={`grow active:opacity-80 ${stacked ? 'basis-full' : 'basis-32'}`}
     >
       <Card className={`grow border-2 px-3.5 ${chosen ? 'border-control' : 'border-card'}`}>
         <View className="mb-1 flex-row items-center justify-between">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { DAYS_NEEDED, getAccuracy, WINDOW_DAYS, WINDOWS } from '../../core/api/accuracy';
 import type { Accuracy, AccuracyStat } from '../../core/api/accuracy';
+import { isOffline } from '../../core/api/client';
 import { HOUR } from '../../core/clock';
 import { useOnline } from '../../state/connection';
 import { useActivePlace, usePlaces } from '../../state/places';
@@ -20,7 +21,8 @@ import { ScoreCard } from './ScoreCard';
 const OLD_AFTER = 30 * HOUR;
 const WINDOW_OPTIONS = WINDOWS.map((value) => ({ value, label: `${WINDOW_DAYS[value]} days` }));
 
-function Scores({ accuracy, unreachable }: { accuracy: Accuracy; unreachable: boolean }) {
+function Scores({ accuracy, error }: { accuracy: Accuracy; error: Error | null }) {
+  const offline = !useOnline() || isOffline(error);
   const { units, times } = useFormat();
   const now = useNow(HOUR);
   const [window, setWindow] = useState<AccuracyStat['window']>('7d');
@@ -36,12 +38,12 @@ function Scores({ accuracy, unreachable }: { accuracy: Accuracy; unreachable: bo
   }
 
   const stats = accuracy.stats.filter((stat) => stat.window === window);
+  const cause = offline ? 'No connection' : error ? 'Couldn’t refresh' : 'Scoring is running late';
   return (
     <>
-      {scoredAt && (unreachable || now - Date.parse(scoredAt) > OLD_AFTER) && (
-        <Notice icon={unreachable ? 'cloud-offline' : 'time'}>
-          {unreachable ? 'No connection.' : 'Scoring is running late.'} These scores were updated at{' '}
-          {times.dateClock(scoredAt)}.
+      {scoredAt && (offline || error || now - Date.parse(scoredAt) > OLD_AFTER) && (
+        <Notice icon={offline ? 'cloud-offline' : 'time'}>
+          {cause}. These scores were updated at {times.dateClock(scoredAt)}.
         </Notice>
       )}
       <Text tone="quiet" className="px-1">
@@ -72,7 +74,6 @@ function Scores({ accuracy, unreachable }: { accuracy: Accuracy; unreachable: bo
 export function AccuracyScreen() {
   const places = usePlaces();
   const place = useActivePlace();
-  const online = useOnline();
   const query = useEndpoint(getAccuracy, place && { params: { id: place.id } }, { persist: true });
   return (
     <Page title="Accuracy" subtitle={place?.name} onRefresh={place ? query.refetch : undefined}>
@@ -86,7 +87,7 @@ export function AccuracyScreen() {
       >
         {() => (
           <QueryState query={query} loading="Loading the scores…">
-            {(accuracy) => <Scores accuracy={accuracy} unreachable={!online || query.isError} />}
+            {(accuracy) => <Scores accuracy={accuracy} error={query.error} />}
           </QueryState>
         )}
       </QueryState>

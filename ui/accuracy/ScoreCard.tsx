@@ -32,6 +32,9 @@ export function ScoreCard({ stat, hasOfficial }: { stat: AccuracyStat; hasOffici
         </Text>
       ) : (
         <>
+          <Text variant="note" className="-my-1.5">
+            Average miss. Shorter is better.
+          </Text>
           <MissRow large field={field} label="Skyweft" value={appMae} max={max} tone={tone} />
           {officialMae === null ? (
             <ModelRows stat={stat} />

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { askForNotifications, useNotificationPermission } from '../../state/alerts/permission';
+import { Point } from '../account/Point';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { RowLabel } from '../Group';
 
 /** Says why before the system asks, since iOS asks only once. */
 export function NotificationPrompt({ onDone }: { onDone(): void }) {
@@ -19,30 +18,18 @@ export function NotificationPrompt({ onDone }: { onDone(): void }) {
   if (!permission || isDone) return null;
   return (
     <>
-      <Card className="gap-2">
-        <View className="flex-row items-center gap-3.5">
-          <RowLabel
-            icon="thunderstorm"
-            label="Time to act"
-            hint="Hear when radar finds hail or rotation near you, with its distance and arrival."
-          />
-        </View>
-        <View className="flex-row items-center gap-3.5">
-          <RowLabel
-            icon="notifications"
-            label="Once per storm"
-            hint="And again only if it gets worse. Skyweft sends nothing else."
-          />
-        </View>
-        <View className="flex-row items-center gap-3.5">
-          <RowLabel
-            icon="moon"
-            label="Quiet when you want"
-            hint="Set your radius and quiet hours in Alerts."
-          />
-        </View>
+      <Card className="gap-4">
+        <Point icon="thunderstorm" title="Time to act">
+          Hear when radar finds hail or rotation near you.
+        </Point>
+        <Point icon="notifications" title="Once per storm">
+          Again only if it gets worse. We send nothing else.
+        </Point>
+        <Point icon="moon" title="Quiet when you want">
+          Set your radius and quiet hours in Alerts.
+        </Point>
+        <Button label="Allow notifications" busy={asking.isPending} onPress={asking.mutate} />
       </Card>
-      <Button label="Allow notifications" busy={asking.isPending} onPress={asking.mutate} />
       <Button kind="link" label="Not now" onPress={onDone} />
     </>
   );

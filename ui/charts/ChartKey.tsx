@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../Text';
 import type { Series } from './ChartFrame';
+import { strokeWidthOf } from './geometry';
 
 interface Props {
   series: readonly Omit<Series, 'values'>[];
@@ -19,7 +20,7 @@ export function ChartKey({ series, band }: Props) {
               y1={2}
               y2={2}
               stroke={color}
-              strokeWidth={dash?.length ? 1.5 : 2.25}
+              strokeWidth={strokeWidthOf(dash)}
               strokeDasharray={dash?.slice(0, 2)}
             />
           </Svg>
@@ -27,9 +28,11 @@ export function ChartKey({ series, band }: Props) {
         </View>
       ))}
       {band && (
-        <View className="flex-row items-center gap-1.5">
+        <View className="max-w-full flex-row items-center gap-1.5">
           <View className="h-3 w-6 rounded-sm opacity-25" style={{ backgroundColor: band.color }} />
-          <Text variant="note">{band.label}</Text>
+          <Text variant="note" className="shrink">
+            {band.label}
+          </Text>
         </View>
       )}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart as GiftedLines, type DataSet } from 'react-native-gifted-charts';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { ChartFrame, type ChartProps, type Plot, type Series } from './ChartFrame';
-import { runsOf, smoothed, type Point, type Values } from './geometry';
+import { runsOf, smoothed, strokeWidthOf, type Point, type Values } from './geometry';
 import { marksOnly } from './marksOnly';
 
 export type { Series } from './ChartFrame';
@@ -46,7 +46,7 @@ function dataSetOf(curve: Point[], { color, dash }: Series, plot: Plot): DataSet
     })),
     startIndex: 1,
     color,
-    thickness: dash?.length ? 1.5 : 2.25,
+    thickness: strokeWidthOf(dash),
     strokeDashArray: dash?.slice(0, 2),
     hideDataPoints: true,
   };
@@ -64,7 +64,7 @@ export const Lines = memo(function Lines({ series, band, plot }: Marks & { plot:
     <>
       <Svg width={plot.width} height={plot.height + BLEED} style={StyleSheet.absoluteFill}>
         {band && (
-          <Path testID="chart-band" d={bandPath(band, plot)} fill={band.color} opacity={0.18} />
+          <Path testID="chart-band" d={bandPath(band, plot)} fill={band.color} opacity={0.25} />
         )}
         {curves.map(
           ({ line, curve: [only, next] }, i) =>

@@ -12,6 +12,8 @@ const MOST_SECTIONS = 5;
 /** Points further apart than this get a curve between them. */
 const SMOOTH_STEP = 6;
 
+export const strokeWidthOf = (dash?: readonly number[]): number => (dash?.length ? 1.25 : 2.5);
+
 /** Evenly spaced round numbers that enclose the values, and `min` and `max` if given. */
 export function ticksFor(lists: Values[], min = Infinity, max = -Infinity) {
   let [low, high] = [min, max];

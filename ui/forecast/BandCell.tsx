@@ -1,8 +1,11 @@
 import type { Band, Field } from '../../core/weather';
 import { FigureButton } from '../FigureButton';
+import { useTextRoom } from '../room';
 import { Text } from '../Text';
 import { BandBar, BandValue } from './BandParts';
 import { useFieldText, type Scale } from './fields';
+
+const NARROWEST = 76;
 
 interface Props {
   label: string;
@@ -12,15 +15,18 @@ interface Props {
   onPress(): void;
 }
 
-/** One of a row of figures: a label, a value and its range. */
+/** One of a wrapping row of figures: a label, a value and its range. */
 export function BandCell({ label, field, band, scale, onPress }: Props) {
   const { spoken } = useFieldText(field);
+  const room = useTextRoom();
+  const columns = [6, 3].find((count) => room / count >= NARROWEST) ?? 2;
   return (
     <FigureButton
       label={`${label} ${spoken(band)}`}
       disabled={!band}
       onPress={onPress}
-      className="flex-1 justify-end rounded-panel active:bg-line"
+      className="grow justify-end rounded-panel active:bg-line"
+      style={{ flexBasis: `${Math.floor(100 / columns)}%` }}
       figureClassName="items-center gap-0.5 p-2"
     >
       <Text variant="caps" className="-mx-2 text-center max-[359px]:tracking-[0.2px]">

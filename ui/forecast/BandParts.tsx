@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type TextProps } from 'react-native';
 import { chanceText } from '../../core/forecast/sentences';
 import { NOTABLE_CHANCE } from '../../core/forecast/outlook';
 import { compassPoint } from '../../core/geo';
@@ -65,10 +65,10 @@ export function BandBar({ field, band, scale, centred, className = '' }: BarProp
 }
 
 /** Under a condition's icon. A small chance is left out. */
-export function ChanceTag({ percent }: { percent: number | null }) {
+export function ChanceTag({ percent, ...text }: { percent: number | null } & TextProps) {
   if (percent === null || percent < NOTABLE_CHANCE) return null;
   return (
-    <Text variant="tiny" tone="precip" className="font-bold">
+    <Text variant="tiny" tone="precip" className="font-bold" {...text}>
       {chanceText(percent)}
     </Text>
   );

@@ -7,13 +7,12 @@ import { setListField, useListField } from '../../state/forecast/listField';
 import { useFormat } from '../../state/preferences';
 import { Card, CardTitle, RowLine } from '../Card';
 import { Chips } from '../Chips';
-import { FigureButton } from '../FigureButton';
-import { Text, useTextScale } from '../Text';
-import { BandBar, BandValue, ChanceTag } from './BandParts';
-import { ConditionIcon } from './ConditionIcon';
+import { Text } from '../Text';
+import { BandBar, BandValue } from './BandParts';
 import { DaySpan } from './DaySpan';
 import { FIELD_OPTIONS, scaleOf, useFieldText, type Scale } from './fields';
 import type { ForecastCardProps } from './forecastCard';
+import { ForecastRow } from './ForecastRow';
 import { openDay } from './links';
 
 const DAY_MEASURES: Record<Field, string> = {
@@ -35,34 +34,29 @@ interface RowProps {
 function DayRow({ day, name, field, scale }: RowProps) {
   const format = useFormat();
   const { spoken } = useFieldText(field);
-  const textScale = useTextScale();
   const date = format.times.date(day.date);
   const measure = field === 'temp' ? '' : ` ${DAY_MEASURES[field]} ${spoken(day[field])}.`;
   return (
-    <FigureButton
+    <ForecastRow
       testID="day-row"
       label={`${name}, ${date}. ${daySummary(day, format)}${measure}`}
       onPress={() => openDay(day.date)}
-      className="active:bg-line"
-      figureClassName="min-h-14 flex-row items-center gap-2 py-1"
-    >
-      <View style={{ minWidth: 46 * textScale }}>
-        <Text variant="label">{name}</Text>
-        <Text variant="tiny">{date}</Text>
-      </View>
-      <View className="items-center" style={{ minWidth: 36 * textScale }}>
-        <ConditionIcon condition={day.condition} size={28} />
-        <ChanceTag percent={day.precipChance} />
-      </View>
-      {field === 'temp' ? (
-        <DaySpan low={day.low} high={day.high} scale={scale} />
-      ) : (
+      when={
         <>
-          <BandValue field={field} band={day[field]} className="min-w-[68px] pl-1" />
-          <BandBar field={field} band={day[field]} scale={scale} className="flex-1 pt-2" />
+          <Text variant="label">{name}</Text>
+          <Text variant="tiny">{date}</Text>
         </>
-      )}
-    </FigureButton>
+      }
+      sky={day}
+      value={field !== 'temp' && <BandValue field={field} band={day[field]} />}
+      bar={
+        field === 'temp' ? (
+          <DaySpan low={day.low} high={day.high} scale={scale} />
+        ) : (
+          <BandBar field={field} band={day[field]} scale={scale} className="pt-2" />
+        )
+      }
+    />
   );
 }
 

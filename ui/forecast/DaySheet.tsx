@@ -18,7 +18,7 @@ import { BandChart } from './BandChart';
 import { ConditionIcon } from './ConditionIcon';
 import { FIELD_OPTIONS, scaleOf } from './fields';
 import { HourRows } from './HourRows';
-import { openConfidence } from './links';
+import { openConfidence, openDayConfidence } from './links';
 
 const BADGES = {
   high: { label: 'High confidence', tone: 'observed', icon: 'checkmark-circle' },
@@ -47,12 +47,9 @@ const MEASURES_BESIDE: Record<Field, (keyof typeof MEASURES)[]> = {
 
 function Measures({ day, days, field: chosen }: { day: Day; days: Day[]; field: Field }) {
   return (
-    <View className="-m-2 flex-row">
+    <View className="-m-2 flex-row flex-wrap">
       {MEASURES_BESIDE[chosen].map((name) => {
         const { label, field } = MEASURES[name];
-        const values = day.hours.flatMap((hour) => hour[field]?.value ?? []);
-        const extreme = name === 'low' ? Math.min(...values) : Math.max(...values);
-        const at = day.hours.find((hour) => hour[field]?.value === extreme)?.instant;
         return (
           <BandCell
             key={name}
@@ -63,7 +60,7 @@ function Measures({ day, days, field: chosen }: { day: Day; days: Day[]; field: 
               field,
               days.map((other) => other[name]),
             )}
-            onPress={() => openConfidence({ field, date: day.date, at })}
+            onPress={() => openDayConfidence(day, field, name === 'low' ? Math.min : Math.max)}
           />
         );
       })}

@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View, type ViewStyle } from 'react-native';
+import { lerp } from '../../core/numbers';
 import type { Band } from '../../core/weather';
-import { useTheme } from '../../state/theme';
-import { Text } from '../Text';
+import { Text, useTextScale } from '../Text';
 import { useFieldText, type Scale } from './fields';
+import { warmthColor } from './warmth';
 
 function RangeDigits({ band }: { band: Band | null }) {
   const { range } = useFieldText('temp');
@@ -13,6 +14,11 @@ function RangeDigits({ band }: { band: Band | null }) {
       {isObserved ? 'Observed' : range(band)}
     </Text>
   );
+}
+
+function gradientOf(low: Band, high: Band) {
+  const at = (share: number) => warmthColor(lerp(low.value, high.value, share));
+  return [at(0), at(0.25), at(0.5), at(0.75), at(1)] as const;
 }
 
 /** A day from its low to its high, with the range of each shaded around its end. */
@@ -25,8 +31,9 @@ export function DaySpan({
   high: Band | null;
   scale: Scale;
 }) {
-  const { colors } = useTheme();
   const { figure } = useFieldText('temp');
+  // Wide enough for three digits, so that every day's track starts and ends alike.
+  const end = { minWidth: 41 * useTextScale() };
   const share = (at: number) => ((at - scale.min) / (scale.max - scale.min)) * 100;
   const between = (from: number, to: number): ViewStyle => ({
     position: 'absolute',
@@ -34,33 +41,33 @@ export function DaySpan({
     right: `${100 - share(to)}%`,
     borderRadius: 8,
   });
-  const shade = ({ p10, p90 }: Band, color: string) => (
+  const shade = ({ p10, p90, value }: Band) => (
     <View
       testID="range-band"
-      className="h-3.5 opacity-30"
-      style={[between(p10, p90), { backgroundColor: color }]}
+      className="h-3.5 opacity-45"
+      style={[between(p10, p90), { backgroundColor: warmthColor(value) }]}
     />
   );
   return (
-    <View className="flex-1 pl-1">
+    <View>
       <View className="flex-row items-center gap-1">
-        <Text variant="value" tone="low" className="min-w-9">
+        <Text variant="value" tone="low" style={end}>
           {figure(low?.value)}
         </Text>
         <View className="h-3.5 flex-1 justify-center">
           <View className="h-1.5 rounded-full bg-divider" />
-          {low && shade(low, colors.low)}
-          {high && shade(high, colors.high)}
+          {low && shade(low)}
+          {high && shade(high)}
           {low && high && (
             <LinearGradient
-              colors={[colors.low, colors['temp-band'], colors.high]}
+              colors={gradientOf(low, high)}
               start={{ x: 0, y: 0 }}
               end={{ x: 1, y: 0 }}
               style={[between(low.value, high.value), { height: 6, minWidth: 6 }]}
             />
           )}
         </View>
-        <Text variant="value" tone="high" className="min-w-10 text-right">
+        <Text variant="value" tone="high" className="text-right" style={end}>
           {figure(high?.value)}
         </Text>
       </View>

@@ -17,7 +17,7 @@ import { ChanceTag } from './BandParts';
 import { ConditionIcon } from './ConditionIcon';
 import { FIELD_LOOKS, scaleOf, useFieldText } from './fields';
 
-const HOURS_PER_ICON = 4;
+const ICON = { size: 21, pitch: 25 };
 const HOURS_BETWEEN_LABELS = 8;
 const LABEL = { width: 72, height: 23, margin: 22 };
 /** From the top: icons, room for a peak's label, the curve, room for a low's, and the chances. */
@@ -68,18 +68,19 @@ function Nights({ hours, plot }: LayerProps) {
   });
 }
 
-function Conditions({ hours }: Pick<LayerProps, 'hours'>) {
+function Conditions({ hours, plot }: LayerProps) {
+  const hoursPerIcon = [3, 4].find((span) => plot.x(span) - plot.x(0) >= ICON.pitch) ?? 6;
   return (
     <View className="flex-row pt-1.5">
       {hours.map((first, i) => {
-        if (i % HOURS_PER_ICON) return null;
-        const block = hours.slice(i, i + HOURS_PER_ICON);
+        if (i % hoursPerIcon) return null;
+        const block = hours.slice(i, i + hoursPerIcon);
         const wet = block.filter((hour) => isWetCondition(hour.condition));
         const telling = wet.length ? wet : block;
         const { condition, isNight } = telling[Math.floor(telling.length / 2)] ?? first;
         return (
           <View key={first.instant} className="items-center" style={{ flex: block.length }}>
-            <ConditionIcon condition={condition} isNight={isNight} size={21} />
+            <ConditionIcon condition={condition} isNight={isNight} size={ICON.size} />
           </View>
         );
       })}
@@ -103,7 +104,7 @@ function Chances({ hours, plot }: LayerProps) {
       </View>
       {turningPoints(chances, 1, HOURS_BETWEEN_LABELS).map((i) => (
         <Pinned key={i} plot={plot} index={i} top={HEIGHT - heightOf(chances[i]) - 15}>
-          <ChanceTag percent={chances[i] ?? null} />
+          <ChanceTag percent={chances[i] ?? null} allowFontScaling={false} />
         </Pinned>
       ))}
     </>
@@ -213,7 +214,7 @@ export function Meteogram({
         {width > 0 && (
           <>
             <Nights {...layer} />
-            <Conditions hours={hours} />
+            <Conditions {...layer} />
             <Chances {...layer} />
             <Curve {...layer} field={field} />
           </>

@@ -9,20 +9,29 @@ import { Card, CardTitle, Divider } from '../Card';
 import { FigureButton } from '../FigureButton';
 import { Icon } from '../Icon';
 import { RangeBar } from '../RangeBar';
+import { useTextRoom } from '../room';
 import { Text } from '../Text';
 import { BandCell } from './BandCell';
 import { ConditionIcon } from './ConditionIcon';
 import { scaleOf, useFieldText } from './fields';
 import type { ForecastCardProps } from './forecastCard';
-import { openConfidence } from './links';
+import { openConfidence, openDayConfidence } from './links';
 import { SkyWash } from './SkyWash';
+
+/** Beside a temperature of three digits. */
+const ROOM_FOR_LARGE_ICON = 280;
 
 function Extreme({ kind, value }: { kind: 'high' | 'low'; value: number | undefined }) {
   const { figure } = useFieldText('temp');
   return (
     <View className="flex-row items-center gap-0.5">
       <Icon name={kind === 'high' ? 'caret-up' : 'caret-down'} size={14} tone={kind} filled />
-      <Text variant="value" tone={kind} className="text-[19px] leading-6">
+      <Text
+        variant="value"
+        tone={kind}
+        maxFontSizeMultiplier={1.4}
+        className="text-[19px] leading-6"
+      >
         {figure(value)}
       </Text>
     </View>
@@ -31,6 +40,7 @@ function Extreme({ kind, value }: { kind: 'high' | 'low'; value: number | undefi
 
 function Temperature({ current, hours, days: [today] }: Outlook) {
   const { figure, range, spoken } = useFieldText('temp');
+  const isNarrow = useTextRoom() < ROOM_FOR_LARGE_ICON;
   const { temp, condition, isNight } = current;
   const [high, low] = [today?.high?.value, today?.low?.value];
   return (
@@ -39,13 +49,15 @@ function Temperature({ current, hours, days: [today] }: Outlook) {
       onPress={() => openConfidence({ field: 'temp' })}
       className="active:opacity-60"
     >
-      <View className="flex-row items-center gap-3">
-        <Text variant="hero">{figure(temp?.value)}</Text>
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="hero" className="max-[359px]:text-[50px]">
+          {figure(temp?.value)}
+        </Text>
+        <View className="grow">
           <Extreme kind="high" value={high} />
           <Extreme kind="low" value={low} />
         </View>
-        <ConditionIcon condition={condition} isNight={isNight} size={68} />
+        <ConditionIcon condition={condition} isNight={isNight} size={isNarrow ? 52 : 68} />
       </View>
       {temp && (
         <View className="mt-1 flex-row items-center gap-3">
@@ -89,28 +101,24 @@ function Cells({ current, hours, days }: Outlook) {
     />
   );
   return (
-    <View className="-m-2">
-      <View className="flex-row">
-        {cell(from === null ? 'Wind' : `${compassPoint(from)} wind`, 'wind')}
-        {cell('Gusts', 'gust')}
-        {cell('Humidity', 'humidity')}
-      </View>
-      <View className="flex-row">
-        {cell(isRain(current) ? 'Rain now' : 'Precip', 'precip')}
-        {today && (
-          <BandCell
-            label={isRain(today) ? 'Rain today' : 'Day total'}
-            field="precip"
-            band={today.precip}
-            scale={scaleOf(
-              'precip',
-              days.map((day) => day.precip),
-            )}
-            onPress={() => openConfidence({ field: 'precip', date: today.date })}
-          />
-        )}
-        {cell('Cloud', 'cloud')}
-      </View>
+    <View className="-m-2 flex-row flex-wrap">
+      {cell(from === null ? 'Wind' : `${compassPoint(from)} wind`, 'wind')}
+      {cell('Gusts', 'gust')}
+      {cell('Humidity', 'humidity')}
+      {cell(isRain(current) ? 'Rain now' : 'Precip', 'precip')}
+      {today && (
+        <BandCell
+          label={isRain(today) ? 'Rain today' : 'Day total'}
+          field="precip"
+          band={today.precip}
+          scale={scaleOf(
+            'precip',
+            days.map((day) => day.precip),
+          )}
+          onPress={() => openDayConfidence(today, 'precip')}
+        />
+      )}
+      {cell('Cloud', 'cloud')}
     </View>
   );
 }

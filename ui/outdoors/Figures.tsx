@@ -7,18 +7,20 @@ import { DASH } from '../../core/units';
 import { useNow } from '../../state/useNow';
 import { Divider } from '../Card';
 import { Figure, type FigureProps } from '../FigureGrid';
+import { useStacked } from '../room';
 
 /** An older reading says nothing of the present. */
 const SILENT_AFTER = 4 * DAY;
 
-/** Figures side by side, inside a card. */
+/** Figures side by side, inside a card. With large text they go two to a line. */
 export function Figures({ figures }: { figures: FigureProps[] }) {
+  const stacked = useStacked();
   return (
-    <View className="-mx-2 flex-row">
+    <View className="-mx-2 flex-row flex-wrap gap-y-3">
       {figures.map((figure, i) => (
         <Fragment key={i}>
-          {i > 0 && <Divider upright />}
-          <View className="flex-1 px-1">
+          {i > 0 && !stacked && <Divider upright />}
+          <View className={`px-1 ${stacked ? 'grow basis-1/2' : 'flex-1'}`}>
             <Figure {...figure} />
           </View>
         </Fragment>

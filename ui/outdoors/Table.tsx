@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStacked } from '../room';
 import { Text } from '../Text';
 
 interface Props {
@@ -11,12 +12,18 @@ interface Props {
 }
 
 export function Table({ heads, rows, labelWidth = 1 }: Props) {
+  const stacked = useStacked();
   return (
     <View>
       <View className="flex-row gap-1 pb-1.5">
-        <View style={{ flex: labelWidth }} />
+        {!stacked && <View style={{ flex: labelWidth }} />}
         {heads.map((head) => (
-          <Text key={head} variant="caps" className="flex-1 text-right">
+          <Text
+            key={head}
+            variant="caps"
+            maxFontSizeMultiplier={1.4}
+            className="flex-1 text-right max-[359px]:tracking-[0px]"
+          >
             {head}
           </Text>
         ))}
@@ -25,9 +32,12 @@ export function Table({ heads, rows, labelWidth = 1 }: Props) {
         <View
           key={row}
           accessible
-          className="flex-row items-center gap-1 border-t border-line py-2.5"
+          className="flex-row flex-wrap items-center gap-x-1 border-t border-line py-2.5"
         >
-          <View className="flex-row items-center gap-2" style={{ flex: labelWidth }}>
+          <View
+            className="flex-row items-center gap-1.5"
+            style={stacked ? { width: '100%' } : { flex: labelWidth }}
+          >
             {mark}
             <View className="shrink">
               <Text variant="control" className="font-normal">

@@ -31,12 +31,12 @@ const HEADINGS = {
 function Explanation(props: { busy: boolean; skip: string; onAllow(): void; onSkip(): void }) {
   return (
     <>
-      <Card className="gap-4 p-5">
+      <Card className="gap-4">
         <Point icon="partly-sunny" title="A forecast for your spot">
           It is tuned to the weather station nearest to you.
         </Point>
         <Point icon="thunderstorm" title="Hail and rotation nearby">
-          Alerts say how far off a storm is, and when it could arrive.
+          Alerts give a storm’s distance and arrival.
         </Point>
         <Point icon="lock-closed" title="Never your exact position">
           It is rounded to about a kilometre before it leaves this device, and never sold or shared.
@@ -51,7 +51,7 @@ function Explanation(props: { busy: boolean; skip: string; onAllow(): void; onSk
 function BackgroundQuestion({ onDone }: { onDone(): void }) {
   return (
     <>
-      <Card className="gap-4 p-5">
+      <Card className="gap-4">
         <Point icon="navigate" title="Allow location all the time">
           Alerts then watch wherever you go, also while Skyweft is closed.
         </Point>

@@ -55,6 +55,7 @@ export function PlaceSearch({ autoFocus, action, onChosen }: Props) {
         <View className="min-h-11 flex-1 flex-row items-center gap-2 rounded-full border-[1.5px] border-outline bg-card px-3.5">
           <Icon name="search" size={18} />
           <TextInput
+            maxFontSizeMultiplier={1.5}
             aria-label="Search for a place"
             placeholder="Town or ZIP code"
             placeholderTextColor={colors.quiet}

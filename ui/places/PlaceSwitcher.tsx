@@ -1,12 +1,13 @@
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { setActivePlace, useActivePlace, usePlaces } from '../../state/places';
+import { setActivePlace, ShownPlaceContext, useActivePlace, usePlaces } from '../../state/places';
 import { useFormat } from '../../state/preferences';
 import { useNow } from '../../state/useNow';
 import { Button } from '../Button';
 import { Group, TickRow } from '../Group';
 import { goBack } from '../navigation';
 import { ScrollColumn } from '../ScrollColumn';
+import { PlaceGlance } from './PlaceGlance';
 import { PlaceSearch } from './PlaceSearch';
 
 /** What the header's capsule opens: search, above the list of saved places. */
@@ -39,7 +40,11 @@ export function PlaceSwitcher({ searching }: { searching: boolean }) {
                     setActivePlace(place.id);
                     goBack();
                   }}
-                />
+                >
+                  <ShownPlaceContext value={place}>
+                    <PlaceGlance />
+                  </ShownPlaceContext>
+                </TickRow>
               );
             })}
           </Group>

@@ -28,6 +28,9 @@ export function SettingsScreen() {
   const placeCount = usePlaces().data?.length;
   return (
     <Page title="Settings">
+      <Group>
+        <Row icon="person-circle" label="Account" {...opens('/account')} />
+      </Group>
       <Group title="Display">
         <SegmentsRow
           icon="thermometer"
@@ -71,7 +74,6 @@ export function SettingsScreen() {
         <LanguageModelRow />
       </Group>
       <Group title="About" note={`Skyweft ${Constants.expoConfig?.version ?? ''}`}>
-        <Row icon="person-circle" label="Account" {...opens('/account')} />
         <Row icon="lock-closed" label="Privacy" {...opens('/privacy')} />
         <Row icon="library" label="Data credits" {...opens('/credits')} />
       </Group>

@@ -5,6 +5,7 @@ import { useSuggestions } from '../../state/terminal/suggestions';
 import { useTheme } from '../../state/theme';
 import { IconButton } from '../Button';
 import { Chip, ChipRow } from '../Chips';
+import { useShortScreen } from '../room';
 import { ModeToggle } from '../translate/ModeToggle';
 
 const RECALLED_COMMANDS = 6;
@@ -22,6 +23,10 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
   const suggestions = useSuggestions({ text, mode });
   const isQuery = mode === 'dsl';
   const [focused, setFocused] = useState(false);
+  // On a short screen the chips give way to the result until the next command is begun. They can't
+  // follow the focus, since in a browser a tap on one of them takes it away.
+  const [begun, setBegun] = useState(false);
+  const showsChips = !useShortScreen() || begun || !entries.length;
 
   const earlier = entries.filter(
     (entry) =>
@@ -38,12 +43,13 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
     if (!text.trim()) return;
     enter({ text: text.trim(), mode });
     type('');
+    setBegun(false);
     input.current?.blur();
   }
 
   return (
     <View className="column gap-1.5 px-4 pt-1.5">
-      <View className="flex-row items-center">
+      <View className={showsChips ? 'flex-row items-center' : 'hidden'}>
         <ModeToggle short value={mode} onChange={(chosen) => useDraft.setState({ mode: chosen })} />
         <View testID="suggestions" className="-mr-4 min-h-11 flex-1 overflow-hidden pl-2 pr-4">
           <ChipRow key={text}>
@@ -79,8 +85,12 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
           value={text}
           onChangeText={type}
           onSubmitEditing={run}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            setBegun(true);
+          }}
           onBlur={() => setFocused(false)}
+          maxFontSizeMultiplier={1.5}
           multiline
           // The web knows only the older of these two ways to say that Enter submits.
           blurOnSubmit
@@ -90,7 +100,7 @@ export function CommandBar({ input }: { input: RefObject<TextInput | null> }) {
           autoComplete="off"
           autoCorrect={!isQuery}
           spellCheck={!isQuery}
-          className={`max-h-32 min-w-0 flex-1 self-center px-3 py-2.5 text-[16px] text-strong web:outline-none web:[field-sizing:content] ${isQuery ? 'font-mono' : 'font-normal'}`}
+          className={`max-h-32 min-w-0 flex-1 self-center px-3 py-2.5 text-[16px] text-strong web:outline-none web:[field-sizing:content] ${isQuery ? 'font-mono max-[359px]:text-[14px]' : 'font-normal'}`}
         />
         <IconButton
           kind="primary"

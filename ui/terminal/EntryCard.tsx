@@ -14,6 +14,7 @@ import { useEntryTranslation } from '../../state/translate/translation';
 import { IconButton } from '../Button';
 import { Card, Divider } from '../Card';
 import { Chip } from '../Chips';
+import { useStacked } from '../room';
 import { Text } from '../Text';
 import { TranslatedQuery } from '../translate/TranslatedQuery';
 import { TranslationState } from '../translate/TranslationState';
@@ -34,14 +35,15 @@ function Frame({
   children,
 }: Props & { problem?: QueryProblem; children?: ReactNode }) {
   const enter = useEnterCommand();
+  const stacked = useStacked();
   function mend(text: string) {
     removeEntry(entry.id);
     enter({ text, mode: 'dsl' });
   }
   return (
     <Card testID="entry" className="gap-3.5">
-      <View className="-mb-1.5 -mr-2 -mt-1 flex-row items-center">
-        <View className="flex-1 py-1">
+      <View className="-mb-1.5 -mr-2 -mt-1 flex-row flex-wrap items-center justify-end">
+        <View className={`py-1 ${stacked ? 'w-full' : 'flex-1'}`}>
           {entry.mode === 'dsl' ? (
             <CommandText text={entry.text} marked={problem} />
           ) : (

@@ -14,6 +14,7 @@ import { listOf } from '../../core/query/problem';
 import { Card } from '../Card';
 import { Group } from '../Group';
 import { Page } from '../Page';
+import { useStacked } from '../room';
 import { Text } from '../Text';
 import { CommandText } from './CommandText';
 import { Examples } from './Examples';
@@ -60,6 +61,7 @@ const SECTIONS: { title: string; note?: string; rows: string[][] }[] = [
 
 export function HelpScreen() {
   const run = useRunInTerminal();
+  const stacked = useStacked();
   return (
     <Page title="Query language">
       <Card className="gap-2">
@@ -76,8 +78,8 @@ export function HelpScreen() {
       {SECTIONS.map(({ title, note, rows }) => (
         <Group key={title} title={title} note={note}>
           {rows.map(([words = '', help]) => (
-            <View key={words} className="flex-row items-center gap-3 px-4 py-2.5">
-              <View className={title === 'Clauses' ? 'w-1/2' : 'w-1/3'}>
+            <View key={words} className="flex-row flex-wrap items-center gap-x-3 px-4 py-2.5">
+              <View className={stacked ? 'w-full' : title === 'Clauses' ? 'w-1/2' : 'w-1/3'}>
                 <CommandText text={words} />
               </View>
               <Text variant="control" className="flex-1 font-normal">

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { ExplainedHour } from '../../../core/api/forecast';
-import type { Field } from '../../../core/weather';
+import { modelLabel, type Field } from '../../../core/weather';
 import { useFormat } from '../../../state/preferences';
 import { IconButton } from '../../Button';
 import { RangeBar } from '../../RangeBar';
@@ -16,15 +16,27 @@ interface Props {
   onLater?(): void;
 }
 
+/** How far apart the models lie, in words. */
+function spreadOf({ terms }: ExplainedHour, write: (value: number) => string): string {
+  const ranked = [...terms].sort((a, b) => a.raw - b.raw);
+  const [lowest, highest] = [ranked[0], ranked.at(-1)];
+  if (!lowest || !highest) return '';
+  if (lowest === highest) return `Only ${modelLabel(lowest.model)} reaches this hour.`;
+  if (write(lowest.raw) === write(highest.raw)) return `Every model says ${write(lowest.raw)}.`;
+  const [from, to] = [lowest, highest].map(
+    ({ raw, model }) => `${write(raw)} (${modelLabel(model)})`,
+  );
+  return `The models say ${from} to ${to}.`;
+}
+
 export function ChosenHour({ field, hour, scale, onEarlier, onLater }: Props) {
   const { times } = useFormat();
-  const { figure } = useFieldText(field);
-  const edge = (name: 'p10' | 'p90', label: string) => (
-    <Text variant="note">
-      {label} ({name}){' '}
-      <Text testID={`confidence-${name}`} variant="control" tone="strong">
-        {figure(hour[name])}
-      </Text>
+  const { figure, unit } = useFieldText(field);
+  const withUnit = (value: number) => `${figure(value)}\u00a0${unit}`.trim();
+  const tone = toneOf(field, hour.p90);
+  const edge = (name: 'p10' | 'p90', write: typeof withUnit) => (
+    <Text testID={`confidence-${name}`} variant="label" tone={tone}>
+      {write(hour[name])}
     </Text>
   );
   return (
@@ -51,17 +63,13 @@ export function ChosenHour({ field, hour, scale, onEarlier, onLater }: Props) {
           onPress={() => onLater?.()}
         />
       </View>
-      <RangeBar
-        large
-        {...scale}
-        low={hour.p10}
-        high={hour.p90}
-        value={hour.value}
-        tone={toneOf(field, hour.p90)}
-      />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        {edge('p10', 'Low end')}
-        {edge('p90', 'High end')}
+      <RangeBar large {...scale} low={hour.p10} high={hour.p90} value={hour.value} tone={tone} />
+      <View className="gap-0.5">
+        <Text variant="label" tone={tone}>
+          Likely {edge('p10', figure)} to {edge('p90', withUnit)}{' '}
+          <Text variant="note">(p10–p90)</Text>
+        </Text>
+        <Text variant="note">{spreadOf(hour, withUnit)}</Text>
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { Confidence } from '../../../core/api/forecast';
 import { shownSum } from '../../../core/forecast/shownSum';
 import type { Field } from '../../../core/weather';
@@ -71,7 +72,7 @@ function Work({ confidence, at, onChoose }: WorkProps) {
         />
         <ChartKey
           series={[{ label: 'Skyweft', color: colors[tone] }, ...lines]}
-          band={{ label: 'Holds 8 times in 10', color: colors[bandRole(tone)] }}
+          band={{ label: 'Likely range: holds 8 times in 10', color: colors[bandRole(tone)] }}
         />
       </Card>
       <WeightsCard
@@ -88,11 +89,9 @@ export function ConfidenceSheet(opened: { field: Field; at: number; date?: strin
   const [field, setField] = useState(opened.field);
   const [at, setAt] = useState(opened.at);
   const place = useActivePlace();
+  const query = useConfidence(field, opened.date);
   return (
-    <Sheet
-      title="Confidence"
-      subtitle={place ? `How we reached the forecast for ${place.name}` : undefined}
-    >
+    <Sheet tall title="Confidence" subtitle={place ? `How we forecast ${place.name}` : undefined}>
       <Chips<Field>
         label="Field"
         options={FIELD_OPTIONS}
@@ -100,8 +99,17 @@ export function ConfidenceSheet(opened: { field: Field; at: number; date?: strin
         onChange={setField}
         className="-my-1.5"
       />
-      <QueryState query={useConfidence(field, opened.date)} loading="Gathering the models…">
-        {(confidence) => <Work confidence={confidence} at={at} onChoose={setAt} />}
+      <QueryState query={query} loading="Gathering the models…">
+        {(confidence) => (
+          // The last field's working stays until the next arrives, and must not pass for it.
+          <View
+            aria-busy={query.isPlaceholderData}
+            className="gap-3.5"
+            style={{ opacity: query.isPlaceholderData ? 0.35 : 1 }}
+          >
+            <Work confidence={confidence} at={at} onChoose={setAt} />
+          </View>
+        )}
       </QueryState>
     </Sheet>
   );

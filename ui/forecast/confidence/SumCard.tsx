@@ -5,6 +5,7 @@ import { formatNumber } from '../../../core/units';
 import { FIELD_QUANTITIES, modelLabel } from '../../../core/weather';
 import { useFormat } from '../../../state/preferences';
 import { Card, CardTitle } from '../../Card';
+import { useStacked } from '../../room';
 import { Text } from '../../Text';
 
 const COLUMNS = ['Model', 'Raw', 'Bias', 'Weight', 'Adds'];
@@ -16,8 +17,7 @@ const ADJUSTMENT_LABELS: Record<string, string> = {
   limit: 'Kept within what is possible',
 };
 
-const ROW = 'flex-row items-baseline gap-1 py-2';
-const cellClass = (column: number) => (column ? 'flex-1 text-right' : 'flex-[1.4]');
+const ROW = 'flex-row flex-wrap items-baseline gap-x-1 py-2';
 
 function explanation(
   { field, elevationM, station }: Confidence,
@@ -48,6 +48,8 @@ export function SumCard({
 }: Props) {
   const { units, times } = useFormat();
   const figure = (value: number, signed = false) => formatNumber(value, decimals, signed);
+  const nameClass = useStacked() ? 'w-full' : 'flex-[1.4]';
+  const cellClass = (column: number) => (column ? 'flex-1 text-right' : nameClass);
   return (
     <Card className="gap-1">
       <CardTitle icon="calculator" title="The sum">

@@ -31,12 +31,14 @@ export function WeightsCard({ confidence: { station, models }, terms, colorOf }:
         return (
           <View key={model} accessible className="gap-1">
             <View className="flex-row items-baseline gap-2">
-              <Text variant="control" tone="strong">
-                {modelLabel(model)}
-              </Text>
-              <Text variant="tiny" tone={run?.old ? 'caution' : 'quiet'} className="flex-1">
-                {[makers[model], age].filter(Boolean).join(' · ')}
-              </Text>
+              <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+                <Text variant="control" tone="strong">
+                  {modelLabel(model)}
+                </Text>
+                <Text variant="tiny" tone={run?.old ? 'caution' : 'quiet'} className="shrink">
+                  {[makers[model], age].filter(Boolean).join(' · ')}
+                </Text>
+              </View>
               <Text testID="model-weight" variant="control" tone="strong">
                 {percent}%
               </Text>

@@ -26,7 +26,7 @@ export function LightTable({ day, next }: { day: SkyDay; next?: SkyDay }) {
   return (
     <Table
       heads={['Morning', 'Evening']}
-      labelWidth={1.08}
+      labelWidth={1.3}
       rows={BANDS.map(([label, backgroundColor, lower, upper]) => ({
         label,
         mark: <View className="h-4 w-1 rounded-full" style={{ backgroundColor }} />,

@@ -3,12 +3,14 @@ import type { Astronomy, SkyDay } from '../../../core/api/outdoors/astronomy';
 import { phaseName, QUARTER_NAMES } from '../../../core/outdoors/moon';
 import { useFormat } from '../../../state/preferences';
 import { Card, CardTitle, Divider } from '../../Card';
+import { useStacked } from '../../room';
 import { Text } from '../../Text';
 import { clockFigure, Figures } from '../Figures';
 import { MoonDisc } from './MoonDisc';
 
 export function MoonCard({ day, quarters }: { day: SkyDay; quarters: Astronomy['quarters'] }) {
   const { times, units } = useFormat();
+  const stacked = useStacked();
   const { moon } = day;
   const coming = quarters.filter(({ time }) => time >= day.date).slice(0, 4);
   return (
@@ -35,9 +37,9 @@ export function MoonCard({ day, quarters }: { day: SkyDay; quarters: Astronomy['
         ]}
       />
       <Divider />
-      <View className="flex-row">
+      <View className="flex-row flex-wrap gap-y-3">
         {coming.map(({ quarter, time }) => (
-          <View key={time} accessible className="flex-1 items-center">
+          <View key={time} accessible className={`items-center ${stacked ? 'w-1/2' : 'flex-1'}`}>
             <MoonDisc phaseDeg={90 * quarter} size={28} />
             <Text variant="control" tone="strong" className="mt-1.5">
               {times.date(time)}

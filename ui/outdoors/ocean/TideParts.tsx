@@ -6,6 +6,7 @@ import type { Units } from '../../../core/units';
 import { useFormat } from '../../../state/preferences';
 import { useNow } from '../../../state/useNow';
 import { Icon } from '../../Icon';
+import { useStacked } from '../../room';
 import { Text } from '../../Text';
 
 export const tidePrecision = (units: Units) => ({ decimals: units.choice.height === 'm' ? 2 : 1 });
@@ -42,11 +43,16 @@ export function TideNow({ days }: { days: TideDay[] }) {
 /** A day's highs and lows, side by side. */
 export function Turns({ day, small }: { day: TideDay; small?: boolean }) {
   const { units, times } = useFormat();
+  const stacked = useStacked();
   if (!day.turns.length) return <Text variant="note">NOAA lists no high or low for this day.</Text>;
   return (
     <View className={`flex-row flex-wrap gap-y-2 ${small ? 'flex-1' : 'justify-around'}`}>
       {day.turns.map(({ time, heightM, type }) => (
-        <View key={time} accessible={!small} className="min-w-[25%] items-center">
+        <View
+          key={time}
+          accessible={!small}
+          className={`items-center ${stacked ? 'min-w-[50%]' : 'min-w-[25%]'}`}
+        >
           {!small && <Text variant="caps">{type}</Text>}
           <Text variant={small ? 'unit' : 'label'} tone="strong">
             {times.clock(time)}
