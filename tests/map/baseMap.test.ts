@@ -81,3 +81,16 @@ it.each([
     a !== b && Math.abs(a.x - b.x) < a.half + b.half && Math.abs(a.y - b.y) < 24;
   expect(boxes.filter((a) => boxes.some((b) => overlap(a, b)))).toEqual([]);
 });
+
+it('keeps a name from under a badge or a control, but not off a dot on the town itself', () => {
+  const view = viewAt({ center: NORMAN, spanKm: 30 });
+  const tiles = tilesOf(coverView(view, { minZoom: 2, maxZoom: 7, maxTiles: 12 })).map(readTile);
+  const norman = townsOf(tiles).find(({ name }) => name === 'Norman');
+  const namedBeside = (room) =>
+    placeLabels([norman], view, () => 0, { pins: [{ ...norman, ...room }] });
+  expect(namedBeside({ width: 8, height: 8 })).toEqual([norman]);
+  expect(namedBeside({ width: 20, height: 60 })).toEqual([]);
+  const { x, y } = project(view, norman.world, 0);
+  const controls = [{ left: x + 15, right: x + 60, top: y - 40, bottom: y }];
+  expect(placeLabels([norman], view, () => 0, { controls })).toEqual([]);
+});

@@ -1,17 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MINUTE } from '../../core/clock';
-import { toWorld } from '../../core/mercator';
+import { fromWorld, toWorld } from '../../core/mercator';
 import { pointAt } from '../../core/radar/beam';
 import { codeOfValue, NO_ECHO, UNSEEN } from '../../core/radar/codes';
 import { cellIndexAt, tileBytes, WHOLE_RANGE } from '../../core/radar/tileWindow';
 import { unitsFor } from '../../core/units';
 import { RadarTile } from '../../state/radar/picture';
 import { windowsFor } from '../../state/radar/windows';
-import { project } from '../../ui/map/view';
+import { project, unproject } from '../../ui/map/view';
 import { radarNotice } from '../../ui/radar/radarNotices';
 import { readingsAt } from '../../ui/radar/readings';
-import { pickInAir } from '../../ui/radar/sampling';
+import { isBehindStorm, pickInAir } from '../../ui/radar/sampling';
+import { kmBehind } from '../../ui/radar/section';
 import { viewAt } from './views';
 
 const site = { id: 'KTLX', name: 'Oklahoma City, OK', lat: 35.33, lon: -97.28, altitudeM: 400 };
@@ -28,6 +29,25 @@ function volume() {
   codes[8 * layer + cellIndexAt(WHOLE_RANGE, CORE)] = codeOfValue('reflectivity', 60);
   return { site, slice: { kind: 'volume' }, wide: new RadarTile(WHOLE_RANGE, codes), near: null };
 }
+
+it('counts a town as behind a storm only if the storm hides it and is not over it', () => {
+  const picture = volume();
+  const view = viewAt({ center, spanKm: 60, pitchDeg: 70 });
+  const behind = fromWorld(unproject(view, project(view, toWorld(center), 8.5), 0));
+  const beside = { ...behind, lon: behind.lon + 0.1 };
+  const hidden = () => [behind, beside, center].map((at) => isBehindStorm(picture, view, at, 0));
+  expect(hidden()).toEqual([true, false, false]);
+  picture.wide.codes.fill(codeOfValue('reflectivity', 35), 0, 256 * 256);
+  expect(hidden()).toEqual([false, false, false]);
+});
+
+it('measures what lies behind a section from whichever side the camera is on', () => {
+  const [south, north] = [-40, 10].map((northKm) => pointAt(site, { eastKm: 5, northKm }));
+  const section = { from: site, to: pointAt(site, { eastKm: 30, northKm: 0 }) };
+  expect(kmBehind(section, south, north)).toBeCloseTo(10);
+  expect(kmBehind(section, north, south)).toBeCloseTo(40);
+  expect(kmBehind(section, north, north)).toBeCloseTo(-10);
+});
 
 describe('a tap', () => {
   const picture = volume();
@@ -58,6 +78,14 @@ describe('a tap', () => {
     const strongestAt = (northKm) =>
       readingsAt(picture, pointAt(site, { eastKm: 0, northKm }), metric)[0][1];
     expect([50, -50, 300].map(strongestAt)).toEqual(['No echo', 'Not seen', 'Not seen']);
+  });
+
+  it('says how high the unseen air over the ground reaches', () => {
+    const shaded = volume();
+    shaded.wide.codes.fill(UNSEEN, 0, 4 * 256 * 256);
+    const floorOver = (groundKm) =>
+      Object.fromEntries(readingsAt(shaded, center, metric, groundKm))['Not seen below'];
+    expect([0.4, 3].map(floorOver)).toEqual(['4 km', undefined]);
   });
 
   it('gives velocity and beam height in the user’s units', () => {

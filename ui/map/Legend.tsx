@@ -12,8 +12,8 @@ interface Props {
   unit: string;
   /** Drawn with its values evenly spread from foot to top. */
   ramp: Ramp;
-  /** For the foot, the middle and the top. */
-  labels: readonly [string, string, string];
+  /** Evenly spread from foot to top. A short screen keeps the ends and the middle. */
+  labels: readonly string[];
   order?: number;
   /** A further key under the ramp. */
   children?: ReactNode;
@@ -22,7 +22,8 @@ interface Props {
 type AtLeastTwo<Item> = [Item, Item, ...Item[]];
 
 export function Legend({ name, unit, ramp, labels, order, children }: Props) {
-  const rampHeight = useWindowDimensions().height < ROOMY_HEIGHT ? 64 : 120;
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const shown = labels.filter((_, i) => isRoomy || (2 * i) % (labels.length - 1) === 0);
   const values = ramp.map(([value]) => value);
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return (
@@ -30,7 +31,7 @@ export function Legend({ name, unit, ramp, labels, order, children }: Props) {
       <View
         accessible
         role="img"
-        aria-label={`${name} legend, from ${labels[0]} to ${labels[2]} ${unit}`}
+        aria-label={`${name} legend, from ${labels[0]} to ${labels.at(-1)} ${unit}`}
         className="gap-1.5 self-start rounded-panel bg-floating p-2"
         style={SHADOWS.floating}
       >
@@ -43,10 +44,10 @@ export function Legend({ name, unit, ramp, labels, order, children }: Props) {
             locations={values.map((value) => (value - low) / (high - low)) as AtLeastTwo<number>}
             start={{ x: 0, y: 1 }}
             end={{ x: 0, y: 0 }}
-            style={{ width: 8, height: rampHeight, borderRadius: 4 }}
+            style={{ width: 8, height: isRoomy ? 120 : 64, borderRadius: 4 }}
           />
           <View className="flex-col-reverse justify-between">
-            {labels.map((label, i) => (
+            {shown.map((label, i) => (
               <Text key={i} variant="tiny" tone="ink" maxFontSizeMultiplier={1.2}>
                 {label}
               </Text>

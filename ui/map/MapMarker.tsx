@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { toWorld } from '../../core/mercator';
 import type { MapPoint } from './mapController';
+import { MarkerRoom, usePin } from './pins';
 import { useMap, useMapState } from './useMap';
 import { project } from './view';
 
@@ -33,10 +34,14 @@ export function MapMarker({ at, children }: { at: MapPoint; children: ReactNode 
   const { sharedView } = useMap();
   const { x, y } = toWorld(at);
   const heightKm = useHeightKm(at);
+  const room = use(MarkerRoom);
+  usePin(at, room);
+  const isHidden = useMapState(({ isWalledOff }) => room && isWalledOff?.(at));
   const placement = useAnimatedStyle(() => {
     const point = project(sharedView.get(), { x, y }, heightKm) ?? OFF_SCREEN;
     return { transform: [{ translateX: point.x }, { translateY: point.y }] };
   });
+  if (isHidden) return null;
   return (
     <Animated.View pointerEvents="box-none" style={[styles.frame, placement]}>
       {children}

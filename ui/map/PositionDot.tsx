@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import type { LatLon } from '../../core/geo';
 import { SHADOWS } from '../../theme/metrics';
 import { MapMarker } from './MapMarker';
-import { useMap } from './useMap';
+import { usePin } from './pins';
+
+const ROOM = { width: 8, height: 8 };
 
 /** The device's own position is blue; a saved place is violet. */
 export function PositionDot({ place }: { place: LatLon & { name: string; isCurrent: boolean } }) {
-  const { store } = useMap();
-  useEffect(() => {
-    store.setState(({ pins }) => ({ pins: [...pins, place] }));
-    return () => store.setState(({ pins }) => ({ pins: pins.filter((pin) => pin !== place) }));
-  }, [store, place]);
+  usePin(place, ROOM);
   return (
     <MapMarker at={place}>
       <View

@@ -5,7 +5,7 @@ import type { FineTile } from '../../core/map/fineTile';
 import type { GroundTile } from '../../core/map/groundTile';
 import { fromWorld, toWorld } from '../../core/mercator';
 import { MOTION } from '../../theme/metrics';
-import { aimed, between, constrained, type Aim, type Camera } from './camera';
+import { aimed, between, constrained, type Aim, type Camera, type Size } from './camera';
 import type { Loaded } from './ground/heightField';
 import { Terrain } from './ground/terrain';
 import { FrameLoop, type Change } from './render/frameLoop';
@@ -26,11 +26,15 @@ export interface MapState {
   fine: Loaded<FineTile | null> | null;
   tapped: MapPoint | null;
   /** Markers that no town's name may run under. */
-  pins: readonly LatLon[];
+  pins: readonly (LatLon & Size)[];
+  /** The parts of the screen that bars and controls cover. */
+  controls: readonly Record<'left' | 'right' | 'top' | 'bottom', number>[];
   /** Finds what a layer shows in the air under a screen point. */
   pickInAir: ((point: ScreenPoint) => MapPoint | null) | null;
   /** Says which ground stands behind something opaque, so that its towns go unnamed. */
-  isCovered: ((point: LatLon) => boolean) | null;
+  isCovered: ((point: LatLon, view: MapView) => boolean) | null;
+  /** Says which ground lies far behind a cross-section, where a badge would seem to be on it. */
+  isWalledOff: ((point: LatLon) => boolean) | null;
   /** While set, a drag draws a line and leaves the camera alone. */
   onDraw: ((from: LatLon, to: LatLon, isDone: boolean) => void) | null;
 }
@@ -62,8 +66,10 @@ export class MapController {
       fine: null,
       tapped: null,
       pins: [],
+      controls: [],
       pickInAir: null,
       isCovered: null,
+      isWalledOff: null,
       onDraw: null,
     }));
   }

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { bearingDeg, destination, distanceKm, type LatLon } from '../../core/geo';
+import { bearingDeg, destination, distanceKm } from '../../core/geo';
 import { modulo } from '../../core/numbers';
 import { VOLUME_TOP_KM } from '../../core/radar/tileWindow';
 import { useFormat } from '../../state/preferences';
@@ -67,14 +67,6 @@ export function SectionPen({ onDrawn }: { onDrawn(section: Section): void }) {
 export function SectionScale({ section: { from, to } }: { section: Section }) {
   const { colors } = useTheme();
   const { units } = useFormat();
-  const map = useMap();
-  useEffect(() => {
-    const isBehind = (point: LatLon) =>
-      modulo(bearingDeg(from, point) - bearingDeg(from, to), 360) > 180;
-    map.store.setState({ isCovered: isBehind });
-    return () => map.store.setState({ isCovered: null });
-  }, [map, from, to]);
-
   return (
     <>
       <MapLine points={[from, to]} color={colors.strong} />

@@ -9,6 +9,7 @@ import { FineTerrain } from '../map/ground/FineTerrain';
 import { TownLabels } from '../map/ground/TownLabels';
 import { toggleLayer } from '../map/layers';
 import { MapCanvas } from '../map/MapCanvas';
+import { MarkerRoom } from '../map/pins';
 import { PositionDot } from '../map/PositionDot';
 import { SlotsProvider } from '../map/slots';
 import { useMap } from '../map/useMap';
@@ -16,6 +17,9 @@ import { ModelLayers } from '../maps/ModelLayers';
 import { ScreenFrame } from '../ScreenFrame';
 import { RadarLayer } from './RadarLayer';
 import { aimAt, useMapFocus, type Focus } from './useMapFocus';
+
+/** A cell's dot, with a badge over or under it. */
+const CELL_ROOM = { width: 20, height: 60 };
 
 function FlyTo({ focus }: { focus: Focus }) {
   const map = useMap();
@@ -53,7 +57,9 @@ function WeatherMap({ place }: { place: Place }) {
         {choice.layers.includes('radar') && (
           <RadarLayer start={focus} offsetMin={place.utcOffsetMin} />
         )}
-        <StormOverlay place={place} around={focus} />
+        <MarkerRoom value={CELL_ROOM}>
+          <StormOverlay place={place} around={focus} />
+        </MarkerRoom>
         {!place.isCurrent && <PositionDot place={place} />}
         {device && <PositionDot place={device} />}
         <MapControls {...choice} onRecenter={recenter} />

@@ -4,6 +4,7 @@ import { formatNumber, type Units } from '../../core/units';
 import type { RadarPicture } from '../../state/radar/picture';
 import type { MapPoint } from '../map/mapController';
 import { codeAt, columnAt, sheetHeightKm } from './sampling';
+import { HATCHED_FROM_KM } from './shaders/unseen';
 
 export const MOMENT_NAMES: Record<Moment, string> = {
   reflectivity: 'Reflectivity',
@@ -15,11 +16,14 @@ export const MOMENT_NAMES: Record<Moment, string> = {
 const ECHO_TOP_DBZ = 18;
 
 const STRENGTHS = [
-  [55, 'extreme'],
-  [40, 'heavy'],
-  [30, 'moderate'],
-  [15, 'light'],
+  [55, 'Extreme'],
+  [40, 'Heavy'],
+  [30, 'Moderate'],
+  [15, 'Light'],
 ] as const;
+
+export const strengthOf = (dbz: number): string =>
+  STRENGTHS.find(([least]) => dbz >= least)?.[1] ?? 'Faint';
 
 /** A height in the air: "5 km", or "16,400 ft". */
 export const altitudeText = (km: number, units: Units): string =>
@@ -34,7 +38,7 @@ function valueText(moment: Moment, code: number, units: Units): string {
   if (moment === 'velocity') {
     return units.text('wind', Math.abs(value)) + (value > 0 ? ' away' : value < 0 ? ' toward' : '');
   }
-  return `${formatNumber(value)} dBZ, ${STRENGTHS.find(([least]) => value >= least)?.[1] ?? 'faint'}`;
+  return `${formatNumber(value)} dBZ, ${strengthOf(value).toLowerCase()}`;
 }
 
 /** The rows that radar adds to the bubble of a tapped point. */
@@ -42,6 +46,7 @@ export function readingsAt(
   picture: RadarPicture,
   at: MapPoint,
   units: Units,
+  groundKm = 0,
 ): [label: string, value: string][] {
   const { slice } = picture;
   const offset = offsetFrom(picture.site, at);
@@ -64,6 +69,9 @@ export function readingsAt(
           ['Reflectivity', dbz(codeAt(picture, offset, at.heightKm))],
           ['Height', altitudeText(at.heightKm, units)],
         ];
+  const floorKm = column[column.findIndex(({ code }) => code !== UNSEEN) - 1]?.topKm ?? 0;
+  if (floorKm - groundKm > HATCHED_FROM_KM)
+    rows.push(['Not seen below', altitudeText(floorKm, units)]);
   if (!top) return rows;
   // Near the radar a storm rises out of the highest beam, and its true top is unknown.
   const isCutOff = codeAt(picture, offset, top.topKm) === UNSEEN;

@@ -1,5 +1,6 @@
 import type { LatLon } from '../../core/geo';
 import { fromWorld } from '../../core/mercator';
+import { lerp } from '../../core/numbers';
 import { beamHeightKm, offsetFrom, RADAR_RANGE_KM, type Offset } from '../../core/radar/beam';
 import { codeOfValue, FIRST_VALUE, UNSEEN } from '../../core/radar/codes';
 import { cellIndexAt, layerKmOf, VOLUME_TOP_KM } from '../../core/radar/tileWindow';
@@ -49,6 +50,32 @@ export const sheetHeightKm = ({ slice, site, frame }: RadarPicture, groundKm: nu
   slice.kind === 'height'
     ? slice.heightKm
     : site.altitudeM / 1000 + beamHeightKm(groundKm, frame.tiltDeg);
+
+export const underEye = (view: MapView): LatLon =>
+  fromWorld(sceneToWorld(view, view.eye[0], view.eye[1]));
+
+const OPAQUE = codeOfValue('reflectivity', 42);
+const RAINING = codeOfValue('reflectivity', 30);
+
+/**
+ * Whether a storm stands between the camera and a point of the ground. Named on the storm's face,
+ * such a town would seem to be in it. One that is in it keeps its name.
+ */
+export function isBehindStorm(picture: RadarPicture, view: MapView, at: LatLon, groundKm: number) {
+  if (picture.slice.kind !== 'volume') return false;
+  const from = offsetFrom(picture.site, at);
+  const eye = offsetFrom(picture.site, underEye(view));
+  const riseKm = view.eye[2] - groundKm;
+  const lengthKm = Math.hypot(eye.eastKm - from.eastKm, eye.northKm - from.northKm, riseKm);
+  for (let share = 0; share < Math.min(1, VOLUME_TOP_KM / riseKm); share += 1 / lengthKm) {
+    const eastKm = lerp(from.eastKm, eye.eastKm, share);
+    const northKm = lerp(from.northKm, eye.northKm, share);
+    if (codeAt(picture, { eastKm, northKm }, groundKm + share * riseKm) >= OPAQUE) {
+      return columnAt(picture, from).every(({ code }) => code < RAINING);
+    }
+  }
+  return false;
+}
 
 /** The spots under a screen point, from the top of the volume down to the terrain. */
 function spotsUnder(

@@ -1,6 +1,8 @@
 import type { LatLon } from '../../../core/geo';
 import type { GroundTile } from '../../../core/map/groundTile';
 import { shorterWay, toWorld, type WorldPoint } from '../../../core/mercator';
+import { sum } from '../../../core/numbers';
+import type { MapState } from '../mapController';
 import { project, type MapView } from '../view';
 
 export interface TownLabel extends LatLon {
@@ -41,12 +43,20 @@ export function placeLabels(
   towns: readonly TownLabel[],
   view: MapView,
   heightKmAt: (point: WorldPoint) => number,
-  pins: readonly LatLon[] = [],
+  {
+    pins = [],
+    controls = [],
+    isCovered,
+  }: Partial<Pick<MapState, 'pins' | 'controls' | 'isCovered'>> = {},
 ): TownLabel[] {
-  const pinned = pins.map(toWorld).flatMap((pin) => project(view, pin, heightKmAt(pin)) ?? []);
+  const pinned = pins.flatMap((pin) => {
+    const point = project(view, toWorld(pin), heightKmAt(toWorld(pin)));
+    return point ? { ...pin, ...point } : [];
+  });
   const placed: { town: TownLabel; x: number; y: number; half: number }[] = [];
   const { camera } = view;
-  const limit = (view.width * view.height) / POINTS_PER_LABEL;
+  const hidden = sum(controls.map((box) => (box.right - box.left) * (box.bottom - box.top)));
+  const limit = (view.width * view.height - hidden) / POINTS_PER_LABEL;
   for (const town of towns) {
     if (placed.length >= limit) break;
     const reach = Math.hypot(shorterWay(town.world.x - camera.x), town.world.y - camera.y);
@@ -56,14 +66,19 @@ export function placeLabels(
     if (!rough || rough.x < half || rough.x > view.width - half) continue;
     const { x, y } = project(view, town.world, heightKmAt(town.world)) ?? rough;
     if (y < GAP.y / 2 || y > view.height) continue;
+    const isUnderControl = controls.some(
+      (box) => x + half > box.left && x - half < box.right && y > box.top && y - 22 < box.bottom,
+    );
+    if (isUnderControl) continue;
     const collides = placed.some(
       (other) => Math.abs(other.y - y) < GAP.y && Math.abs(other.x - x) < other.half + half + GAP.x,
     );
     // A name sits above its dot, so a pin on the dot itself leaves it readable.
     const isPinned = pinned.some(
-      (pin) => Math.abs(pin.x - x) < half + 4 && Math.abs(y - 14 - pin.y) < 11,
+      (pin) =>
+        Math.abs(pin.x - x) < half + pin.width / 2 && Math.abs(y - 14 - pin.y) < 7 + pin.height / 2,
     );
-    if (!collides && !isPinned) placed.push({ town, x, y, half });
+    if (!collides && !isPinned && !isCovered?.(town, view)) placed.push({ town, x, y, half });
   }
   return placed.map(({ town }) => town);
 }

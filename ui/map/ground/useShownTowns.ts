@@ -7,14 +7,10 @@ export function useShownTowns(): TownLabel[] {
   const { terrain } = useMap();
   const view = useMapView();
   const tiles = useMapState(({ base }) => base?.tiles);
-  const pins = useMapState((state) => state.pins);
-  const isCovered = useMapState((state) => state.isCovered);
-  const towns = useMemo(
-    () => townsOf(tiles ?? []).filter((town) => !isCovered?.(town)),
-    [tiles, isCovered],
-  );
+  const obstacles = useMapState(({ pins, controls, isCovered }) => ({ pins, controls, isCovered }));
+  const towns = useMemo(() => townsOf(tiles ?? []), [tiles]);
   return useMemo(
-    () => placeLabels(towns, view, (point) => (terrain.heightM(point) ?? 0) / 1000, pins),
-    [towns, view, terrain, pins],
+    () => placeLabels(towns, view, (point) => (terrain.heightM(point) ?? 0) / 1000, obstacles),
+    [towns, view, terrain, obstacles],
   );
 }

@@ -16,9 +16,14 @@ float echoTopKm(vec2 spot) {
 float missedShare(vec2 spot) {
   return textureLod(plan, 0.5 + 0.5 * spot / RANGE_KM, 0.0).g;
 }
+
+// How far the unseen air reaches above the lowest beam's underside, as it does behind mountains.
+float blockedKm(vec2 spot) {
+  return TOP_KM * textureLod(plan, 0.5 + 0.5 * spot / RANGE_KM, 0.0).b;
+}
 `;
 
-/** A coarse map, drawn once for each frame, of echo tops (rays skip the air above) and holes. */
+/** A coarse map, drawn once for each frame, of echo tops (rays skip the air above) and unseen air. */
 export const PLAN_FRAGMENT = /* glsl */ `
 ${RADAR_PLANE}
 ${VOLUME_FIELD}
@@ -38,6 +43,8 @@ void main() {
   for (float share = 0.125; share < 1.0; share += 0.25) {
     missed += 0.25 * step(storedCodeAt(vec3(spot.xy, mix(low, high, share))), 0.25);
   }
-  gl_FragColor = vec4(spot.z > 0.0 ? (spot.z + 1.0) / TOP_KM : 0.0, missed, 0.0, 1.0);
+  float seen = max(low, 0.0);
+  while (seen < high && storedCodeAt(vec3(spot.xy, seen)) < 0.25) seen += 0.25;
+  gl_FragColor = vec4(spot.z > 0.0 ? (spot.z + 1.0) / TOP_KM : 0.0, missed, (seen - low) / TOP_KM, 1.0);
 }
 `;

@@ -1,3 +1,6 @@
+/** Unseen air over the ground is worth a mark once it is this deep. */
+export const HATCHED_FROM_KM = 1.5;
+
 /**
  * Marks the air of a volume that no beam reached. Filled with fog it would hide the storms, so only
  * its two borders are hatched: the ground below it, and the funnel over the radar. Needs PLAN.
@@ -5,10 +8,10 @@
 export const UNSEEN_AIR = /* glsl */ `
 const float FUNNEL_KM = 17.0, FUNNEL_RING_KM = 4.0;
 
-// Deepens as the lowest beam climbs away from the ground, and is full where a scan has a hole.
+// Deepens as the lowest free beam climbs away from the ground, and is full where a scan has a hole.
 vec4 unseenOver(vec3 ground) {
   float share = length(ground.xy) > RANGE_KM ? 1.0 : max(
-    0.8 * smoothstep(1.5, 4.0, floorKm(ground.xy) - ground.z),
+    0.8 * smoothstep(float(${HATCHED_FROM_KM}), 4.0, floorKm(ground.xy) + blockedKm(ground.xy) - ground.z),
     smoothstep(0.3, 0.7, missedShare(ground.xy)));
   return unseenAt(gl_FragCoord.xy / pixelsPerPoint) * share;
 }
