@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +6,8 @@ export default defineConfig({
     setupFiles: ['tests/support/seed.ts'],
     // Worker threads inherit this, and so can load TypeScript.
     execArgv: ['--require', 'tsx/cjs'],
+    // The default leaves half of a 2-core machine idle, and a large one short of connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     experimental: { fsModuleCache: true },
     testTimeout: 120_000,
     hookTimeout: 240_000,

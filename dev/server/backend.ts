@@ -5,9 +5,8 @@ import { toIso } from '../../core/clock';
 import { createPromo } from '../../server/accounts/promos';
 import { findCaller } from '../../server/accounts/sessions';
 import { features } from '../../server/features';
-import { createApi } from '../../server/platform/api';
+import { serveApi } from '../../server/platform/api';
 import { openContext, type PushSender } from '../../server/platform/context';
-import { listen } from '../../server/platform/listen';
 import type { Log } from '../../server/platform/log';
 import { createSmtpMailer, type Mail } from '../../server/platform/mailer';
 import { route } from '../../server/platform/route';
@@ -63,13 +62,12 @@ export async function openBackend({ clock, log, label, providers, ...options }: 
   });
   await createPromo(ctx.db, TEST_PROMO, clock.now());
 
-  const app = createApi(ctx, findCaller, {
+  const api = await serveApi(ctx, findCaller, {
     '/dev': [
       openRoute('/info', () => ({ now: toIso(clock.now()), running: clock.isRunning(), label })),
       ...Object.values(devFeatures).flatMap((feature) => feature.routes ?? []),
     ],
   });
-  const api = await listen(app, settings.PORT, settings.HOST);
 
   return {
     ctx,

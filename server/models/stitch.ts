@@ -4,7 +4,6 @@ import type { Reading } from './cells';
 import type { ModelSeries, StepValues } from './series';
 
 type Stitched = Omit<ModelSeries, 'model' | 'runTime' | 'groundM'>;
-type InstantField = Exclude<keyof Stitched, 'times' | 'precip'>;
 
 /** Windows may differ from the intervals between the times, so each is spread over its hours. */
 function precipBetween(times: number[], readings: Reading[]): StepValues {
@@ -31,23 +30,25 @@ function precipBetween(times: number[], readings: Reading[]): StepValues {
 /** Joins the readings of several runs, newest first, into one series. */
 export function stitch(readings: Reading[], from: number, until = Infinity): Stitched {
   const current = readings.filter(({ time }) => time >= from && time <= until);
-  const ownHours = current.map(({ time }) => (time / HOUR) | 0);
-  const hours = [...new Set(ownHours)].sort((a, b) => a - b);
-  const slots = ownHours.map((hour) => hours.indexOf(hour));
-  const times = hours.map((hour) => hour * HOUR);
-  function newest(field: InstantField): StepValues {
-    const values = Array<number | null>(times.length).fill(null);
-    for (let i = 0; i < current.length; i++) values[slots[i]!] ??= current[i]!.value(field);
-    return values;
+  const hourOf = ({ time }: Reading) => ((time - from) / HOUR) | 0;
+  const slotByHour: number[] = [];
+  for (const reading of current) slotByHour[hourOf(reading)] = 0;
+  const times: number[] = [];
+  slotByHour.forEach((_, hour) => (slotByHour[hour] = times.push(from + hour * HOUR) - 1));
+
+  const unread = (): StepValues => Array<null>(times.length).fill(null);
+  const [temp, dewPoint, windU] = [unread(), unread(), unread()];
+  const [windV, gust, cloud] = [unread(), unread(), unread()];
+  // Step by step rather than field by field, as that is how an area lies in memory.
+  for (const reading of current) {
+    const slot = slotByHour[hourOf(reading)]!;
+    temp[slot] ??= reading.value('temp');
+    dewPoint[slot] ??= reading.value('dewPoint');
+    windU[slot] ??= reading.value('windU');
+    windV[slot] ??= reading.value('windV');
+    gust[slot] ??= reading.value('gust');
+    cloud[slot] ??= reading.value('cloud');
   }
-  return {
-    times,
-    temp: newest('temp'),
-    dewPoint: newest('dewPoint'),
-    windU: newest('windU'),
-    windV: newest('windV'),
-    gust: newest('gust'),
-    cloud: newest('cloud'),
-    precip: precipBetween(times, readings),
-  };
+  const precip = precipBetween(times, readings);
+  return { times, temp, dewPoint, windU, windV, gust, cloud, precip };
 }

@@ -1,7 +1,6 @@
 import { findCaller } from '../accounts/sessions';
-import { createApi } from '../platform/api';
+import { serveApi } from '../platform/api';
 import type { Context } from '../platform/context';
-import { listen } from '../platform/listen';
 import { startWorker } from '../platform/worker';
 import { serveMetrics } from './metricsServer';
 
@@ -17,7 +16,7 @@ async function withMetrics(ctx: Context, stop: Stop): Promise<Stop> {
 
 export async function runApi(ctx: Context): Promise<Stop> {
   for (const feature of ctx.features) await feature.warmUp?.(ctx);
-  const api = await listen(createApi(ctx, findCaller), ctx.settings.PORT, ctx.settings.HOST);
+  const api = await serveApi(ctx, findCaller);
   ctx.log.info({ port: api.port }, 'The API is running');
   return withMetrics(ctx, api.close);
 }

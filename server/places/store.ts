@@ -57,6 +57,10 @@ export const followedPoints = ({ db, clock }: Context) =>
     [new Date(clock.now())],
   );
 
+const RAISE_REVISION = prepared(
+  'update users set places_revision = places_revision + 1 where id = $1',
+);
+
 /** Raising the revision outdates every process's cache, and makes one user's changes take turns. */
 const changePlaces = <Result>(
   db: Database,
@@ -64,8 +68,7 @@ const changePlaces = <Result>(
   work: (tx: Queryable) => Promise<Result>,
 ) =>
   db.transaction(async (tx) => {
-    const sql = 'update users set places_revision = places_revision + 1 where id = $1';
-    if (!(await tx.run(sql, [userId]))) throw notFound('account');
+    if (!(await tx.run(RAISE_REVISION, [userId]))) throw notFound('account');
     return work(tx);
   });
 
@@ -73,6 +76,14 @@ function found(place: SavedPlace | undefined): SavedPlace {
   if (!place) throw notFound('place');
   return place;
 }
+
+const SAVE_PLACE = prepared(`
+  insert into places
+    (user_id, name, lat, lon, time_zone, elevation_m, located_at, is_current, sort_order)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+  on conflict (user_id) where is_current do update
+    set name = $2, lat = $3, lon = $4, time_zone = $5, elevation_m = $6, located_at = $7
+  returning ${COLUMNS}`);
 
 export const savePlace = ({ db, clock }: Context, userId: string, site: Site, isCurrent: boolean) =>
   changePlaces(db, userId, async (tx) => {
@@ -92,15 +103,17 @@ export const savePlace = ({ db, clock }: Context, userId: string, site: Site, is
     const sortOrder = isCurrent ? Math.min(1, ...orders) - 1 : Math.max(-1, ...orders) + 1;
     const { name, lat, lon, timeZone, elevationM } = site;
     return found(
-      await tx.one<SavedPlace>(
-        `insert into places
-           (user_id, name, lat, lon, time_zone, elevation_m, located_at, is_current, sort_order)
-         values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-         on conflict (user_id) where is_current do update
-           set name = $2, lat = $3, lon = $4, time_zone = $5, elevation_m = $6, located_at = $7
-         returning ${COLUMNS}`,
-        [userId, name, lat, lon, timeZone, elevationM, new Date(clock.now()), isCurrent, sortOrder],
-      ),
+      await tx.one<SavedPlace>(SAVE_PLACE, [
+        userId,
+        name,
+        lat,
+        lon,
+        timeZone,
+        elevationM,
+        new Date(clock.now()),
+        isCurrent,
+        sortOrder,
+      ]),
     );
   });
 

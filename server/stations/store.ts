@@ -73,9 +73,10 @@ export interface FollowedStation extends Station {
 
 const FOLLOWED_COLUMNS = `${STATION_COLUMNS}, fetched_until as "fetchedUntil"`;
 
+// Behind a subquery, the array's length causes no new plan.
 const FOLLOW = prepared(
   `update stations set followed_until = $2
-   where id in ${lockedIds('id = any($1) and followed_until is distinct from $2')}
+   where id in ${lockedIds('id = any((select $1::text[])::text[]) and followed_until is distinct from $2')}
    returning ${FOLLOWED_COLUMNS}`,
 );
 

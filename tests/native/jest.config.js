@@ -9,6 +9,7 @@ module.exports = {
   rootDir,
   globalSetup: '<rootDir>/tests/native/globalSetup.js',
   globalTeardown: '<rootDir>/tests/native/globalTeardown.js',
+  maxWorkers: 2,
   testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({
     rootDir,

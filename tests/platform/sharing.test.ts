@@ -1,12 +1,11 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { HOUR } from '../../core/clock';
 import { findCaller } from '../../server/accounts/sessions';
+import { serveApi } from '../../server/platform/api';
 import { sharedRead } from '../../server/platform/sharedRead';
 import { expireRadarJob, followRadarJob } from '../../server/radar/jobs';
 import { readStoredTile, storeTile } from '../../server/radar/tileStore';
 import { clientFor, startBackend, type TestBackend } from '../support/backend';
-import { createApi } from '../../server/platform/api';
-import { listen } from '../../server/platform/listen';
 
 const LOOP = '/radar/frames?lat=35.22&lon=-97.44';
 let backend: TestBackend;
@@ -49,7 +48,7 @@ test('new sweeps show through the shared read, and a second API sends the tile t
 
   const { tileUrl } = (await user.get(LOOP)).body.slots.at(-1).frame;
   const first = await user.get(tileUrl);
-  const second = await listen(createApi({ ...backend.ctx }, findCaller), 0, '127.0.0.1');
+  const second = await serveApi({ ...backend.ctx }, findCaller);
   const cuts = vi.spyOn(backend.ctx.threads, 'run');
   const again = await clientFor(`http://127.0.0.1:${second.port}`, user.token).get(tileUrl);
   await second.close();
