@@ -24,7 +24,22 @@ const TOUR = [
   ['Sign out', 'button', 'Create an account'],
 ];
 
-test('on a small phone, axe finds nothing serious and nothing spills sideways', async () => {
+/** Runs in the page. */
+function brokenWords() {
+  const broken = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.data.matchAll(/\p{L}{2,}/gu)) {
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (range.getClientRects().length > 1) broken.push(`"${word}" breaks across lines`);
+    }
+  }
+  return broken;
+}
+
+test('on a small phone, axe finds nothing serious, nothing spills sideways and no word breaks', async () => {
   const backend = await startBackend();
   onTestFinished(backend.close);
   const user = await backend.signUp();
@@ -52,6 +67,7 @@ test('on a small phone, axe finds nothing serious and nothing spills sideways', 
         )
         .concat(document.body.scrollWidth > innerWidth ? ['wider than the screen'] : []);
     });
+    found.push(...(await app.page.evaluate(brokenWords)));
     problems.push(...found.map((problem) => `${screen}: ${problem}`));
   }
 

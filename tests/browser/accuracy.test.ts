@@ -15,7 +15,7 @@ test('acceptance 4: a place with 2 days of observations shows "Collecting data: 
   expect(await app.page.getByTestId('score-temp').count()).toBe(0);
 });
 
-test('both errors show for 7 and 30 days, and stay when offline', async () => {
+test('both errors show for 7 and 30 days, and stay when the server fails or is out of reach', async () => {
   const user = await backend.signUp();
   await user.patch('/preferences', { units: 'imperial' });
   await followSince(backend, user.place, { id: 'KOUN', days: 9 });
@@ -38,6 +38,12 @@ test('both errors show for 7 and 30 days, and stay when offline', async () => {
     'Inside our range',
   ])
     await app.see(title);
+
+  await app.page.route('**/v1/places/*/accuracy', (route) => route.fulfill({ status: 503 }));
+  await app.page.reload();
+  await app.see(/Couldn’t refresh\. These scores were updated at May 20/);
+  await app.page.unrouteAll();
+  await app.tap('30 days', 'radio');
   await app.setOffline(true);
   await app.see(/No connection\. These scores were updated at May 20/);
   await expectShown(month);

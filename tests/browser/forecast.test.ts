@@ -52,6 +52,12 @@ test('acceptance 5: tapping the temperature shows the model lines, the band and 
     expect(sum(await numbersIn(app, 'sum-part'))).toBeCloseTo(temperatureAt(validTime), 6);
     await app.tap('Later hour');
   }
+  expect(await sheet.getByTestId('chart-plot').innerText()).toMatch(/Thu\s+12:00\s+Fri/);
+
+  await app.page.route('**/confidence?field=wind', () => {});
+  await app.tap('Wind', 'radio');
+  const stale = sheet.locator('[aria-busy=true]');
+  expect(await stale.innerText(), 'on a slow link, the last field is marked').toContain('in °C');
 });
 
 test('there are 48 hours and 10 days, each with its range, and a day opens its detail', async () => {
@@ -64,6 +70,10 @@ test('there are 48 hours and 10 days, each with its range, and a day opens its d
   expect([await withRange('hour-row').count(), await withRange('day-row').count()]).toEqual([
     48, 10,
   ]);
+
+  await app.tap('Show fewer hours');
+  const cardTop = async () => (await app.page.getByTestId('hourly-card').boundingBox()).y;
+  await expect.poll(cardTop, { message: 'folding keeps the hours in view' }).toBeGreaterThan(0);
 
   const curve = () => app.page.getByTestId('chart-lines').locator('path').first().getAttribute('d');
   const temperatureCurve = await curve();

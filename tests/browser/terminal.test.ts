@@ -77,6 +77,18 @@ test('keywords, fields and saved places are suggested with no request, and towns
   await app.see('Boston, MA');
 });
 
+test('on a short screen the chips give way to a result, and return with the next command', async () => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  const chips = app.page.getByTestId('suggestions');
+  await run('get wind');
+  await chips.waitFor({ state: 'hidden' });
+  const command = app.page.getByLabel('Command', { exact: true });
+  await command.click();
+  await chips.getByRole('button', { name: 'get', exact: true }).click();
+  expect(await command.inputValue()).toBe('get ');
+  await app.page.setViewportSize({ width: 390, height: 844 });
+});
+
 test('a table of 10,000 rows draws only those in view, down to the last', async () => {
   await run('get temp,precip from start as csv');
   await app.tap('Show all 10,000 rows');

@@ -33,11 +33,13 @@ interface ListProps {
   onOpen(hour: Hour): void;
 }
 
-function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Hour }) {
+function HourRow(props: ListProps & { hour: Hour; before?: Hour }) {
+  const { hour, before, field, scale, current, onOpen } = props;
   const { times } = useFormat();
   const { spoken } = useFieldText(field);
   const { validTime, condition, isNight, precipChance } = hour;
   const isNow = hour.instant === current.instant;
+  const clocksWentBack = before && localHour(before.validTime) === localHour(validTime);
   const description = [
     isNow ? 'Now' : `${times.longWeekday(validTime)} ${times.hour(validTime)}`,
     condition && conditionLabel(condition, isNight),
@@ -56,6 +58,7 @@ function HourRow({ hour, field, scale, current, onOpen }: ListProps & { hour: Ho
             {isNow ? 'Now' : times.hour(validTime)}
           </Text>
           {localHour(validTime) === 0 && <Text variant="tiny">{times.weekday(validTime)}</Text>}
+          {clocksWentBack && <Text variant="tiny">again</Text>}
         </>
       }
       sky={hour}
@@ -78,7 +81,7 @@ export function HourRows({ hours, ...list }: ListProps & { hours: Hour[] }) {
       scrollEnabled={false}
       keyExtractor={(hour) => hour.validTime}
       ItemSeparatorComponent={RowLine}
-      renderItem={({ item }) => <HourRow hour={item} {...list} />}
+      renderItem={({ item, index }) => <HourRow hour={item} before={hours[index - 1]} {...list} />}
     />
   );
 }

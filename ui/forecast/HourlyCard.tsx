@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { setListField, useListField } from '../../state/forecast/listField';
 import { Button } from '../Button';
 import { Card, CardTitle } from '../Card';
 import { Chips } from '../Chips';
+import { RevealCardContext } from '../ScrollColumn';
 import { FIELD_OPTIONS, scaleOf } from './fields';
 import type { ForecastCardProps } from './forecastCard';
 import { HourRows } from './HourRows';
@@ -15,9 +16,19 @@ const FOLDED_ROWS = 6;
 export function HourlyCard({ outlook: { hours, current } }: ForecastCardProps) {
   const field = useListField();
   const [unfolded, setUnfolded] = useState(false);
+  const reveal = use(RevealCardContext);
+  const justFolded = useRef(false);
   const bands = hours.map((hour) => hour[field]);
   return (
-    <Card testID="hourly-card" className="gap-2 pb-1">
+    <Card
+      testID="hourly-card"
+      className="gap-2 pb-1"
+      // Folding takes three screens away, which would leave the reader at the foot of the page.
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (justFolded.current) reveal?.(layout.y);
+        justFolded.current = false;
+      }}
+    >
       <CardTitle
         icon="time"
         title={`Next ${hours.length} hours`}
@@ -37,7 +48,10 @@ export function HourlyCard({ outlook: { hours, current } }: ForecastCardProps) {
           kind="link"
           icon={unfolded ? 'chevron-up' : 'chevron-down'}
           label={unfolded ? 'Show fewer hours' : `Show all ${hours.length} hours`}
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => {
+            justFolded.current = unfolded;
+            setUnfolded(!unfolded);
+          }}
           className="-mt-2"
         />
       )}

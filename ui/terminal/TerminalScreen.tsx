@@ -19,6 +19,7 @@ import { confirm } from '../Confirm';
 import { useFrameInsets } from '../frameInsets';
 import { Group } from '../Group';
 import { opens } from '../navigation';
+import { useStacked } from '../room';
 import { ScreenFrame, ScreenTitle } from '../ScreenFrame';
 import { ScrollColumn } from '../ScrollColumn';
 import { Text } from '../Text';
@@ -29,6 +30,8 @@ import { Examples } from './Examples';
 
 /** With more entries than this, the examples are left to the help page. */
 const BEGINNER_ENTRIES = 3;
+
+const PRESETS = { icon: 'bookmark', label: 'Presets', ...opens('/presets') } as const;
 
 async function confirmClearing() {
   const message = 'Your commands and their results leave this device. Presets stay.';
@@ -63,6 +66,7 @@ function EarlierEntries({ entries }: { entries: Entry[] }) {
 
 export function TerminalScreen() {
   const { top, bottom } = useFrameInsets();
+  const stacked = useStacked();
   const isTyping = useKeyboardOpen();
   const { entries, openId } = useEntries();
   const enter = useEnterCommand();
@@ -87,7 +91,7 @@ export function TerminalScreen() {
             title="Terminal"
             action={
               <View className="flex-row items-center gap-2">
-                <Button kind="link" icon="bookmark" label="Presets" {...opens('/presets')} />
+                {stacked ? <IconButton {...PRESETS} /> : <Button kind="link" {...PRESETS} />}
                 <IconButton icon="help" label="Query language help" {...opens('/query-help')} />
               </View>
             }

@@ -65,10 +65,12 @@ export function ChosenHour({ field, hour, scale, onEarlier, onLater }: Props) {
       </View>
       <RangeBar large {...scale} low={hour.p10} high={hour.p90} value={hour.value} tone={tone} />
       <View className="gap-0.5">
-        <Text variant="label" tone={tone}>
-          Likely {edge('p10', figure)} to {edge('p90', withUnit)}{' '}
-          <Text variant="note">(p10–p90)</Text>
-        </Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="label" tone={tone} className="shrink">
+            Likely {edge('p10', figure)} to {edge('p90', withUnit)}
+          </Text>
+          <Text variant="note">p10 to p90</Text>
+        </View>
         <Text variant="note">{spreadOf(hour, withUnit)}</Text>
       </View>
     </View>

@@ -6,8 +6,10 @@ import type { Units } from '../../../core/units';
 import { useFormat } from '../../../state/preferences';
 import { useNow } from '../../../state/useNow';
 import { Icon } from '../../Icon';
-import { useStacked } from '../../room';
+import { useTextRoom } from '../../room';
 import { Text } from '../../Text';
+
+const ROOM_FOR_FOUR_TURNS = 295;
 
 export const tidePrecision = (units: Units) => ({ decimals: units.choice.height === 'm' ? 2 : 1 });
 
@@ -43,7 +45,7 @@ export function TideNow({ days }: { days: TideDay[] }) {
 /** A day's highs and lows, side by side. */
 export function Turns({ day, small }: { day: TideDay; small?: boolean }) {
   const { units, times } = useFormat();
-  const stacked = useStacked();
+  const fitsFour = useTextRoom() >= ROOM_FOR_FOUR_TURNS;
   if (!day.turns.length) return <Text variant="note">NOAA lists no high or low for this day.</Text>;
   return (
     <View className={`flex-row flex-wrap gap-y-2 ${small ? 'flex-1' : 'justify-around'}`}>
@@ -51,7 +53,7 @@ export function Turns({ day, small }: { day: TideDay; small?: boolean }) {
         <View
           key={time}
           accessible={!small}
-          className={`items-center ${stacked ? 'min-w-[50%]' : 'min-w-[25%]'}`}
+          className={`items-center ${fitsFour ? 'min-w-[25%]' : 'min-w-[50%]'}`}
         >
           {!small && <Text variant="caps">{type}</Text>}
           <Text variant={small ? 'unit' : 'label'} tone="strong">
