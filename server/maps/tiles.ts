@@ -1,28 +1,23 @@
-import { constants } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { RequestOf } from '../../core/api/endpoint';
 import type { getValueTile } from '../../core/api/maps';
-import { packValueTile, type ValueTile } from '../../core/models/valueTile';
 import { runShelf } from '../models/blocks';
 import { readCatalogue } from '../models/catalogue';
 import { readTiles } from '../models/store';
-import { mapSheet, readPatch } from '../models/tiling';
+import { mapSheet } from '../models/tiling';
 import { perContext, type Context } from '../platform/context';
-import type { Queryable } from '../platform/database';
 import { HttpProblem } from '../platform/errors';
-import { gzip, GzippedReply } from '../platform/gzippedReply';
-import { footprintOf, patchesUnder, resample } from './resample';
+import { GzippedReply } from '../platform/gzippedReply';
+import { drawTileTask, findPatchesTask } from './drawTile';
 import { mappedSteps, runName } from './runs';
 
 type TileRequest = RequestOf<typeof getValueTile>['params'];
 
-/** Differences hold runs but no phrases, so searching for phrases only costs time. */
-const RUNS_ONLY = { strategy: constants.Z_RLE };
 const CACHE_BYTES = 64_000_000;
 const ENTRY_OVERHEAD_BYTES = 500;
 
-async function drawTile(db: Queryable, request: TileRequest): Promise<ValueTile> {
-  const { model, run, hour, field } = request;
+async function makeTile({ db, threads }: Context, request: TileRequest): Promise<GzippedReply> {
+  const { model, run, hour, field, ...tile } = request;
   const notStored = () =>
     new HttpProblem(404, `${model} run ${run} has no ${field} at hour ${hour}.`);
   const block = (await readCatalogue(db)).blocks.find(
@@ -33,40 +28,34 @@ async function drawTile(db: Queryable, request: TileRequest): Promise<ValueTile>
   );
   if (!block) throw notStored();
 
-  const footprint = footprintOf(block.grid, request);
-  const numbers = patchesUnder(footprint);
-  if (!numbers.length) return null;
+  const { grid } = block;
+  const { level, numbers } = await threads.run(findPatchesTask, { grid, tile });
   const sheet = {
     shelf: runShelf(model, block.runTime),
     block: block.id,
-    sheet: mapSheet(hour, field, footprint.level),
+    sheet: mapSheet(hour, field, level),
   };
-  const stored = await readTiles(
+  const patches = await readTiles(
     db,
-    numbers.map((tile) => ({ ...sheet, tile })),
+    numbers.map((number) => ({ ...sheet, tile: number })),
   );
-  const patches: Int16Array[] = [];
+  const stored = new Map<number, Uint8Array>();
   for (const [i, number] of numbers.entries()) {
-    const bytes = stored[i];
-    if (!bytes) throw notStored();
-    patches[number] = readPatch(footprint.grid, number, bytes);
+    if (!patches[i]) throw notStored();
+    stored.set(number, patches[i]);
   }
-  return resample(footprint, patches);
+  return GzippedReply.immutable(await threads.run(drawTileTask, { grid, tile, stored }));
 }
 
 const drawn = perContext(
-  () =>
-    new LRUCache<string, GzippedReply>({
+  (ctx) =>
+    new LRUCache<string, GzippedReply, TileRequest>({
       maxSize: CACHE_BYTES,
-      sizeCalculation: ({ bytes }) => bytes.buffer.byteLength + ENTRY_OVERHEAD_BYTES,
+      sizeCalculation: ({ bytes }) => bytes.length + ENTRY_OVERHEAD_BYTES,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context }) => makeTile(ctx, context),
     }),
 );
 
-export async function valueTile(ctx: Context, request: TileRequest): Promise<GzippedReply> {
-  const key = Object.values(request).join('/');
-  const reply =
-    drawn(ctx).get(key) ??
-    GzippedReply.immutable(await gzip(packValueTile(await drawTile(ctx.db, request)), RUNS_ONLY));
-  drawn(ctx).set(key, reply);
-  return reply;
-}
+export const valueTile = (ctx: Context, request: TileRequest): Promise<GzippedReply> =>
+  drawn(ctx).forceFetch(Object.values(request).join('/'), { context: request });
