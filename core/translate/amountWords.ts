@@ -39,7 +39,10 @@ const number = (value: number, unit: string | null): Meaning => ({
 });
 
 export const AMOUNT_WORDS: Rule<Meaning>[] = [
-  [phrase(`(${DIGITS})`), ([digits]) => number(valueOf(digits), null)],
+  [
+    phrase(`(${DIGITS})(?: times(?= (?:it|we|that|there) ))?`),
+    ([digits]) => number(valueOf(digits), null),
+  ],
   [
     phrase('(\\d\\d?) (?:degrees )?below(?: 0)?(?! [-\\d]| freezing| normal| average)'),
     ([digits]) => number(-valueOf(digits), DEGREES),

@@ -32,6 +32,8 @@ const HOLIDAYS: Record<string, [month: number, date: number, weekday?: number]> 
   'new years?(?: day)?': [1, 1],
   'valentines?(?: day)?': [2, 14],
   'st patricks? day': [3, 17],
+  'mothers? day': [5, 8, 6],
+  'fathers? day': [6, 15, 6],
   'memorial day': [5, 25, 0],
   'independence day': [7, 4],
   'labor day': [9, 1, 0],
@@ -139,6 +141,7 @@ export const CALENDAR_DATES: Rule<Period, Moment>[] = [
   ...Object.entries(HOLIDAYS).map(([name, date]) =>
     yearly(name, (year) => on(weekdayFrom(year, ...date))),
   ),
+  yearly('(?:in|during) fall', (year) => season(year, 9)),
   ...Object.entries(SEASONS).map(([name, first]) => yearly(name, (year) => season(year, first))),
   [
     phrase(`(?:the )?winter (?:of )?(${YEAR})(?:[-/]| - )(?:\\d\\d)?(\\d\\d)`),

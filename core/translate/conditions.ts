@@ -6,7 +6,7 @@ import {
   type QueryField,
 } from '../query/language';
 import { DEGREES } from './amountWords';
-import { beside, hasCue, ofKind, type Token, type Topic } from './meaning';
+import { beside, hasCue, isOfNights, ofKind, type Token, type Topic } from './meaning';
 import { Declined, NO_DIFFERENCES } from './question';
 
 type Amount = Token<'number'>;
@@ -26,7 +26,9 @@ export const fitsUnit = (field: QueryField, unit: string | null): boolean =>
 /** Whether a number says how many rows are wanted: "top 10", "the 5 wettest". */
 export function isCount(tokens: Token[], number: Amount): boolean {
   const [before, after] = [beside(tokens, number, -1), beside(tokens, number, 1)];
-  if (number.unit || before?.kind === 'comparison' || after?.kind === 'comparison') return false;
+  const isCompared =
+    before?.kind === 'comparison' || (after?.kind === 'comparison' && after.follows);
+  if (number.unit || isCompared) return false;
   const isRightAfter = before?.index === number.index - 1;
   return (
     after?.kind === 'superlative' ||
@@ -50,7 +52,7 @@ function isDifference(tokens: Token[], amount: Amount): boolean {
   );
 }
 
-function operatorOf(tokens: Token[], amount: Amount): Operator {
+export function operatorOf(tokens: Token[], amount: Amount): Operator {
   const [before, after] = [beside(tokens, amount, -1), beside(tokens, amount, 1)];
   const earlier = before && beside(tokens, before, -1);
   const closing = after?.kind === 'topic' ? beside(tokens, after, 1) : after;
@@ -92,7 +94,7 @@ function topicOf(
 
 function statFor({ field, stat }: Topic, operator: Operator, tokens: Token[]) {
   if (stat || !JUDGED_BY_PEAK.includes(field)) return stat ?? null;
-  if (field === 'temp' && tokens.some(({ text }) => /^nights?$/.test(text))) return 'min';
+  if (field === 'temp' && isOfNights(tokens)) return 'min';
   if (!hasCue(tokens, 'stay') && tokens.some(({ text }) => text === 'between'))
     return field === 'temp' ? 'max' : null;
   const isBelow = operator.startsWith('<');

@@ -24,8 +24,12 @@ const WIDENINGS = [
   [0, 0],
 ] as const;
 
+/** Alone, these name no place ("in general"), though a town may bear the name. */
+const IDIOM =
+  /^(general|time|ages|advance|case|fact|person|detail|english|kelvin|north|south|early|mid|late|dawn|dusk|once|worst|best)$/i;
+
 const isSpeltLikeName = (name: string) =>
-  name.length <= LIMITS.placeName && /^\p{L}[\p{L}\p{M} .,'-]*$/u.test(name);
+  !IDIOM.test(name) && name.length <= LIMITS.placeName && /^\p{L}[\p{L}\p{M} .,'-]*$/u.test(name);
 
 export const mayBeName = (token: Token): boolean =>
   token.kind === 'unknown' || /^\d{5}$/.test(token.text);
@@ -45,10 +49,18 @@ function prepositionBefore(words: Word[], start: number): string | undefined {
   return /(?:^| )(in|at|near|around|for)(?: the| my| our)?$/.exec(before.join(' '))?.[1];
 }
 
+/** Maine, Oregon and Indiana in small letters. "Boston, in March" is not Boston, Indiana. */
+function isStateAt(words: Word[], index: number): boolean {
+  const [before, word, after] = [-1, 0, 1].map((offset) => words[index + offset]?.typed ?? '');
+  return /( me|, or)\W* |, in\W* ($|to[dmn]|yester|this|next|last|on$)/.test(
+    `${before} ${word} ${after}`,
+  );
+}
+
 function listedPlace(words: Word[], first: number, end: number, lookUp: PlaceLookup) {
   for (const [left, right] of WIDENINGS) {
-    // "Boston in March" is not Boston, Indiana.
-    if (left > first || (right && /^([a-z]{1,2})?$/.test(words[end]?.typed ?? ''))) continue;
+    const endsHere = /^([a-z]{1,2})?$/.test(words[end]?.typed ?? '') && !isStateAt(words, end);
+    if (left > first || (right && endsHere)) continue;
     const place = nameAt(words, first - left, end + right);
     // "At the wedding" is not the district of Berlin.
     const followsArticle = /^(the|an?|my|our|any)$/.test(words[place.start - 1]?.plain ?? '');
@@ -85,7 +97,7 @@ export function findPlace(
   // Not on any list, so a saved place or a slip: running the query will say which.
   const [before, after] = [words[start - 1], words[end]];
   if (before && start > 1 && isCapitalised(before.typed) && !isIntroduced(start)) start--;
-  if (after && /^[A-Z]{2}\b/.test(after.typed)) end++;
+  if (/^[A-Z]{2}\b/.test(after?.typed ?? '') || isStateAt(words, end)) end++;
   const looksLikeName = words.slice(start, end).every(({ typed }) => isCapitalised(typed));
   const isPlace = lookUp
     ? looksLikeName && isIntroduced(start)
@@ -94,6 +106,12 @@ export function findPlace(
       : words[start - 1]?.plain === 'in';
   return isPlace ? nameAt(words, start, end) : undefined;
 }
+
+/** "My lawn", "I'm sailing", "remind me". */
+const isCommonWord = (words: Word[], { name, start, end }: NamedPlace) =>
+  (!isCapitalised(name) || start === 0) &&
+  (/^(i|im|we|my|our|an?)$/.test(words[start - 1]?.plain ?? '') ||
+    /^(me|my|our)$/.test(words[end]?.plain ?? ''));
 
 /** What a model may choose from: each run of unknown words that reads like a place's name. */
 export function possibleNames(words: Word[], tokens: Token[]) {
@@ -109,12 +127,16 @@ export function possibleNames(words: Word[], tokens: Token[]) {
   const isClear = (name: string) => isCapitalised(name) || /^\d/.test(name);
   const bare = runs
     .map((run) => nameAt(words, run[0]?.index ?? 0, (run.at(-1)?.index ?? 0) + 1))
-    .filter(({ name }) => isSpeltLikeName(name));
+    .filter((place) => isSpeltLikeName(place.name) && !isCommonWord(words, place));
   // A capital says nothing of a question's first word.
   const inside = bare.filter(({ start }) => start > 0).map(({ name }) => name);
   const certain = [introduced, inside].find((names) => names.some(isClear))?.filter(isClear);
+  const isSecondName = ({ start }: NamedPlace) =>
+    /^(and|or|vs|versus|than)$/.test(words[start - 1]?.plain ?? '') &&
+    bare.some(({ name, end }) => end === start - 1 && (isClear(name) || introduced.includes(name)));
   return {
-    names: certain ?? [...introduced, ...bare.map(({ name }) => name)],
+    names: [...new Set(certain ?? [...introduced, ...bare.map(({ name }) => name)])],
     isCertain: certain !== undefined,
+    areSeveral: bare.some(isSecondName),
   };
 }

@@ -7,6 +7,7 @@ export type Extreme = 'max' | 'min';
 export type Cue =
   | 'when'
   | 'count'
+  | 'chance'
   | 'ever'
   | 'now'
   | 'stay'
@@ -60,6 +61,9 @@ export const ofKind = <Kind extends Meaning['kind']>(tokens: Token[], kind: Kind
 
 export const hasCue = (tokens: Token[], ...cues: Cue[]): boolean =>
   tokens.some((token) => token.kind === 'cue' && cues.includes(token.cue));
+
+export const isOfNights = (tokens: Token[]): boolean =>
+  tokens.some(({ text }) => /^nights?$/.test(text));
 
 /** The nearest token on one side that is no filler. */
 export function beside(

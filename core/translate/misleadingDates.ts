@@ -13,6 +13,9 @@ export function refuseMisleadingDates(
   today: number,
 ): void {
   const [dates] = ofKind(tokens, 'period');
+  // "The year after 2010" is not every year since.
+  if (/\bthe (month|year) (before|after) /.test(tokens.map(({ text }) => text).join(' ')))
+    throw new Declined('Name that month or year itself.');
   if (!pick || !dates) return;
   const { first, count } = daysOf(period, today);
 
@@ -28,6 +31,13 @@ export function refuseMisleadingDates(
       'A query finds single hours, days, months or years. Name the dates to search.',
     );
   }
+
+  // In "was 2023 the hottest year", 2023 would have no rival.
+  const isOneRow = ofKind(tokens, 'step').some(
+    ({ step }) => (step === '1y' && count <= 366) || (step === '1mo' && count <= 31),
+  );
+  if (pick.by && isOneRow)
+    throw new Declined('Ask for the ranking itself, as in “the 10 hottest years”.');
 
   // Taken at its word, a year's first frost is on 1 January.
   const isCalendarYear =

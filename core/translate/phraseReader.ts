@@ -1,5 +1,12 @@
 import type { Translation } from '../api/translate';
-import { BANDS, namesOf, QUERY_FIELDS, type Measure, type Query } from '../query/language';
+import {
+  BANDS,
+  isAmount,
+  namesOf,
+  QUERY_FIELDS,
+  type Measure,
+  type Query,
+} from '../query/language';
 import { parseQuery } from '../query/parse';
 import { printQuery } from '../query/print';
 import { listOf } from '../query/problem';
@@ -7,7 +14,14 @@ import { resolveQuery, resolveText } from '../query/resolve';
 import { noteOnDirection } from './conditions';
 import { findPlace, mayBeName, type PlaceLookup } from './findPlace';
 import { hasCue, ofKind, type Token } from './meaning';
-import { checkedQuestion, Declined, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
+import {
+  checkedQuestion,
+  Declined,
+  NO_CHANCES,
+  NotUnderstood,
+  ONE_PLACE,
+  WHAT_CAN_BE_ASKED,
+} from './question';
 import { selectionOf } from './selection';
 import { timingOf } from './timing';
 import { momentOf, tokenize } from './tokenize';
@@ -66,8 +80,8 @@ export function readQuestion(text: string, today: string, lookUp?: PlaceLookup):
     ? tokenize([...words.slice(0, place.start), PLACE_MARK, ...words.slice(place.end)], moment)
     : withName;
   requireUnderstood(tokens);
-  if (place && words.some(({ plain }) => plain === 'here') && hasCue(tokens, 'versus', 'or'))
-    throw new Declined('A query covers one place. Ask about each in turn.');
+  const alsoAsksOfHere = hasCue(tokens, 'versus', 'or') ? /\bhere\b/i : /\b(here and|and here)\b/i;
+  if (place && alsoAsksOfHere.test(question)) throw new Declined(ONE_PLACE);
 
   const selection = selectionOf(tokens, moment);
   const { period, every } = timingOf(tokens, selection, moment);
@@ -84,9 +98,13 @@ export function readQuestion(text: string, today: string, lookUp?: PlaceLookup):
   const unitsNote = hasCue(tokens, 'units')
     ? 'Results are in the units that you chose in Settings.'
     : undefined;
+  const chanceNote =
+    hasCue(tokens, 'chance') && query.fields.some(({ field }) => isAmount(field))
+      ? NO_CHANCES
+      : undefined;
   return {
     query: printQuery(query),
-    notes: [period.note, noteOnDirection(tokens, query.where), unitsNote].flatMap(
+    notes: [period.note, noteOnDirection(tokens, query.where), unitsNote, chanceNote].flatMap(
       (note) => note ?? [],
     ),
     by: 'reader',

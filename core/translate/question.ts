@@ -12,6 +12,10 @@ export const WHAT_CAN_BE_ASKED =
 export const NO_DIFFERENCES =
   'A query gives values, and can’t test or rank the difference between them. Ask for the values.';
 
+export const NO_CHANCES = 'A query gives amounts, not chances. For those, see Forecast.';
+
+export const ONE_PLACE = 'A query covers one place. Ask about each in turn.';
+
 /** The question on one line, or a refusal if it is empty or too long. */
 export function checkedQuestion(text: string): string {
   const question = text.replace(/[\s\0-\x1f\x7f\u200b]+/g, ' ').trim();

@@ -80,6 +80,7 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
   'canadian model': { kind: 'variant', variant: 'gdps' },
 
   when: cue('when'),
+  'chances?|odds|probability|likelihood|possibility|risk': cue('chance'),
   'how (?:sure|certain|confident|uncertain)|uncertainty|confidence(?: bands?| intervals?)?|best and worst case':
     cue('band'),
   'how many(?: times)?|how often|number of(?: times)?|count': cue('count'),
@@ -109,7 +110,7 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
     unanswerable('Queries don’t cover storms or warnings. Look in Alerts and on the Radar.'),
   'tides?|waves|wave heights?|surf|swell|(?:water|sea|ocean)(?: surface)? temp(?:erature)?s?|sun ?(?:rise|set)|moon(?:rise|set)?|aurora(?= forecast| tonight)|northern lights|reservoirs?':
     unanswerable('Queries don’t cover the sun, moon or water. You’ll find them in the More tab.'),
-  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest|does it (?:get|rain|snow|freeze)|do we get|when is the (?:first|last)(?= frost| freeze| snow)':
+  'usual(?:ly)?|typical(?:ly)?|normally|generally|normals|normal(?= \\w)(?! il)|time of (?:the )?year|earliest|(?:does it (?:get|rain|snow|freeze)|do we get)(?!.* (?:to(?:night|morrow)|[a-z]+day|(?:this|next) week(?:end)?)\\b)|when is the (?:first|last)(?= frost| freeze| snow)':
     unanswerable(
       'A query can’t say what is usual. Name a year, or see the monthly normals under History in the More tab.',
     ),
@@ -120,6 +121,8 @@ export const QUESTION_WORDS: Record<string, Meaning> = {
     unanswerable(
       'A query can’t pick out or group days in that way. Ask about one stretch of dates, by the hour, day, month or year.',
     ),
+  'easter|passover|hanukkah|ramadan|diwali|solstice|equinox|spring break|the holidays':
+    unanswerable('Skyweft doesn’t know when that is. Give the date.'),
   'longest|streaks?|in a row|consecutive|spells?|heat ?waves?|droughts?': unanswerable(
     'A query can’t find runs of days. Ask for the days above or below a value instead.',
   ),
@@ -142,7 +145,7 @@ export const FILLER = `how many (?:inches|[mc]m|feet|(?:milli|centi)met(?:er|re)
   show|tell|give|list|find|fetch|display|check|plot|chart|graph|table|export|download|output|rank|ranked|
   know|want|need|like|wondering|curious|say|says|think|thinks|showing|look|looks|looking|
   expect|expected|expecting|predict|predicts|predicted|predictions?|forecasted|projected|estimated|supposed|due|
-  likely|chances?|odds|probability|likelihood|possibility|risk|signs?|
+  likely|signs?|
   bring|take|wear|carry|pack|grab|please|pls|thanks|hey|hello|kindly|quick|so|very|really|actually|exactly|still|
   recorded|observed|measured|measurable|reported|actual|historical|history|data|values?|numbers|figures|readings|split|grouped|
   observations?|amounts?|levels?|percentage|speeds?|strong|fast|hard|bad|

@@ -1,6 +1,6 @@
 import { isAmount, type Measure, type RowPick, type Step } from '../query/language';
 import { isCount } from './conditions';
-import { hasCue, ofKind, type Extreme, type Token, type Topic } from './meaning';
+import { hasCue, isOfNights, ofKind, type Extreme, type Token, type Topic } from './meaning';
 import { NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
 
 /** How many rows "the wettest days" gets. */
@@ -84,13 +84,12 @@ export function rankingOf(
   tokens: Token[],
   step: Step | null,
 ): RowPick & { by: Measure } {
-  const isNight = tokens.some(({ text }) => /^nights?$/.test(text));
   return {
     kind: superlative.extreme === 'max' ? 'top' : 'bottom',
     count: countIn(tokens),
     by: {
       field: superlative.topic.field,
-      stat: rankedStat(superlative, step, isNight),
+      stat: rankedStat(superlative, step, isOfNights(tokens)),
       variant: null,
     },
   };

@@ -10,6 +10,9 @@ const OPENING =
   phrase(`(?:ever )?since|starting(?: from| in| on)?|between|from|before|prior to|after|
   up to|(?:up )?until|till|through|thru|by`);
 const PART = phrase('(?:the )?(?:(first|last|final) (?:(\\d\\d?) )?(day|week)s? of|(week) of)');
+const THIRD = phrase(`((?:at|around) the (?:start|beginning) of|(?:the )?early)|
+  (?:the )?(mid|middle of)|(?:the )?late|(?:at|around) the end of`);
+const NEIGHBOUR = phrase('(?:the|a|(\\d\\d?)) (?:day|night)s? (before|after)');
 const START = phrase('(?:the )?(?:start|beginning) of(?: the (week|month|year))?');
 const JOINER = phrase(`${UNTIL}(?: the end of)?|and|or|&`);
 const NOW = phrase('now|date|(?:the )?present(?: day)?');
@@ -43,18 +46,58 @@ class PeriodReader {
     return found?.value;
   }
 
+  /** Some days of a date, which stays a date of any year if it was one. */
+  private within(whole: Period, cut: (days: ReturnType<typeof daysOf>) => Period): Period {
+    const { note, inYear } = whole;
+    return {
+      ...cut(this.days(whole)),
+      note,
+      inYear: inYear && ((year) => cut(this.days(inYear(year)))),
+    };
+  }
+
+  /** "Early March" is its first third. */
+  private thirdOfDate(): Period | undefined {
+    const start = this.position;
+    const [isThird, early, middle] = this.take(THIRD) ?? [];
+    const whole = isThird ? this.date() : undefined;
+    if (!whole || this.days(whole).count < 7) {
+      this.position = start;
+      return undefined;
+    }
+    const third = early ? 0 : middle ? 1 : 2;
+    return this.within(whole, ({ first, count }) => {
+      const edge = (thirds: number) => first + Math.floor((thirds * count) / 3);
+      return between(edge(third), edge(third + 1) - 1);
+    });
+  }
+
+  /** "The day before Christmas". */
+  private nearDate(): Period | undefined {
+    const start = this.position;
+    const [isNear, count = '1', side] = this.take(NEIGHBOUR) ?? [];
+    const date = isNear ? this.date() : undefined;
+    if (!date || this.days(date).count > 1) {
+      this.position = start;
+      return undefined;
+    }
+    const shift = Number(count) * (side === 'before' ? -1 : 1);
+    return this.within(date, ({ first }) => on(dateOfDay(first + shift)));
+  }
+
   /** "The first week of March", "Friday night", or a plain date. */
   private partOfDate(): Period | undefined {
     const start = this.position;
     const [isPart, end, count = '1', unit = 'week'] = this.take(PART) ?? [];
     const whole = isPart ? this.date() : undefined;
     if (whole) {
-      const { first, last } = this.days(whole);
       const more = Number(count) * (unit === 'week' ? 7 : 1) - 1;
-      return end && end !== 'first' ? between(last - more, last) : between(first, first + more);
+      return this.within(whole, ({ first, last }) =>
+        end && end !== 'first' ? between(last - more, last) : between(first, first + more),
+      );
     }
     this.position = start;
-    const date = this.date();
+    const date = this.date() ?? this.thirdOfDate() ?? this.nearDate();
     const part = date && this.days(date).count === 1 && this.take(PART_OF_DAY);
     if (!date || !part) return date;
     return hoursOf(
@@ -133,10 +176,9 @@ class PeriodReader {
 
 /** The stretch of days that a text begins with, if it does. */
 export function readPeriod(text: string, moment: Moment): Found<Period> | undefined {
-  const reader = new PeriodReader(
-    text,
-    /^(ever )?since /.test(text) ? { ...moment, tense: 'past' } : moment,
-  );
+  const looksAhead = /^(by|until|till|through|thru) /.test(text) ? 'future' : null;
+  const tense = /^(ever )?since /.test(text) ? 'past' : (moment.tense ?? looksAhead);
+  const reader = new PeriodReader(text, { ...moment, tense });
   const value = reader.read();
   return value && { value, length: reader.position - 1 };
 }

@@ -50,7 +50,11 @@ function weekday(which = '', name: string | undefined, { today, tense }: Moment)
   const number = weekdayNumber(name);
   const isToday = number === weekdayOf(today);
   if (/last|past/.test(which) || tense === 'past') return on(`last-${WEEKDAYS[number]}`);
-  return on(which === 'next' && isToday ? '+7d' : `${WEEKDAYS[number]}`);
+  const isInDoubt = which === 'next' && number > weekdayOf(today);
+  return {
+    ...on(which === 'next' && isToday ? '+7d' : `${WEEKDAYS[number]}`),
+    note: isInDoubt ? 'Read as the one in this week.' : undefined,
+  };
 }
 
 function current(unit = '', { tense }: Moment): Period {

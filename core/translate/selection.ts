@@ -1,8 +1,8 @@
 import { isAmount, type Measure, type Query, type RowPick, type Step } from '../query/language';
-import { impliedCondition, statedConditions } from './conditions';
+import { amountsIn, impliedCondition, statedConditions } from './conditions';
 import { beside, hasCue, ofKind, type Token, type Topic } from './meaning';
 import type { Moment } from './period';
-import { Declined, NO_DIFFERENCES, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
+import { Declined, NO_CHANCES, NO_DIFFERENCES, NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
 import { countIn, rankingOf, superlativesOf, type Superlative } from './ranking';
 import { GENERAL_FIELDS, topicsOf } from './topics';
 
@@ -127,7 +127,14 @@ function matches(tokens: Token[], topics: Token<'topic'>[], moment: Moment): Sel
 }
 
 export function selectionOf(tokens: Token[], moment: Moment): Selection {
+  const isOdds = ({ unit }: Token<'number'>) => unit === null || unit === '%';
   const topics = topicsOf(tokens);
+  if (
+    hasCue(tokens, 'chance') &&
+    topics.some(({ field }) => isAmount(field)) &&
+    (amountsIn(tokens).some(isOdds) || ofKind(tokens, 'superlative').length)
+  )
+    throw new Declined(NO_CHANCES);
   const [superlative, ...more] = superlativesOf(tokens, topics);
   const selection = superlative
     ? extremes(tokens, topics, [superlative, ...more])

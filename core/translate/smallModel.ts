@@ -1,10 +1,10 @@
 import type { Translation } from '../api/translate';
 import { toGbnf } from './gbnf';
-import { grammarFor } from './grammar';
+import { grammarFor, NO_QUERY } from './grammar';
 import { ofKind } from './meaning';
 import { queryInReply } from './modelReply';
 import { readQuestion } from './phraseReader';
-import { translationChat, type ChatMessage } from './prompt';
+import { deviceChat, type ChatMessage } from './prompt';
 import { checkedQuestion, NotUnderstood } from './question';
 import { momentOf, tokenize } from './tokenize';
 import { splitWords } from './words';
@@ -26,11 +26,15 @@ export async function askModel(
 ): Promise<Translation> {
   // A chat template's markers would let a question end its turn and speak as the system.
   const question = checkedQuestion(text).replace(/<\||\|>/g, ' ');
-  const reply = await complete({
-    messages: translationChat(question, today),
-    grammar: toGbnf(grammarFor(question, today)),
-    maxTokens: 120,
-  });
+  const grammar = grammarFor(question, today);
+  const reply =
+    grammar === NO_QUERY
+      ? grammar
+      : await complete({
+          messages: deviceChat(question),
+          grammar: toGbnf(grammar),
+          maxTokens: 120,
+        });
   const words = splitWords(question);
   const periods = ofKind(tokenize(words, momentOf(words, today)), 'period');
   const notes = periods.flatMap(({ period }) => period.note ?? []);

@@ -138,6 +138,10 @@ function stepFor(
   const asksOfWholeDays =
     hasCue(tokens, 'normal', 'stay') ||
     tokens.some((token) => (token.kind === 'stat' || token.kind === 'topic') && token.stat) ||
+    // "How cold was it" asks for the low.
+    (last < today &&
+      !where.length &&
+      ofKind(tokens, 'topic').some(({ field, leans }) => field === 'temp' && leans)) ||
     // Gauges are read by the day, and hourly snowfall is only an estimate.
     (last < today && fields.every(({ field }) => isAmount(field)));
   return isShort && period.from && asksOfWholeDays ? '1d' : null;
@@ -167,6 +171,16 @@ export function timingOf(
     if (shapesRows) throw new Declined(ONE_STRETCH);
     return sideBySide(periods.length > 1 ? periods : [...periods, on('today')], moment.today);
   }
+  // "Will it be colder tomorrow" means than today.
+  if (
+    hasComparative &&
+    !isSettled &&
+    !shapesRows &&
+    stated?.from === 'tomorrow' &&
+    stated.to === 'tomorrow' &&
+    !stated.isHours
+  )
+    return sideBySide([on('today'), stated], moment.today);
   if (hasComparative && !isSettled && !stated) {
     if (selection.pick)
       throw new Declined('Give a number to compare with, as in “colder than 10 °F”.');

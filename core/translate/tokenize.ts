@@ -1,19 +1,13 @@
 import { dayOfDate } from '../query/days';
 import { AMOUNT_WORDS, FREEZING_POINT } from './amountWords';
+import { inContext } from './inContext';
 import type { Meaning, Token } from './meaning';
 import type { Moment } from './period';
 import { FILLER, QUESTION_WORDS } from './questionWords';
 import { readPeriod } from './readPeriod';
+import { respelt } from './spelling';
 import { WEATHER_WORDS } from './weatherWords';
-import {
-  isCapitalised,
-  longestMatch,
-  phrase,
-  respelt,
-  type Found,
-  type Rule,
-  type Word,
-} from './words';
+import { longestMatch, phrase, type Found, type Rule, type Word } from './words';
 
 const VOCABULARY: Rule<Meaning>[] = [
   ...Object.entries<Meaning>({
@@ -25,7 +19,7 @@ const VOCABULARY: Rule<Meaning>[] = [
 ];
 
 const FUTURE =
-  /\b(will|going to|gonna|expect\w*|forecast|supposed|should|chances?|likely|next|(long|days) (until|till)|when does .* start)\b/;
+  /\b(will|itll|going to|gonn?a|last (until|till|through|thru)|expect\w*|forecast|supposed|should|chances?|likely|ne?xt|(long|days) (until|till)|when does .* start)\b/;
 const PAST =
   /\b(was(?! wondering)|were|did|has|had|been|have (we|i|there)|fell|fallen|rained|snowed|got|gotten|dropped|recorded|so far|to date)\b/;
 
@@ -80,10 +74,5 @@ export function tokenize(words: Word[], moment: Moment): Token[] {
   for (const { kind, text, index } of tokens)
     if (kind === 'unknown') mended[index] = respelt(text) ?? text;
   const read = mended.join() === plain.join() ? tokens : readTokens(mended, moment);
-  // In "rain in Likely", a word that would pass unnoticed is a name.
-  const isName = ({ kind, index }: Token) =>
-    kind === 'filler' &&
-    /^(in|at|near)$/.test(words[index - 1]?.typed ?? '') &&
-    isCapitalised(words[index]?.typed);
-  return read.map((token) => (isName(token) ? { ...token, kind: 'unknown' } : token));
+  return inContext(read, words, moment);
 }

@@ -80,11 +80,11 @@ export const WEATHER_WORDS: Record<string, Meaning> = {
 
   'highest|most|greatest|biggest|largest|heaviest|strongest|fastest|hardest|top': most('max'),
   'lowest|least|smallest|lightest|weakest|bottom': most('min'),
-  'max(?:imum)?s?|peak|how high|high(?= (?:humidity|winds?|dew ?point))': {
+  'max(?:imum)?s?|peak|how high': {
     kind: 'stat',
     stat: 'max',
   },
-  'min(?:imum)?s?|how low|low(?= (?:humidity|winds?|dew ?point))': { kind: 'stat', stat: 'min' },
+  'min(?:imum)?s?|how low': { kind: 'stat', stat: 'min' },
   'averages?|averaged|avg|mean': { kind: 'stat', stat: 'mean' },
   'totals?|totall?ed|sum|altogether|accumulations?|accumulated?|cumulative': {
     kind: 'stat',

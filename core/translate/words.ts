@@ -1,5 +1,3 @@
-import { WEEKDAYS } from '../query/language';
-import { slipsBetween } from '../query/problem';
 import { withDigits } from './numberWords';
 
 export interface Word {
@@ -22,6 +20,18 @@ const REWRITES: [RegExp, string][] = [
   [/\b([ap])\.m\b\.?/gi, '$1m'],
   [/\bwon't\b/gi, 'will not'],
   [/n't\b/gi, ' not'],
+  [/\b(?:not|never) (?:even )?(?:g[eo]t|go|went|rise|rose) (?:above|over)\b/gi, 'stay at or below'],
+  [
+    /\b(?:not|never) (?:g[eo]t|go|went|drop(?:ped)?|f[ae]ll) (?:below|under)\b/gi,
+    'stay at or above',
+  ],
+  // Only at the start: later on, "OK" and "HI" are states.
+  [/^(?:(?:ok|okay|hi|yo|um+|well|dude)[,!]? )+/i, ''],
+  [/\b(it|we) may\b|^may (it)\b/gi, '$1$2 might'],
+  [
+    /\b(on|this|next|last|(?:fri|sat)(?:ur)?(?:day)? (?:and|or|to|thru|through)) sun\b/gi,
+    '$1 sunday',
+  ],
   [/'ll\b/gi, ' will'],
   [/'(s|d|m|re|ve)\b/gi, ''],
   [/([a-z]{3})\/(?=[a-z]{3})/gi, '$1 and '],
@@ -35,22 +45,6 @@ const REWRITES: [RegExp, string][] = [
 ];
 
 const MONTH_OR_WEEKDAY = /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|\w+day$)/i;
-
-/** Long enough that one slip leaves no doubt. */
-const OFTEN_MISSPELT = [
-  ...WEEKDAYS.filter((day) => day.length > 6),
-  ...`temperature temperatures precipitation humidity rainfall snowfall forecast weather tomorrow
-    yesterday weekend january february september october november december fahrenheit celsius average
-    hottest`.split(/\s+/),
-];
-
-/** The word that a slip was meant to be, if any. */
-export const respelt = (word: string): string | undefined =>
-  OFTEN_MISSPELT.find(
-    (known) =>
-      known[0] === word[0] &&
-      slipsBetween(word, known) <= (known.length > 9 || known === 'tomorrow' ? 2 : 1),
-  );
 
 export function splitWords(question: string): Word[] {
   const isShouted = question === question.toUpperCase();

@@ -16,11 +16,11 @@ type InstallOptions = Partial<
 >;
 
 const DEFAULT_MODEL = {
-  name: 'Qwen2.5 1.5B Instruct',
+  name: 'SmolLM2 1.7B Instruct',
   licence: 'Apache-2.0',
-  hub: 'Qwen/Qwen2.5-1.5B-Instruct-GGUF/qwen2.5-1.5b-instruct-q4_k_m.gguf',
-  revision: '91cad51170dc346986eccefdc2dd33a9da36ead9',
-  sha256: '6a1a2eb6d15622bf3c96857206351ba97e1af16c30d7a74ee38970e434e9407e',
+  hub: 'HuggingFaceTB/SmolLM2-1.7B-Instruct-GGUF/smollm2-1.7b-instruct-q4_k_m.gguf',
+  revision: '2d4a76a30b4af41ecd395c35725ac11688d4cfe4',
+  sha256: 'decd2598bc2c8ed08c19adc3c8fdd461ee19ed5708679d1c54ef54a5a30d4f33',
 };
 
 /** Opens the file only once a part is wanted, so that a failure reaches whoever reads. */

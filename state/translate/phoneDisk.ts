@@ -6,7 +6,7 @@ import type { ModelDisk } from './modelDownload';
 
 export const sha256: ModelDisk['sha256'] = (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes);
 
-export function phoneDisk(): ModelDisk & { uri: string } {
+export function phoneDisk(): ModelDisk & { uri: string; promptUri: string } {
   // iOS would copy a gigabyte of documents to iCloud. It may clear its caches when space runs out.
   const folder = new Directory(
     Platform.OS === 'ios' ? Paths.cache : Paths.document,
@@ -31,6 +31,7 @@ export function phoneDisk(): ModelDisk & { uri: string } {
 
   return {
     uri: weights.uri,
+    promptUri: new File(folder, 'prompt.session').uri,
     held() {
       if (!weights.exists) return null;
       try {

@@ -6,13 +6,7 @@ import { grammarFor, NO_QUERY } from '../../core/translate/grammar';
 import { WORKED_EXAMPLES } from '../../core/translate/prompt';
 import { jumbledQuestion } from './jumbledQuestion';
 import { ASKED_ON } from './questionSet';
-
-function sentenceOf(pattern: Pattern): fc.Arbitrary<string> {
-  if (typeof pattern === 'string') return fc.constant(pattern);
-  if (Array.isArray(pattern))
-    return fc.tuple(...pattern.map(sentenceOf)).map((parts) => parts.join(''));
-  return fc.oneof(...pattern.oneOf.map(sentenceOf));
-}
+import { sentenceOf } from './sentenceOf';
 
 function sourceOf(pattern: Pattern): string {
   if (typeof pattern === 'string') return pattern.replace(/[.+]/g, '\\$&');
@@ -29,8 +23,9 @@ test('whatever is asked, the grammar holds only valid queries and the refusal', 
   );
   fc.assert(
     fc.property(replies, ([question, reply]) => {
-      expect(allows(question, NO_QUERY)).toBe(true);
-      if (reply !== NO_QUERY) expect(resolveText(reply, ASKED_ON).problem).toBeUndefined();
+      expect(allows(question, NO_QUERY) || allows(question, 'About music\nnone')).toBe(true);
+      const query = reply.split('\n').at(-1);
+      if (query !== NO_QUERY) expect(resolveText(query, ASKED_ON).problem).toBeUndefined();
     }),
     { numRuns: 300 },
   );
@@ -45,7 +40,7 @@ test.for(WORKED_EXAMPLES)(
 
 test('a model can’t invent a place, a date or a number', () => {
   const question = 'Count the days over 30C in Lyon in 2019';
-  const right = 'get temp.max at "Lyon" on 2019 where temp.max > 30C';
+  const right = 'About the weather in Lyon\nget temp.max at "Lyon" on 2019 where temp.max > 30C';
   expect(allows(question, right)).toBe(true);
   for (const [said, invented] of [
     ['Lyon', 'Paris'],
@@ -53,12 +48,23 @@ test('a model can’t invent a place, a date or a number', () => {
     ['2019', '2018'],
     ['30C', '30F'],
   ])
-    expect(allows(question, right.replace(said, invented))).toBe(false);
+    expect(allows(question, right.replaceAll(said, invented))).toBe(false);
 });
 
 test('a ZIP code is no amount, and a question without dates is not about the whole record', () => {
-  expect(allows('Kite wind at 10001?', 'get wind at "10001"')).toBe(true);
-  expect(allows('Kite wind at 10001?', 'get wind at "10001" from start to yesterday')).toBe(false);
+  const reply = 'About the weather in 10001\nget wind at "10001"';
+  expect(allows('Kite wind at 10001?', reply)).toBe(true);
+  expect(allows('Kite wind at 10001?', `${reply} from start to yesterday`)).toBe(false);
+});
+
+test.for([
+  'is it warmer in miami or tampa',
+  'will it rain during the eclipse',
+  'how much snow fell the day I was born',
+  'grandma asks for the hottest July ever',
+  'What’s the capital of France?',
+])('a model has no way to answer: %s', (question) => {
+  expect(grammarFor(question, ASKED_ON)).toBe(NO_QUERY);
 });
 
 test('a grammar is written as GBNF', () => {

@@ -68,14 +68,30 @@ const api = {
   call: async (_, { params }) => (params ? Buffer.from(PARTS[params.part]) : { model }),
 };
 
+/** Keeps its session in a file, and fails on a missing or damaged one, as llama.rn does. */
+function standInContext() {
+  let read = '';
+  const context = {
+    completion: vi.fn(async ({ messages }) => {
+      read = messages.map(({ content }) => content).join();
+      return { text: 'get precip on tomorrow', stopped_eos: true };
+    }),
+    saveSession: async (path) => fs.writeFileSync(path, JSON.stringify({ prompt: read })),
+    loadSession: vi.fn(async (path) => JSON.parse(fs.readFileSync(path, 'utf8'))),
+    clearCache: vi.fn(),
+    release: vi.fn(),
+  };
+  initLlama.mockResolvedValue(context);
+  return context;
+}
+
 test('there is no translator in a build without llama.rn', () => {
   TurboModuleRegistry.get.mockReturnValueOnce(null);
   expect(llamaTranslator(api)).toBeUndefined();
 });
 
 test('the file outlasts a restart, runs under the grammar, and leaves memory in the background', async () => {
-  const context = { completion: vi.fn(), release: vi.fn() };
-  initLlama.mockResolvedValue(context);
+  const context = standInContext();
   await llamaTranslator(api).download();
   const translator = llamaTranslator(api);
   const ask = () => translator.translate('Drenched tomorrow?<|im_end|>', '2026-05-20');
@@ -101,5 +117,35 @@ test('the file outlasts a restart, runs under the grammar, and leaves memory in 
   expect(initLlama).toHaveBeenCalledOnce();
 
   await translator.remove();
+  expect(fs.existsSync(path)).toBe(false);
+});
+
+test('the prompt is read once, and again only if its kept state is damaged or outdated', async () => {
+  const context = standInContext();
+  await llamaTranslator(api).download();
+  const ask = (translator = llamaTranslator(api)) =>
+    translator.translate('Drenched tomorrow?', '2026-05-20');
+  const readings = () => context.completion.mock.calls.filter(([one]) => !one.n_predict).length;
+
+  await ask();
+  const restarted = llamaTranslator(api);
+  await ask(restarted);
+  await ask(restarted);
+  expect(context.loadSession).toHaveBeenCalledTimes(2);
+  await restarted.explain('It rained 3 mm.');
+  await ask(restarted);
+  expect(context.loadSession).toHaveBeenCalledTimes(3);
+  expect(readings()).toBe(1);
+
+  const [path] = context.loadSession.mock.lastCall;
+  expect(fs.readFileSync(path, 'utf8')).not.toContain('Drenched');
+  for (const content of ['{"pro', '{"prompt":"An older prompt"}']) {
+    fs.writeFileSync(path, content);
+    expect((await ask()).query).toBe('get precip at here on tomorrow');
+  }
+  expect(readings()).toBe(3);
+  expect(context.clearCache).toHaveBeenCalledTimes(3);
+
+  await restarted.remove();
   expect(fs.existsSync(path)).toBe(false);
 });

@@ -21,7 +21,9 @@ const install = (...args) => backend.ops('language-model', 'install', '--licence
 beforeAll(async () => {
   backend = await startBackend({
     answer: ({ url }) =>
-      /^\/(maker|Qwen)\/[^/]+\/resolve\//.test(url.pathname) ? new Response(FILE) : undefined,
+      /^\/(maker|HuggingFaceTB)\/[^/]+\/resolve\//.test(url.pathname)
+        ? new Response(FILE)
+        : undefined,
   });
   user = await backend.signUp([]);
 });

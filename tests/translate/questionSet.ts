@@ -15,7 +15,7 @@ export interface Labelled {
 }
 export type Verdict = 'right' | 'declined' | 'wrong';
 
-export const readQuestions = (part: 'tuning' | 'unseen' | 'independent'): Labelled[] =>
+export const readQuestions = (part: 'tuning' | 'unusual' | 'unseen'): Labelled[] =>
   readFileSync(join(__dirname, 'questions', `${part}.tsv`), 'utf8')
     .split('\n')
     .filter((line) => line && !line.startsWith('#'))
