@@ -25,6 +25,8 @@ const MAX_GAP = { gates: 60, rays: 12 };
 const SECTORS = 36;
 const FULL_SAMPLE_GATES = 50;
 const TRIED_FOLDS = [0, 1, -1, 2, -2, 3, -3];
+// Widespread rain or snow makes about 30,000. A fault's noise would take seconds to join.
+const MAX_PATCHES = 200_000;
 
 function bandsOf({ rays, gates, velocity, weather, nyquistMs }: FoldedSweep): Uint8Array {
   const bands = new Uint8Array(velocity.length);
@@ -127,6 +129,7 @@ const samplesOf = ({ cells }: Group): WindSample[] =>
  */
 export function unfoldVelocity(sweep: FoldedSweep): void {
   const { labels, sizes } = labelRegions(bandsOf(sweep), sweep);
+  if (sizes.length > MAX_PATCHES) return;
   const graph = new FoldGraph(sizes);
   traceBorders(sweep, labels, graph);
   const merged = graph.merge();

@@ -1,11 +1,13 @@
 import { gateGroundKm, gateHeightKm, RADAR_RANGE_KM } from '../../core/radar/beam';
 import { codeOfValue, MARKS, SCALES, valueOfCode } from '../../core/radar/codes';
+import { findJammedGates } from './interference';
 import { forEachBoxSum } from './neighbourhood';
 import { PHASE_CODES_PER_DEG, ZDR_CODES_PER_DB, ZDR_ZERO_CODE } from './polar';
 import { labelRegions } from './regions';
-import { GATE_KM, type PolarGrid } from './sweep';
+import { GATE_KM, KINDS, type PolarGrid } from './sweep';
 
-const { FIRST_VALUE } = MARKS;
+const { FIRST_VALUE, NO_ECHO } = MARKS;
+const { WEATHER, BLOCKED } = KINDS;
 
 export interface EchoPlanes extends PolarGrid {
   tiltDeg: number;
@@ -158,8 +160,7 @@ function keepPatches(planes: EchoPlanes, votes: Int32Array): Int32Array {
   );
 }
 
-/** 1 for each gate of one sweep that holds weather; 0 for ground, birds, insects and noise. */
-export function findWeather(planes: EchoPlanes): Uint8Array {
+function siftEcho(planes: EchoPlanes): Uint8Array {
   const { gates, reflectivity, polarimetry, deepEcho } = planes;
   const votes = castVotes(planes);
   if (polarimetry) vetoByShape(votes, reflectivity, polarimetry);
@@ -172,8 +173,19 @@ export function findWeather(planes: EchoPlanes): Uint8Array {
   const quorum = shareOfBox(reach, 1 / 10);
   forEachBoxSum(kept, planes, reach, (start, sums) => {
     for (let gate = 0, at = start; gate < gates; gate++, at++) {
-      if (kept[at] || (sums[gate]! > quorum && reflectivity[at]! >= FIRST_VALUE)) weather[at] = 1;
+      if (kept[at] || (sums[gate]! > quorum && reflectivity[at]! >= FIRST_VALUE))
+        weather[at] = WEATHER;
     }
   });
+  return weather;
+}
+
+/** The kind of each gate of one sweep. Ground, birds, insects and noise are clear. */
+export function findWeather(planes: EchoPlanes): Uint8Array {
+  const jammed = findJammedGates(planes.reflectivity, planes);
+  const reflectivity = jammed.length ? planes.reflectivity.slice() : planes.reflectivity;
+  for (const at of jammed) reflectivity[at] = NO_ECHO;
+  const weather = siftEcho({ ...planes, reflectivity });
+  for (const at of jammed) weather[at] = BLOCKED;
   return weather;
 }

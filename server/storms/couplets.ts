@@ -4,7 +4,8 @@ import { gateGroundKm, gateHeightKm, type Offset } from '../../core/radar/beam';
 import { FIRST_VALUE } from '../../core/radar/codes';
 import { threadTask } from '../platform/threads';
 import { GATE_KM, type Sweep } from '../radar/sweep';
-import { kmBetween, offsetAlong, strongestApart } from './offsets';
+import { offsetAlong } from './offsets';
+import { PointSet } from './pointSet';
 import { azimuthalShear, medianVelocity, raysSpanning, type VelocityField } from './shear';
 
 /** Inbound and outbound wind side by side, on one tilt. */
@@ -71,11 +72,14 @@ function shearPeaks(field: VelocityField, tiltDeg: number): Peak[] {
       peaks.push({ ray, gate, shear, ...offsetAlong(ray, rays, groundKm) });
     }
   }
-  return strongestApart(
-    peaks,
-    ({ shear }) => shear,
-    (a, b) => kmBetween(a, b) < COUPLET_SPACING_KM,
-  );
+  const kept = new PointSet();
+  return peaks
+    .sort((a, b) => b.shear - a.shear)
+    .filter((peak) => {
+      const isApart = !kept.hasWithin(COUPLET_SPACING_KM, peak);
+      if (isApart) kept.add(peak);
+      return isApart;
+    });
 }
 
 /** The filled gates around a peak, arc by arc, each in clockwise order. */

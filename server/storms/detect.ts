@@ -28,11 +28,11 @@ function hailSoFar(
   const [current = [], previous = []] = [...new Set(sweeps.map(({ volumeStart }) => volumeStart))]
     .sort((a, b) => b - a)
     .map((start) => sweeps.filter(({ volumeStart }) => volumeStart === start));
-  const cores = findHail(current, site.altitudeM / 1000, isotherms);
+  const cores = findHail(current, site, isotherms);
   const pause = (current[0]?.time ?? 0) - (previous.at(-1)?.time ?? -Infinity);
   if (current.at(-1)?.endsVolume || pause > VOLUME_SPAN) return cores;
 
-  const earlier = findHail(previous, site.altitudeM / 1000, isotherms);
+  const earlier = findHail(previous, site, isotherms);
   const unmatched = new Set(earlier);
   const continued = cores.map((core) => {
     const motion = motionAt(core);

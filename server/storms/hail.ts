@@ -1,11 +1,20 @@
 import { DETECTION_RANGE_KM, hailSeverity } from '../../core/alerts/rules';
+import type { RadarSite } from '../../core/api/radar';
 import { modulo } from '../../core/numbers';
-import { BEAM_WIDTH_DEG, beamHeightKm, slantOverKm, type Offset } from '../../core/radar/beam';
+import {
+  BEAM_WIDTH_DEG,
+  beamHeightKm,
+  pointAt,
+  slantOverKm,
+  type Offset,
+} from '../../core/radar/beam';
 import { codeOfValue, valueOfCode } from '../../core/radar/codes';
 import { GATE_KM, isSameTilt, type Sweep } from '../radar/sweep';
+import { groundHeightM } from '../terrain/elevation';
 import type { Isotherms } from './isotherms';
 import { hailEnergy, layerWeight, meshMm } from './mesh';
-import { kmBetween, offsetAlong, strongestApart } from './offsets';
+import { offsetAlong } from './offsets';
+import { PointSet } from './pointSet';
 
 // Columns stand on a polar grid of the ground.
 const RAYS = 720;
@@ -23,7 +32,7 @@ const CORE_SPACING_KM = 5;
 const FRINGE_KM = 10;
 /** Hail falls only if 45 dBZ stands this far above freezing (Waldvogel et al. 1979). */
 const LEAST_RISE_KM = 1.4;
-/** Clutter that passed the filter stays below this height over the radar. */
+/** Clutter that passed the filter stays below this height over the radar, or over its mountain. */
 const LEAST_TOP_KM = 3;
 
 const codeOf = (dbz: number) => codeOfValue('reflectivity', dbz);
@@ -118,16 +127,26 @@ interface Candidate {
   meanMm: number;
 }
 
-const isBeside = (stronger: Candidate, { core }: Candidate) =>
-  kmBetween(stronger.core, core) <
-  (hailSeverity(core.sizeMm) === 'low' ? FRINGE_KM : CORE_SPACING_KM);
+/** Every stronger crest counts, kept or not, which drops the flanks of a wide core. */
+function summitsOf(candidates: Candidate[]): HailCore[] {
+  const stronger = new PointSet();
+  return candidates
+    .sort((a, b) => b.meanMm - a.meanMm)
+    .flatMap(({ core }) => {
+      const spacingKm = hailSeverity(core.sizeMm) === 'low' ? FRINGE_KM : CORE_SPACING_KM;
+      const isFlank = stronger.hasWithin(spacingKm, core);
+      stronger.add(core);
+      return isFlank ? [] : core;
+    });
+}
 
 /** The hail cores in the sweeps of one volume, whole or not. */
 export function findHail(
   sweeps: readonly Sweep[],
-  antennaKm: number,
+  site: RadarSite,
   isotherms: Isotherms,
 ): HailCore[] {
+  const antennaKm = site.altitudeM / 1000;
   const tilts = firstOfEachTilt(sweeps);
   const index = severeHailIndex(tilts, antennaKm, isotherms);
   const leastTopKm = Math.max(LEAST_TOP_KM, isotherms.freezingKm + LEAST_RISE_KM - antennaKm);
@@ -142,10 +161,13 @@ export function findHail(
       });
     const top = reaching(HAIL_CODE).at(-1);
     const km = groundKmOf(ring);
-    if (!top || beamHeightKm(km, top.tiltDeg + BEAM_WIDTH_DEG / 2) < leastTopKm) return [];
-    if (reaching(STORM_CODE).length < 2) return [];
+    if (!top || reaching(STORM_CODE).length < 2) return [];
+    const topKm = beamHeightKm(km, top.tiltDeg + BEAM_WIDTH_DEG / 2);
+    const at = offsetAlong(ray, RAYS, km);
+    if (topKm < leastTopKm) return [];
+    if (antennaKm + topKm - groundHeightM(pointAt(site, at)) / 1000 < LEAST_TOP_KM) return [];
     const sizeMm = Math.round(sizesAround(index, ray, ring, PEAK_WIDTH_KM).peakMm);
-    return [{ meanMm, core: { ...offsetAlong(ray, RAYS, km), sizeMm, time: top.time } }];
+    return [{ meanMm, core: { ...at, sizeMm, time: top.time } }];
   }
 
   const candidates: Candidate[] = [];
@@ -156,8 +178,5 @@ export function findHail(
       candidates.push(...coreAt(Math.floor(column / RINGS), column % RINGS));
     }
   }
-  // The second pass drops the flanks of a core that is wider than the spacing.
-  return strongestApart(candidates, ({ meanMm }) => meanMm, isBeside)
-    .filter((one) => !candidates.some((other) => other.meanMm > one.meanMm && isBeside(other, one)))
-    .map(({ core }) => core);
+  return summitsOf(candidates);
 }
