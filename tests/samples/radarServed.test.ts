@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
+import { distanceKm } from '../../core/geo';
+import { pointAt } from '../../core/radar/beam';
 import { valueOfCode } from '../../core/radar/codes';
 import { cellIndexAt, tileUrlFor, windowFor } from '../../core/radar/tileWindow';
 import { openRadarRecording } from '../../dev/replay/radarRecording';
@@ -10,7 +12,7 @@ import { readSweepFacts } from '../../server/radar/store';
 import { startBackend } from '../support/backend';
 import { readSample, samplePath } from '../support/samples';
 
-test('replaying 1999 puts the user in Moore, with a rotation alert and the hook in the lowest slice', async () => {
+test('replaying 1999 puts the user in Moore, with a rotation alert that leads to the hook', async () => {
   const recording = (await openRadarRecording(samplePath('radar/archive/KTLX19990503_235621.gz')))!;
   expect(recording.places).toMatchObject([{ name: 'Moore' }]);
   const backend = await startBackend({ now: recording.endsAt, answer: recording.answer });
@@ -20,7 +22,8 @@ test('replaying 1999 puts the user in Moore, with a rotation alert and the hook 
 
   // No model has been read, so the heights are the seasonal ones.
   await backend.drain(alertOnRadar);
-  expect((await user.get('/alerts')).body).toMatchObject([
+  const alerts = (await user.get('/alerts')).body;
+  expect(alerts).toMatchObject([
     {
       type: 'rotation',
       severity: 'high',
@@ -29,8 +32,16 @@ test('replaying 1999 puts the user in Moore, with a rotation alert and the hook 
     { type: 'hail' },
   ]);
 
-  const { body } = await user.get('/radar/frames?lat=35.34&lon=-97.49&heightKm=0.5');
+  // A tap hands the map the alert's position and cell, and the map asks for these two.
+  const [alert] = alerts;
+  const there = `lat=${alert.lat}&lon=${alert.lon}`;
+  const { cells } = (await user.get(`/storms?${there}`)).body;
+  const { body } = await user.get(`/radar/frames?${there}&heightKm=0.5`);
   const hook = { eastKm: -37.3, northKm: -10.1 };
+  const cell = cells.find(({ id }) => id === alert.cellId);
+  expect(cell).toMatchObject({ type: 'rotation', lat: alert.lat, lon: alert.lon });
+  expect(distanceKm(alert, pointAt(body.site, hook))).toBeLessThan(1);
+
   const inflow = { eastKm: -33.5, northKm: -9.3 };
   const window = windowFor({ ...hook, spanKm: 30, isVolume: false, isPlaying: false });
   const tile = (await user.get(tileUrlFor(body.slots.at(-1).frame, window))).body;
