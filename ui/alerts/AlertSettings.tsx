@@ -15,6 +15,7 @@ import type { SettingsEditor } from '../../state/alerts/settings';
 import { useFormat } from '../../state/preferences';
 import { IconButton } from '../Button';
 import { Group, Row, SwitchRow } from '../Group';
+import { useStacked } from '../room';
 import { Slider } from '../Slider';
 import { Text } from '../Text';
 
@@ -51,19 +52,26 @@ interface QuietEdgeProps extends Pick<SettingsEditor, 'change'> {
 
 function QuietEdgeRow({ label, hours, edge, change }: QuietEdgeProps) {
   const { times } = useFormat();
+  const stacked = useStacked();
   function shift(minutes: number) {
     const moved = { ...hours, [edge]: modulo(hours[edge] + minutes, MINUTES_A_DAY) };
     if (moved.start !== moved.end) change({ quietHours: writeQuietHours(moved) });
   }
   return (
-    <View className="pl-8">
-      <Row label={label}>
+    <View className={`py-2.5 pl-12 pr-4 ${stacked ? '' : 'flex-row items-center justify-between'}`}>
+      <Text variant="label">{label}</Text>
+      <View className="flex-row items-center justify-between gap-1.5">
         <IconButton
           icon="remove"
           label={`${edge} quiet hours earlier`}
           onPress={() => shift(-STEP_MIN)}
         />
-        <Text variant="value" aria-live="polite" className="min-w-[76px] text-center">
+        <Text
+          variant="value"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          className="min-w-[76px] text-center"
+        >
           {times.clock({ instant: hours[edge] * MINUTE, offsetMin: 0 })}
         </Text>
         <IconButton
@@ -71,7 +79,7 @@ function QuietEdgeRow({ label, hours, edge, change }: QuietEdgeProps) {
           label={`${edge} quiet hours later`}
           onPress={() => shift(STEP_MIN)}
         />
-      </Row>
+      </View>
     </View>
   );
 }

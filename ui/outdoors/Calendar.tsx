@@ -43,7 +43,11 @@ export function Calendar({
         className={`h-11 flex-1 items-center justify-center overflow-hidden rounded-full active:opacity-60 ${own === today ? 'bg-info-wash' : ''}`}
       >
         {own === date && <ActionFill />}
-        <Text variant="control" tone={own === date ? 'on-action' : 'strong'}>
+        <Text
+          variant="control"
+          tone={own === date ? 'on-action' : 'strong'}
+          maxFontSizeMultiplier={1.4}
+        >
           {parts.date}
         </Text>
       </Pressable>
