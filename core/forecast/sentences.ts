@@ -43,8 +43,12 @@ export function headline(upcoming: readonly Hour[], { times }: Format): string |
   }
   const start = hours.find(isWet);
   if (start) {
-    const odds = (start.precipChance ?? LIKELY) >= LIKELY ? 'likely' : 'possible';
-    return `${kindOf(start)} ${odds} from ${when(start)}.`;
+    const likely = hours.find((hour) => isWet(hour) && (hour.precipChance ?? LIKELY) >= LIKELY);
+    if (likely === start) return `${kindOf(start)} likely from ${when(start)}.`;
+    const possible = `${kindOf(start)} possible from ${when(start)}`;
+    if (!likely) return `${possible}.`;
+    const laterKind = kindOf(likely) === kindOf(start) ? '' : `${kindOf(likely).toLowerCase()} `;
+    return `${possible}, ${laterKind}likely from ${when(likely)}.`;
   }
   const likeliest = hours.reduce((a, b) => ((b.precipChance ?? 0) > (a.precipChance ?? 0) ? b : a));
   const chance = likeliest.precipChance ?? 0;
@@ -64,15 +68,20 @@ function wetSpell(day: Day, times: Times): string {
   return until ? `until ${until}` : 'all day';
 }
 
+function amountOf({ precip, snowCm, snowShare }: Day, units: Units): string {
+  const total = `about ${units.text('rain', precip?.value)}`;
+  if (snowCm < NOTABLE_SNOW_CM) return total;
+  const snow = `${units.text('snow', snowCm)} of snow`;
+  return precipitationKind(snowShare) === 'snow' ? `about ${snow}` : `${total}, with ${snow}`;
+}
+
 export function daySummary(day: Day, { units, times }: Format): string {
-  const { condition, precip, precipChance, gust } = day;
+  const { condition, precipChance, gust } = day;
   const sentences = [];
   if (condition && isWetCondition(condition)) {
-    const amount =
-      day.snowCm >= NOTABLE_SNOW_CM
-        ? `${units.text('snow', day.snowCm)} of snow`
-        : `${units.text('rain', precip?.value)} in all`;
-    sentences.push(`${CONDITION_LABELS[condition]} ${wetSpell(day, times)}, about ${amount}.`);
+    sentences.push(
+      `${CONDITION_LABELS[condition]} ${wetSpell(day, times)}, ${amountOf(day, units)}.`,
+    );
   } else if (condition) {
     const chance = precipChance ?? 0;
     const odds = `, ${chanceText(chance)} chance of ${kindOf(day).toLowerCase()}`;

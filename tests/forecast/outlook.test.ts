@@ -101,9 +101,21 @@ describe('in words', () => {
     expect(headline(outlookWith(fields).hours, format)).toMatch(sentence);
   });
 
+  test('a spell that starts in doubt says when it becomes likely', () => {
+    const hours = outlookWith({ precip: wetBetween(14, 18) }).hours.map((hour) => ({
+      ...hour,
+      precipChance: hour.validTime.includes('T16') ? 90 : 35,
+    }));
+    expect(headline(hours, format)).toBe('Rain possible from 14:00, likely from 16:00.');
+  });
+
   test.each([
     [{ gust: 20 }, 'Sunny. High 15 °C, low 15 °C. Gusts up to 72 km/h.'],
-    [{ precip: wetBetween(14, 17) }, /ain from 14:00 to 17:00, about [\d.]+ mm in all/],
+    [{ precip: wetBetween(14, 17) }, /ain from 14:00 to 17:00, about [\d.]+ mm\. /],
+    [
+      { precip: 1, temp: (time: number) => 9 - 7 * wetBetween(-1, 2)(time), dewPoint: -5 },
+      /ain all day, about [\d.]+ mm, with [\d.]+ cm of snow/,
+    ],
     [
       { precip: wetBetween(0, 6), temp: -4, dewPoint: -5 },
       /^Snow until 06:00, about [\d.]+ cm of snow/,
