@@ -38,8 +38,9 @@ export function nearestGates(plane: TiltPlane, { rings, turns, hasRing }: Footpr
 // A mean of dBZ would wear small cores down, and a mean of Z would swell them: Z^0.4 lies between.
 const CODES_PER_LOG = (10 * SCALES.reflectivity.codesPerUnit) / (0.4 * Math.LN10);
 const strengthOf = (code: number) => Math.exp(code / CODES_PER_LOG);
-const MIN_SEEN_SHARE = 0.25;
 const MIN_ECHO_SHARE = 0.25;
+// A hair less, so that echo enough to show among empty gates also shows among unseen ones.
+const MIN_SEEN_SHARE = MIN_ECHO_SHARE - 1e-9;
 
 // A cell is at most 16 gates deep, whose strengths sum to under 2^21. So the same sum counts the
 // empty gates in its next five bits, and the unseen ones above those.
