@@ -41,7 +41,7 @@ export async function askModel(
   return { query: queryInReply(reply) ?? reply, notes, by: 'device-model' };
 }
 
-/** The phrase reader is right more often than a small model, which gets the wordings that it lacks. */
+/** The phrase reader is wrong less often than a small model, which gets the wordings that it lacks. */
 export async function translateOnDevice(
   complete: Complete,
   text: string,

@@ -31,6 +31,11 @@ test('of the tuning questions, none is answered wrongly and over 95% rightly', (
   expect(having('right').length / TUNING.length).toBeGreaterThan(0.95);
 });
 
+test('a wording that the reader lacks is declined, not guessed at', () => {
+  const isWrong = (one) => judge(one, readerAnswer(one.question)) === 'wrong';
+  expect(readQuestions('unusual').filter(isWrong)).toEqual([]);
+});
+
 test.for([
   [
     'When did it last snow more than six inches here?',
