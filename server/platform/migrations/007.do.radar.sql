@@ -43,3 +43,13 @@ alter table radar_sweeps
   alter weather set storage external,
   alter velocity set storage external,
   alter correlation set storage external;
+
+-- A tile that one API has cut, for the others to send. A crash empties it, and they are cut again.
+create unlogged table radar_tiles (
+  slot integer primary key,
+  name text not null,
+  cut_at timestamptz not null,
+  data bytea not null
+);
+-- Already compressed.
+alter table radar_tiles alter data set storage external;

@@ -84,8 +84,6 @@ create index on alerts (id) where awaits_delivery;
 
 create table official_warnings (
   id text primary key,
-  bounds box not null,
-  ends_at timestamptz not null,
   warning jsonb not null
 );
 
