@@ -59,10 +59,14 @@ function Grabber({ isOpen, onOpen }: { isOpen: boolean; onOpen(isOpen: boolean):
   );
 }
 
+/** With less room, the first and last times would cut the current one short. */
+const LEAST_WIDTH_FOR_ENDS = 300;
+
 function Panel(props: Props) {
   const { label, count, index, onIndex, isPlaying, onPlaying, times, ticks = [], children } = props;
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const showsEnds = width / fontScale >= LEAST_WIDTH_FOR_ENDS;
   const [isOpen, setOpen] = useState(height >= ROOMY_HEIGHT);
   const last = Math.max(1, count - 1);
   return (
@@ -78,7 +82,7 @@ function Panel(props: Props) {
           />
           <View className="-mb-2 flex-1">
             <View className="-mb-2 flex-row items-center justify-between gap-2">
-              <Text variant="tiny">{times.start}</Text>
+              <Text variant="tiny">{showsEnds && times.start}</Text>
               <View className="shrink justify-center">
                 <Text role="timer" variant="value" numberOfLines={1}>
                   {times.current}
@@ -93,7 +97,7 @@ function Panel(props: Props) {
                   </View>
                 )}
               </View>
-              <Text variant="tiny">{times.end}</Text>
+              <Text variant="tiny">{showsEnds && times.end}</Text>
             </View>
             <View pointerEvents="none" className="absolute inset-x-2.5 bottom-4">
               {count > 1 &&
