@@ -1,14 +1,14 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { HEADER_HEIGHT, SHADOWS } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
+function renderToast({ type, text1, hide, props }: ToastConfigParams<{ onPress?(): void }>) {
   if (!text1) return null;
   const failed = type === 'error';
-  return (
+  const card = (
     <View
       role={failed ? 'alert' : 'status'}
       style={SHADOWS.floating}
@@ -22,7 +22,21 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
       <Text variant="control" tone="strong" maxFontSizeMultiplier={1.4} className="shrink">
         {text1}
       </Text>
+      {props.onPress && <Icon name="chevron-forward" />}
     </View>
+  );
+  if (!props.onPress) return card;
+  return (
+    <Pressable
+      role="button"
+      className="w-full items-center active:opacity-70"
+      onPress={() => {
+        hide();
+        props.onPress?.();
+      }}
+    >
+      {card}
+    </Pressable>
   );
 }
 

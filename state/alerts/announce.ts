@@ -1,15 +1,21 @@
 import { AppState } from 'react-native';
 import type { StormAlert } from '../../core/api/alerts';
 import { createDeviceStore } from '../deviceStore';
-import { showError } from '../toast';
+import { showWarning } from '../toast';
 import { notifier } from './notifications';
 
 const MOST_REMEMBERED = 300;
 
 const announced = createDeviceStore('announcedAlerts', { ids: [] as string[] });
 
+export type OpenAlert = (alert: StormAlert) => void;
+
 /** Tells whether the user was reached. */
-async function present(notification: NonNullable<StormAlert['notification']>, alert: StormAlert) {
+async function present(
+  notification: NonNullable<StormAlert['notification']>,
+  alert: StormAlert,
+  open?: OpenAlert,
+) {
   try {
     if ((await notifier.permission()) === 'granted') {
       await notifier.show(notification, alert);
@@ -19,17 +25,21 @@ async function present(notification: NonNullable<StormAlert['notification']>, al
     // Chrome on Android grants the permission, then refuses a page's notifications.
   }
   if (AppState.currentState !== 'active') return false;
-  showError(notification.title);
+  showWarning(notification.title, open && (() => open(alert)));
   return true;
 }
 
-async function announceInOrder(alerts: readonly StormAlert[]) {
+async function announceInOrder(alerts: readonly StormAlert[], open?: OpenAlert) {
   if (!announced.persist.hasHydrated()) await announced.persist.rehydrate();
   // The most pressing goes last, so that it lies on top.
   for (const alert of [...alerts].reverse()) {
     const { notification } = alert;
     const { ids } = announced.getState();
-    if (notification && !ids.includes(notification.id) && (await present(notification, alert))) {
+    if (
+      notification &&
+      !ids.includes(notification.id) &&
+      (await present(notification, alert, open))
+    ) {
       await announced.setState({ ids: [...ids, notification.id].slice(-MOST_REMEMBERED) });
     }
   }
@@ -38,8 +48,8 @@ async function announceInOrder(alerts: readonly StormAlert[]) {
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Shows each notification once on this device, whether a poll, a push or a background check brings it. */
-export function announce(alerts: readonly StormAlert[]): Promise<void> {
-  const turn = lastTurn.then(() => announceInOrder(alerts));
+export function announce(alerts: readonly StormAlert[], open?: OpenAlert): Promise<void> {
+  const turn = lastTurn.then(() => announceInOrder(alerts, open));
   lastTurn = turn.catch(() => {});
   return turn;
 }

@@ -9,21 +9,21 @@ import { useServices } from '../services';
 import { onSessionEnd } from '../session';
 import { showError } from '../toast';
 import { useAlerts } from './alerts';
-import { announce } from './announce';
+import { announce, type OpenAlert } from './announce';
 import { backgroundChecks } from './background';
 import type { BackgroundMode } from './backgroundMode';
 import { useNotificationPermission } from './permission';
 import { useAlertSettings, useSaveAlertSettings } from './settings';
 
 /** Notifies of what the open app's checks bring. */
-export function useForegroundChecks(): void {
+export function useForegroundChecks(open: OpenAlert): void {
   const { data: alerts } = useAlerts({ polls: true });
   useEffect(() => {
-    if (alerts) announce(alerts).catch(showError);
-  }, [alerts]);
+    if (alerts) announce(alerts, open).catch(showError);
+  }, [alerts, open]);
 }
 
-export function usePushService(): void {
+export function usePushService(open: OpenAlert): void {
   const { push } = useServices();
   const online = useOnline();
   const allowed = useNotificationPermission() === 'granted';
@@ -38,10 +38,10 @@ export function usePushService(): void {
   useEffect(
     () =>
       push?.onAlert((alert) => {
-        announce([alert]).catch(showError);
+        announce([alert], open).catch(showError);
         void invalidate(listAlerts);
       }),
-    [push],
+    [push, open],
   );
 }
 

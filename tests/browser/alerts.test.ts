@@ -75,6 +75,10 @@ it('without notifications, explains it, and still shows an alert that can be dis
   await app.tap('Dismiss strong rotation');
   await app.see('Dismissed');
   expect(await titlesOn(app.page)()).toEqual([]);
+
+  await user.post('/dev/alerts/detection', { type: 'hail', severity: 'high' });
+  await app.page.getByRole('alert').filter({ hasText: /hail/i }).click();
+  await app.page.waitForURL(/\/radar/);
 });
 
 it('never shows a lost connection, a silent radar or a place out of range as calm', async () => {

@@ -10,9 +10,9 @@ import { openOnMap } from './openOnMap';
 
 /** Keeps alerts coming on every screen, and opens the map when a notification is tapped. */
 export function AlertWatcher() {
-  useForegroundChecks();
+  useForegroundChecks(openOnMap);
   useBackgroundChecks();
-  usePushService();
+  usePushService(openOnMap);
   useActivePlaceWatch();
   useEffect(() => notifier.onTap(openOnMap), []);
   return null;
