@@ -128,6 +128,8 @@ const coverageSchema = z.object({
       id: z.string(),
       name: z.string(),
       distanceKm: z.number(),
+      /** Above the place's ground; null unless mountains hide enough to matter. */
+      hiddenBelowM: z.number().nullable(),
       /** The newest scan that was checked for storms. */
       scannedAt: isoTime.nullable(),
     })

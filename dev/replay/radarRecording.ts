@@ -7,7 +7,7 @@ import { buildSweeps } from '../../server/radar/decode';
 import { markFilled, wantFeeds } from '../../server/radar/feeds';
 import { filteredSweep } from '../../server/radar/filteredSweep';
 import { openRecording, readRecording, withThreads } from '../../server/radar/recording';
-import { sitesInRange } from '../../server/radar/sites';
+import { sitesByView } from '../../server/radar/sightLines';
 import { storeSweeps } from '../../server/radar/store';
 import type { Volume } from '../../server/radar/sweep';
 import { detectStorms } from '../../server/storms/detect';
@@ -26,7 +26,7 @@ function cityToWatch(volume: Volume, time: number): Recording['places'][number] 
   const cities = [...population.keys()]
     .filter((town) => population[town]! >= CITY_POPULATION && !isDistrict[town])
     .map((town) => ({ name: name[town], lat: lat[town]!, lon: lon[town]! }))
-    .filter((city) => sitesInRange(city)[0]?.id === site.id);
+    .filter((city) => sitesByView(city)[0]?.id === site.id);
   const atRadar = { lat: roundCoordinate(site.lat), lon: roundCoordinate(site.lon) };
   return least(cities, (city) => distanceKm(city, storm)) ?? atRadar;
 }

@@ -61,6 +61,7 @@ export interface WatchedPlace extends LatLon {
   id: string;
   name: string;
   timeZone: string;
+  elevationM: number;
   locatedAt: number;
   reason: Coverage['reason'];
   /** The user's, so the same for each of their places. */
@@ -69,7 +70,7 @@ export interface WatchedPlace extends LatLon {
 
 const WATCHED_PLACES = prepared(
   `select id, name, lat, lon, time_zone as "timeZone", located_at as "locatedAt", reason,
-     coalesce(radius_km, ${DEFAULTS.radiusKm}) as "radiusKm"
+     elevation_m as "elevationM", coalesce(radius_km, ${DEFAULTS.radiusKm}) as "radiusKm"
    from watched_places where user_id = $1 order by is_current desc, sort_order`,
 );
 

@@ -1,13 +1,23 @@
 import { coverageStateAt } from '../../core/alerts/coverage';
 import type { Coverage, Watch } from '../../core/api/alerts';
+import type { RadarSite } from '../../core/api/radar';
 import { toIso } from '../../core/clock';
 import { distanceKm } from '../../core/geo';
 import { localIso } from '../places/zones';
 import type { Context } from '../platform/context';
 import { radarWatching } from '../radar/coverage';
+import { hiddenBelowM } from '../radar/sightLines';
 import { progressBySite } from '../storms/scanStore';
 import { watchedPlacesOf, type WatchedPlace } from './settingsStore';
 import { warningsNear } from './warnings';
+
+/** The rotation that makes tornadoes lies under this. */
+const LOW_LEVELS_M = 2500;
+
+function hiddenDepthM(site: RadarSite, place: WatchedPlace): number | null {
+  const depthM = (hiddenBelowM(site, place) ?? -Infinity) - place.elevationM;
+  return depthM >= LOW_LEVELS_M ? Math.round(depthM / 100) * 100 : null;
+}
 
 /** A radar watches only as far as its sweeps were searched, so stalled detection shows as silence. */
 async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> {
@@ -27,6 +37,7 @@ async function coverageOf(ctx: Context, place: WatchedPlace): Promise<Coverage> 
       id: site.id,
       name: site.name,
       distanceKm: Math.round(distanceKm(place, site)),
+      hiddenBelowM: hiddenDepthM(site, place),
       scannedAt: scannedAt === null ? null : localIso(scannedAt, place.timeZone),
     },
   };

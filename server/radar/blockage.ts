@@ -12,8 +12,10 @@ const { WEATHER, BLOCKED } = KINDS;
 
 type Antenna = Pick<RadarSite, 'lat' | 'lon' | 'altitudeM'>;
 
-/** By degree of azimuth, nearest first: each stretch of ground that rises over all before it. */
-export type Skyline = { km: number; tiltDeg: number }[][];
+/** A stretch of ground that rises over all before it. */
+export type Rise = { km: number; tiltDeg: number };
+/** By degree of azimuth, nearest first. */
+export type Skyline = Rise[][];
 
 // The bundled ground has cells of 4 km, which cannot tell a radar's own hill from the next.
 const NEAREST_KM = 6;
@@ -21,19 +23,20 @@ const stepKmAt = (km: number) => (km < 60 ? 2 : 4);
 // Radars on mountains look down to -0.2°.
 const LOWEST_TILT_DEG = -0.3;
 
-export function surveySkyline(antenna: Antenna, heightM = groundHeightM): Skyline {
-  return Array.from({ length: 360 }, (_, degree) => {
-    const rises = [];
-    let highestDeg = LOWEST_TILT_DEG;
-    for (let km = NEAREST_KM; km < RADAR_RANGE_KM; km += stepKmAt(km)) {
-      const riseM = heightM(destination(antenna, degree + 0.5, km)) - antenna.altitudeM;
-      // Sweeps are named in tenths of a degree, so finer rises decide nothing.
-      const tiltDeg = Math.floor(10 * tiltTowardDeg(km, riseM / 1000)) / 10;
-      if (tiltDeg > highestDeg) rises.push({ km, tiltDeg: (highestDeg = tiltDeg) });
-    }
-    return rises;
-  });
+export function risesToward(antenna: Antenna, degree: number, heightM = groundHeightM): Rise[] {
+  const rises = [];
+  let highestDeg = LOWEST_TILT_DEG;
+  for (let km = NEAREST_KM; km < RADAR_RANGE_KM; km += stepKmAt(km)) {
+    const riseM = heightM(destination(antenna, degree + 0.5, km)) - antenna.altitudeM;
+    // Sweeps are named in tenths of a degree, so finer rises decide nothing.
+    const tiltDeg = Math.floor(10 * tiltTowardDeg(km, riseM / 1000)) / 10;
+    if (tiltDeg > highestDeg) rises.push({ km, tiltDeg: (highestDeg = tiltDeg) });
+  }
+  return rises;
 }
+
+export const surveySkyline = (antenna: Antenna, heightM?: typeof groundHeightM): Skyline =>
+  Array.from({ length: 360 }, (_, degree) => risesToward(antenna, degree, heightM));
 
 const surveySkylineTask = threadTask(__filename, surveySkyline);
 

@@ -4,7 +4,8 @@ import { MINUTE } from '../../core/clock';
 import type { LatLon } from '../../core/geo';
 import type { Context } from '../platform/context';
 import { feedsBySite, type Feed } from './feeds';
-import { isRetired, sitesInRange } from './sites';
+import { sitesByView } from './sightLines';
+import { isRetired } from './sites';
 
 // With no worker running, a radar must not seem to be loading for ever.
 const LONGEST_LOADING = 2 * MINUTE;
@@ -69,7 +70,7 @@ export async function radarWatching(
   preferredSiteId?: string,
 ): Promise<Coverage> {
   const isPreferred = ({ id }: RadarSite) => Number(id === preferredSiteId);
-  const sites = sitesInRange(point).sort((a, b) => isPreferred(b) - isPreferred(a));
+  const sites = sitesByView(point).sort((a, b) => isPreferred(b) - isPreferred(a));
   const known = await feedsBySite.get(ctx);
   const feeds = sites.flatMap(({ id }) => known.get(id) ?? []);
   return chooseRadar(sites, feeds, ctx.clock.now());

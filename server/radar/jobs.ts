@@ -11,7 +11,8 @@ import { WANTED_FOR, wantedFeeds, wantFeeds } from './feeds';
 import { followChunks } from './follow';
 import { LOOP_SPAN_MS } from './frames';
 import { dropPartitionsBefore } from './partitions';
-import { sitesAround, sitesInRange } from './sites';
+import { sitesByView } from './sightLines';
+import { sitesAround } from './sites';
 import { deleteTilesBefore } from './tileStore';
 
 // Nearer than this, even the top tilt passes under a storm's hail, so a second radar is needed.
@@ -63,7 +64,7 @@ export const chooseRadarsJob = defineJob({
       // Live sweeps share this event loop.
       if (index % 500 === 0) await setImmediate();
       if (sitesAround(at).every(({ id }) => needed.has(id))) continue;
-      const sites = sitesInRange(at);
+      const sites = sitesByView(at);
       const seeingAloft = sites.filter((site) => distanceKm(at, site) > CONE_OF_SILENCE_KM);
       const sending = sites.filter(({ id }) => !faltering.some(({ siteId }) => siteId === id));
       for (const among of [sites, seeingAloft, sending]) {

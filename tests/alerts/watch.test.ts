@@ -65,6 +65,15 @@ it('goes from live chunks to alerts, once, by the models’ heights, and then sa
   expect(await coverage()).toMatchObject({ state: 'silent', radar });
 });
 
+it('takes a farther radar where mountains block the nearest, and else says how much they hide', async () => {
+  const radarOver = async (lat: number, lon: number) =>
+    (await (await backend.signUp([{ lat, lon }])).get('/alerts/watch')).body.places[0].radar;
+  // The Sacramento Mountains stand between Roswell and its nearest radar, KHDX.
+  expect(await radarOver(33.39, -104.52)).toMatchObject({ id: 'KFDX', hiddenBelowM: null });
+  const rockSprings = await radarOver(41.59, -109.2);
+  expect([rockSprings.id, rockSprings.hiddenBelowM > 3000]).toEqual(['KRIW', true]);
+});
+
 it('says that no radar covers Vienna', async () => {
   const user = await backend.signUp([{ name: 'Vienna', lat: 48.21, lon: 16.37 }]);
   expect((await user.get('/alerts/watch')).body.places).toMatchObject([

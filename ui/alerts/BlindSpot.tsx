@@ -4,13 +4,19 @@ import { HOUR } from '../../core/clock';
 import { useFormat } from '../../state/preferences';
 import { Notice } from '../Notice';
 
-/** Says why no radar sees a place. Empty while one does. */
+/** Says why no radar sees a place, or all of the air over it. Empty while one does. */
 export function BlindSpot({ place, now }: { place: Coverage; now: number }) {
-  const { times } = useFormat();
+  const { times, units } = useFormat();
   const { placeName, radar } = place;
   switch (coverageStateAt(place, now)) {
     case 'watching':
-      return null;
+      return radar?.hiddenBelowM ? (
+        <Notice icon="eye-off" title="Mountains block the radar">
+          Over {placeName} it sees nothing in the lowest{' '}
+          {units.text('height', radar.hiddenBelowM).replace(' ', '\u00a0')}, so it can miss storms
+          there.
+        </Notice>
+      ) : null;
     case 'starting':
       return (
         <Notice kind="info" icon="hourglass" title={`Not watching ${placeName} yet`}>

@@ -6,7 +6,7 @@ import { threadTask } from '../../../server/platform/threads';
 import { buildSweep } from '../../../server/radar/buildSweep';
 import { gatherCuts } from '../../../server/radar/cuts';
 import { markFilled, wantFeeds } from '../../../server/radar/feeds';
-import { sitesInRange } from '../../../server/radar/sites';
+import { sitesByView } from '../../../server/radar/sightLines';
 import { readSweepFacts, storeSweeps } from '../../../server/radar/store';
 import { CUT_MS, SAMPLE_TILTS_DEG, sampleCut, volumeStarts } from './scan';
 
@@ -20,7 +20,7 @@ const scanSampleTask = threadTask(__filename, scanSample);
 
 /** Stores a whole loop for the radar nearest a place. Other radars fill when they are needed. */
 export async function seedRadarNear(ctx: Context, place: LatLon): Promise<void> {
-  const [site] = sitesInRange(place);
+  const [site] = sitesByView(place);
   if (!site) return;
   const now = ctx.clock.now();
   const from = now - LOOP_SLOTS * SLOT_MS;
