@@ -11,7 +11,7 @@ import { alertOnRadar, pruneAlerts } from './jobs';
 import { alertOnePlace, raiseAlertsFor } from './raise';
 import { alertRoutes } from './routes';
 import { readAlertSettings } from './settingsStore';
-import { alertsOf } from './store';
+import { allAlertsOf } from './store';
 import { refreshWarnings, warningsWithin } from './warnings';
 
 export const alerts: Feature = {
@@ -53,6 +53,6 @@ export const alerts: Feature = {
 
   exportUser: async ({ db, clock }, userId) => ({
     alertSettings: await readAlertSettings(db, userId),
-    alerts: describeAlerts(await alertsOf(db, userId, null), clock.now()),
+    alerts: describeAlerts(await allAlertsOf(db, userId), clock.now()),
   }),
 };

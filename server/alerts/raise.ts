@@ -10,6 +10,8 @@ import { matchCellsToUsers } from './matching';
 import { watchedPlacesOf } from './settingsStore';
 import { betweenTurns, inTurn } from './store';
 
+const OUTBREAK_ALERTS = 2000;
+
 async function alertUsers(ctx: Context, tx: Queryable, cells: Cell[], onlyUserId?: string) {
   if (!cells.length) return 0;
   const options = { now: ctx.clock.now(), hasPush: ctx.pushSender !== undefined, onlyUserId };
@@ -25,7 +27,12 @@ async function alertUsers(ctx: Context, tx: Queryable, cells: Cell[], onlyUserId
 export async function raiseAlerts(ctx: Context, detections: Detection[]): Promise<number> {
   const fresh = detections.filter(({ seenAt }) => ctx.clock.now() - seenAt <= GROUPING_WINDOW);
   if (!fresh.length) return 0;
-  return inTurn(ctx.db, async (tx) => alertUsers(ctx, tx, await trackDetections(tx, fresh)));
+  const written = await inTurn(ctx.db, async (tx) =>
+    alertUsers(ctx, tx, await trackDetections(tx, fresh)),
+  );
+  // A plan made for the empty table of a calm month would read all of it at every phone's poll.
+  if (written >= OUTBREAK_ALERTS) await ctx.db.run('analyze (skip_locked) alerts (user_id)');
+  return written;
 }
 
 /** Someone who has moved or widened their radius hears of known cells before the next scan. */

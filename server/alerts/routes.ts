@@ -10,14 +10,14 @@ import { cellsWithin } from '../storms/cellStore';
 import { describeAlerts } from './describe';
 import { raiseAlertsFor } from './raise';
 import { changeAlertSettings, readAlertSettings } from './settingsStore';
-import { alertsOf, markDismissed, MOST_ALERTS_LISTED } from './store';
+import { markDismissed, newestAlertsOf } from './store';
 import { warningsWithin } from './warnings';
 import { describeWatch } from './watch';
 
 const MAP_REACH_KM = 500;
 
 export const listAlertsOf = async ({ db, clock }: Context, userId: string) =>
-  describeAlerts(await alertsOf(db, userId, MOST_ALERTS_LISTED), clock.now());
+  describeAlerts(await newestAlertsOf(db, userId), clock.now());
 
 export const alertRoutes = [
   route(api.listAlerts, (ctx, { user }) => listAlertsOf(ctx, user.id)),

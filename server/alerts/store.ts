@@ -4,7 +4,7 @@ import { prepared, type Database, type Queryable } from '../platform/database';
 import { MOTION_COLUMN } from '../storms/cellStore';
 import type { Detection } from '../storms/detection';
 
-export const MOST_ALERTS_LISTED = 200;
+const MOST_ALERTS_LISTED = 200;
 
 /** An alert, with what it takes to word it for its user. */
 export interface AlertRow extends Detection {
@@ -56,13 +56,15 @@ const SELECT_ALERTS = `
     order by is_current desc, id = s.active_place_id desc, sort_order limit 1
   ) own on true`;
 
-const LIST_ALERTS = prepared(
-  `${SELECT_ALERTS} where a.user_id = $1 order by seen_at desc, a.id limit $2`,
-);
+const ALL_ALERTS = `${SELECT_ALERTS} where a.user_id = $1 order by seen_at desc, a.id`;
+// With the limit as a parameter, PostgreSQL would plan the busiest query anew at each call.
+const NEWEST_ALERTS = prepared(`${ALL_ALERTS} limit ${MOST_ALERTS_LISTED}`);
 
-/** A null limit gives all. */
-export const alertsOf = (db: Queryable, userId: string, limit: number | null) =>
-  db.rows<AlertRow>(LIST_ALERTS, [userId, limit]);
+export const newestAlertsOf = (db: Queryable, userId: string) =>
+  db.rows<AlertRow>(NEWEST_ALERTS, [userId]);
+
+export const allAlertsOf = (db: Queryable, userId: string) =>
+  db.rows<AlertRow>(ALL_ALERTS, [userId]);
 
 export const alertsAwaitingDelivery = (db: Queryable, afterId: number, limit: number) =>
   db.rows<AlertRow>(`${SELECT_ALERTS} where awaits_delivery and a.id > $1 order by a.id limit $2`, [

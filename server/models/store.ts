@@ -128,10 +128,11 @@ export function saveBlock(db: Database, block: Omit<Block, 'id'>, { areas, sheet
 }
 
 // A subquery for each key holds the planner to one index lookup, even before a shelf has statistics.
+// Those around the arrays hide their length, so that one plan serves every call.
 const TILES = prepared(
   `select (select data from model_tiles t
            where (t.shelf, t.block, t.sheet, t.tile) = (k.shelf, k.block, k.sheet, k.tile)) as data
-   from unnest($1::text[], $2::int[], $3::int[], $4::int[])
+   from unnest((select $1::text[]), (select $2::int[]), (select $3::int[]), (select $4::int[]))
         with ordinality as k (shelf, block, sheet, tile, position)
    order by position`,
 );

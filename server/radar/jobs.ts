@@ -41,13 +41,15 @@ export const pollRadarsJob = defineJob({
   name: 'radar.poll',
   timeLimitSeconds: 30,
   everySeconds: 3,
-  async run(ctx) {
-    for (const { siteId, filledAt } of await wantedFeeds(ctx)) {
-      await ctx.queue.send(followRadarJob, { siteId });
-      const isFillDue = ctx.clock.now() - (filledAt ?? 0) >= BACKFILL_EVERY_MS;
-      if (isFillDue) await ctx.queue.send(backfillRadarJob, { siteId });
-    }
-  },
+  // In one transaction, the workers are woken once rather than for each radar.
+  run: (ctx) =>
+    ctx.db.transaction(async (tx) => {
+      for (const { siteId, filledAt } of await wantedFeeds({ db: tx, clock: ctx.clock })) {
+        await ctx.queue.send(followRadarJob, { siteId }, { tx });
+        const isFillDue = ctx.clock.now() - (filledAt ?? 0) >= BACKFILL_EVERY_MS;
+        if (isFillDue) await ctx.queue.send(backfillRadarJob, { siteId }, { tx });
+      }
+    }),
 });
 
 export const chooseRadarsJob = defineJob({
