@@ -2,9 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { tokenStore } from './tokenStore';
 
-export const useSession = create<{ restored: boolean; token: string | null }>(() => ({
+interface Session {
+  restored: boolean;
+  token: string | null;
+  /** The server ended the last one, and not the user. */
+  wasRefused: boolean;
+}
+
+export const useSession = create<Session>(() => ({
   restored: false,
   token: null,
+  wasRefused: false,
 }));
 
 export const useSignedIn = (): boolean => useSession((session) => session.token !== null);
@@ -40,10 +48,10 @@ export async function beginSession(token: string, prepare: () => void): Promise<
   await wipeDevice();
   await tokenStore.write(token);
   prepare();
-  useSession.setState({ token });
+  useSession.setState({ token, wasRefused: false });
 }
 
-export async function endSession(): Promise<void> {
-  useSession.setState({ token: null });
+export async function endSession({ wasRefused = false } = {}): Promise<void> {
+  useSession.setState({ token: null, wasRefused });
   await tokenStore.erase().finally(wipeDevice);
 }

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { signIn } from '../../core/api/account';
 import { TRIAL_DAYS } from '../../core/entitlement';
 import { useAuth } from '../../state/account/useAuth';
+import { useSession } from '../../state/session';
 import { useSubmitForm } from '../../state/useSubmitForm';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { FormField } from '../TextField';
 import { Doorway } from './Doorway';
@@ -13,11 +15,15 @@ import { FormCard } from './FormCard';
 export function SignInScreen() {
   const form = useSubmitForm(signIn.body, { email: '', password: '' }, useAuth().signIn);
   const { control, setFocus, submit } = form;
+  const wasRefused = useSession((session) => session.wasRefused);
   return (
     <Doorway
       title="Skyweft"
       lead="The world’s weather models, woven into one forecast that shows its work."
     >
+      {wasRefused && (
+        <Notice title="You were signed out">Sign in again to get your forecast and alerts.</Notice>
+      )}
       <FormCard form={form} action="Sign in">
         <FormField
           control={control}
