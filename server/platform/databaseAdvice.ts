@@ -24,6 +24,9 @@ export function explainConnectionFailure(cause: unknown, url: string): Error {
       `PostgreSQL has no role "${user}". Make it with: sudo -u postgres createuser --createdb ${user}`,
     );
   }
+  if (!user && codeOf(cause) === '28000') {
+    return advise('DATABASE_URL names no user. Write it as postgresql://user@host/database.');
+  }
   if (codeOf(cause)?.startsWith('28') || reason.includes('password')) {
     return advise(
       `PostgreSQL at ${server} refused the user "${user}". Put a user and password that it accepts in DATABASE_URL.`,
