@@ -18,7 +18,7 @@ export default defineConfig({
         test: {
           name: 'node',
           include: ['tests/**/*.test.ts'],
-          exclude: ['tests/{browser,samples,native}/**'],
+          exclude: ['tests/{browser,faults,samples,native}/**'],
         },
       },
       {
@@ -29,6 +29,8 @@ export default defineConfig({
           globalSetup: ['tests/support/browserSetup.ts'],
         },
       },
+      // Projects start in the order of their names, so these long tests do not run last and alone.
+      { extends: true, test: { name: 'faults', include: ['tests/faults/**/*.test.ts'] } },
       { extends: true, test: { name: 'samples', include: ['tests/samples/**/*.test.ts'] } },
     ],
   },
