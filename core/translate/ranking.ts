@@ -4,7 +4,7 @@ import { hasCue, isOfNights, ofKind, type Extreme, type Token, type Topic } from
 import { NotUnderstood, WHAT_CAN_BE_ASKED } from './question';
 
 /** How many rows "the wettest days" gets. */
-export const ROWS_FOR_A_PLURAL = 10;
+const ROWS_FOR_A_PLURAL = 10;
 
 /** An extreme that was asked for, and what of. */
 export interface Superlative {

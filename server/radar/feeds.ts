@@ -1,6 +1,6 @@
 import { index } from 'd3-array';
 import type { RadarSite } from '../../core/api/radar';
-import { HOUR, MINUTE, type Clock } from '../../core/clock';
+import { HOUR, MINUTE } from '../../core/clock';
 import type { Context } from '../platform/context';
 import { prepared, type Queryable } from '../platform/database';
 import { sharedRead } from '../platform/sharedRead';
@@ -42,7 +42,7 @@ export const feedsBySite = sharedRead(async ({ db }) =>
   index(await db.rows<Feed>(ALL_FEEDS), ({ siteId }) => siteId),
 );
 
-export const wantedFeeds = ({ db, clock }: { db: Queryable; clock: Clock }) =>
+export const wantedFeeds = ({ db, clock }: Context) =>
   db.rows<Feed>(`${SELECT_FEEDS} where wanted_until > $1 order by site_id`, [
     new Date(clock.now()),
   ]);

@@ -41,15 +41,17 @@ export const pollRadarsJob = defineJob({
   name: 'radar.poll',
   timeLimitSeconds: 30,
   everySeconds: 3,
-  // In one transaction, the workers are woken once rather than for each radar.
-  run: (ctx) =>
-    ctx.db.transaction(async (tx) => {
-      for (const { siteId, filledAt } of await wantedFeeds({ db: tx, clock: ctx.clock })) {
+  async run(ctx) {
+    const feeds = await wantedFeeds(ctx);
+    // In one transaction, the workers are woken once rather than for each radar.
+    await ctx.db.transaction(async (tx) => {
+      for (const { siteId, filledAt } of feeds) {
         await ctx.queue.send(followRadarJob, { siteId }, { tx });
         const isFillDue = ctx.clock.now() - (filledAt ?? 0) >= BACKFILL_EVERY_MS;
         if (isFillDue) await ctx.queue.send(backfillRadarJob, { siteId }, { tx });
       }
-    }),
+    });
+  },
 });
 
 export const chooseRadarsJob = defineJob({

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { ROOMY_HEIGHT, SHADOWS } from '../../theme/metrics';
+import { View } from 'react-native';
+import { SHADOWS } from '../../theme/metrics';
+import { useShortScreen } from '../room';
 import { Text } from '../Text';
 import type { Ramp } from './ramp';
 import { Fill } from './slots';
@@ -22,7 +23,7 @@ interface Props {
 type AtLeastTwo<Item> = [Item, Item, ...Item[]];
 
 export function Legend({ name, unit, ramp, labels, order, children }: Props) {
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const isRoomy = !useShortScreen();
   const shown = labels.filter((_, i) => isRoomy || (2 * i) % (labels.length - 1) === 0);
   const values = ramp.map(([value]) => value);
   const [low, high] = [Math.min(...values), Math.max(...values)];
